@@ -1,0 +1,6 @@
+// SEAM
+import type { ReactNode } from 'react';
+
+export function PassTheTabletGate({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
