@@ -1,0 +1,67 @@
+import {
+  Formik,
+  type FormikConfig,
+  type FormikHelpers,
+  type FormikState,
+  type FormikValues,
+  useFormikContext,
+} from 'formik';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { Button, type ButtonProps } from '../Button';
+import { describeError } from '../describeError';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+/** How the latest submit ended. Kept in Formik's `status`. */
+interface Outcome {
+  savedAt?: number;
+  savedValues?: unknown;
+  failure?: string;
+}
+
+interface FormProps<Values> extends Omit<FormikConfig<Values>, 'onSubmit'> {
+  /** What it throws is shown above the submit button. Return false if nothing was saved for another reason. */
+  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => unknown;
+}
+
+/** Formik, with a failed save shown and a good one confirmed. */
+export function Form<Values extends FormikValues>({ onSubmit, ...config }: FormProps<Values>): ReactElement {
+  async function submit(values: Values, helpers: FormikHelpers<Values>): Promise<void> {
+    helpers.setStatus(undefined);
+    try {
+      if ((await onSubmit(values, helpers)) === false) return;
+      helpers.setStatus({ savedAt: Date.now(), savedValues: values } satisfies Outcome);
+    } catch (error) {
+      helpers.setStatus({ failure: describeError(error) } satisfies Outcome);
+    }
+  }
+  return <Formik {...config} onSubmit={submit} />;
+}
+
+export function hasUnsavedInput(form: FormikState<unknown> & { dirty: boolean }): boolean {
+  const outcome: Outcome | undefined = form.status;
+  return form.dirty && !form.isSubmitting && outcome?.savedValues !== form.values;
+}
+
+export function SubmitButton({
+  style,
+  ...button
+}: Omit<ButtonProps, 'onPress' | 'busy' | 'savedAt'>): ReactElement {
+  const { submitForm, isSubmitting, submitCount, isValid, status } = useFormikContext();
+  const outcome: Outcome | undefined = status;
+  return (
+    <View style={[styles.submit, style]}>
+      {outcome?.failure !== undefined && <Notice tone="critical">{outcome.failure}</Notice>}
+      <Button onPress={submitForm} busy={isSubmitting} savedAt={outcome?.savedAt} {...button} />
+      {submitCount > 0 && !isValid && (
+        <Text variant="caption" color="criticalText" align="center" aria-live="polite">
+          Check the marked fields.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { gap: space.sm, maxWidth: '100%' } });
