@@ -1,2 +1,85 @@
-// SEAM
-export const monitoringRecords = {};
+import type * as yup from 'yup';
+import { HOUR_MS, MINUTE_MS, toIso } from '../dates';
+import { formatNumber } from '../numbers';
+import { invalid, type RecordDefinition } from './definition';
+import * as field from './fields';
+
+export const MAX_PAUSE_HOURS = 24;
+/** A pause that is over this soon is a resume: the tablet's idea of the server's time is not exact. */
+const RESUME_SLACK_MS = MINUTE_MS;
+
+export const pauseIdOf = (wellId: string): string => `pause:${wellId}`;
+export const inputsIdOf = (wellId: string): string => `inputs:${wellId}`;
+
+// ─── Pause ───
+
+const pauseSchema = field.shape({
+  id: field.id(),
+  wellId: field.id(),
+  reason: field.name('Reason'),
+  /** An end rather than a length, so that a pause held up in an outbox cannot silence a later hour. */
+  until: field.instant('End of the pause'),
+  pausedBy: field.id(),
+});
+export type MonitoringPause = yup.InferType<typeof pauseSchema>;
+
+export function isPaused(pause: Pick<MonitoringPause, 'until'> | null | undefined, now: number): boolean {
+  return pause != null && now < pause.until;
+}
+
+/** One for each well. Resuming moves its end to the present. */
+const monitoringPause: RecordDefinition<MonitoringPause> = {
+  label: 'Monitoring pause',
+  schema: pauseSchema,
+  read: 'viewWells',
+  write: 'adjustMonitoring',
+  stamp: ({ after, actor }) => ({ ...after, pausedBy: actor.memberId }),
+  check({ after, now }) {
+    if (after.id !== pauseIdOf(after.wellId)) return invalid('A well has only one pause.', 'id');
+    return after.until > now + MAX_PAUSE_HOURS * HOUR_MS
+      ? invalid(`Monitoring can be paused for at most ${MAX_PAUSE_HOURS} hours at a time.`, 'until')
+      : null;
+  },
+  async audit({ after, now }, lookup) {
+    const well = (await lookup.get('well', after.wellId))?.name;
+    return after.until > now + RESUME_SLACK_MS
+      ? { action: 'monitoringPaused', detail: `${well}, until ${toIso(after.until)}: ${after.reason}` }
+      : { action: 'monitoringResumed', detail: `${well}` };
+  },
+};
+
+// ─── Typed inputs ───
+
+export const inputsSchema = field.shape({
+  id: field.id(),
+  wellId: field.id(),
+  mudWeightPpg: field.number('Mud weight', 4, 25).nullable(),
+  tvdFt: field.number('True vertical depth', 1, field.MAX_DEPTH_FT).nullable(),
+  frictionPsi: field.number('Annular friction', 0, 5_000).nullable(),
+  frictionFlowGpm: field.number('Pump rate', 1, 3_000).nullable(),
+});
+export type WellInputs = yup.InferType<typeof inputsSchema>;
+
+const wellInputs: RecordDefinition<WellInputs> = {
+  label: 'Pressure window inputs',
+  schema: inputsSchema,
+  read: 'viewWells',
+  write: 'adjustMonitoring',
+  check({ after }) {
+    if (after.id !== inputsIdOf(after.wellId)) return invalid('A well has only one set of inputs.', 'id');
+    if (after.frictionPsi !== null && after.frictionFlowGpm === null) {
+      return invalid('Enter the pump rate at which that friction holds.', 'frictionFlowGpm');
+    }
+    return null;
+  },
+  async audit({ after }, lookup) {
+    const well = (await lookup.get('well', after.wellId))?.name;
+    const friction = `${formatNumber(after.frictionPsi)} psi at ${formatNumber(after.frictionFlowGpm)} gpm`;
+    return {
+      action: 'wellInputsChanged',
+      detail: `${well}: mud ${formatNumber(after.mudWeightPpg, 2)} ppg, TVD ${formatNumber(after.tvdFt)} ft, friction ${friction}`,
+    };
+  },
+};
+
+export const monitoringRecords = { monitoringPause, wellInputs };
