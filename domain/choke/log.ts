@@ -1,0 +1,77 @@
+import { writeCsv } from '../csv';
+import { formatClock, SECOND_MS, toIso } from '../dates';
+import { formatNumber } from '../numbers';
+import type { ChokeCommand } from '../records/choke';
+import { formatPsi } from './setpoint';
+
+export function describeChange({ previousPsi, setpointPsi }: Pick<ChokeCommand, 'previousPsi' | 'setpointPsi'>): string {
+  return `${formatPsi(previousPsi)} → ${formatPsi(setpointPsi)} psi`;
+}
+
+export const NO_ANSWER = 'No answer within 10 s, so the outcome is unknown.';
+
+function describeTimeout({ sentAt, lateAnswer }: ChokeCommand): string {
+  if (!lateAnswer) return NO_ANSWER;
+  const seconds = formatNumber((lateAnswer.time - sentAt) / SECOND_MS);
+  return `No answer within 10 s. Late answer: the PLC ${lateAnswer.answer} it after ${seconds} s.`;
+}
+
+/** What became of a command, in a sentence or two. */
+export function describeOutcome(command: ChokeCommand): string {
+  const { state, sentAt, answeredAt, reachedAt, reason } = command;
+  const reached = reachedAt === null ? '' : ` Pressure reached at ${formatClock(reachedAt)}.`;
+  switch (state) {
+    case 'pending':
+      return 'Waiting for the PLC.';
+    case 'acked':
+      return `Active at the PLC in ${formatNumber(((answeredAt ?? sentAt) - sentAt) / SECOND_MS, 1)} s.${reached}`;
+    case 'rejected':
+      return reason ?? 'Rejected.';
+    case 'timedOut':
+      return describeTimeout(command) + reached;
+  }
+}
+
+export function sortNewestFirst<T extends ChokeCommand>(commands: readonly T[]): T[] {
+  return [...commands].sort((a, b) => b.sentAt - a.sentAt);
+}
+
+const CSV_HEADER = [
+  'well',
+  'sentAt',
+  'sentBy',
+  'previousPsi',
+  'setpointPsi',
+  'confirmations',
+  'state',
+  'reason',
+  'answeredAt',
+  'plcPsi',
+  'lateAnswer',
+  'lateAnswerAt',
+  'reachedAt',
+  'commandId',
+];
+
+export function writeCommandLogCsv(wellName: string, commands: readonly ChokeCommand[]): string {
+  const toCell = (time: number | null | undefined): string | null => (time == null ? null : toIso(time));
+  const rows = sortNewestFirst(commands)
+    .reverse()
+    .map((command) => [
+      wellName,
+      toIso(command.sentAt),
+      command.sentByName,
+      command.previousPsi,
+      command.setpointPsi,
+      command.confirmations.join(' '),
+      command.state,
+      command.reason,
+      toCell(command.answeredAt),
+      command.plcPsi,
+      command.lateAnswer?.answer ?? null,
+      toCell(command.lateAnswer?.time),
+      toCell(command.reachedAt),
+      command.id,
+    ]);
+  return writeCsv([CSV_HEADER, ...rows]);
+}
