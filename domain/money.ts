@@ -19,6 +19,10 @@ function describeCurrency(code: string): Currency {
   return currency;
 }
 
+export function countDecimals(currency: string): number {
+  return describeCurrency(currency).decimals;
+}
+
 export function toMajorUnits(minorUnits: number, currency: string): number {
   return minorUnits / 10 ** describeCurrency(currency).decimals;
 }

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { formatDate } from '../dates';
-import { sum } from '../numbers';
-import { conflict, invalid, type RecordDefinition } from './definition';
+import { formatNumber, sum } from '../numbers';
+import { conflict, invalid, type Lookup, type Problem, type RecordDefinition } from './definition';
 import * as field from './fields';
 
 export const COST_CATEGORY_LABELS = {
@@ -19,8 +19,35 @@ export const COST_CATEGORY_LABELS = {
 export type CostCategory = keyof typeof COST_CATEGORY_LABELS;
 export const COST_CATEGORIES = Object.keys(COST_CATEGORY_LABELS) as CostCategory[];
 
-export const NPT_CATEGORIES = ['equipment', 'wellbore', 'weather', 'waiting', 'other'] as const;
-export type NptCategory = (typeof NPT_CATEGORIES)[number];
+/** An object with one entry for each of the ten cost categories. */
+export function mapCategories<T>(valueOf: (category: CostCategory) => T): Record<CostCategory, T> {
+  const entries = COST_CATEGORIES.map((category) => [category, valueOf(category)]);
+  return Object.fromEntries(entries) as Record<CostCategory, T>;
+}
+
+export const NPT_CATEGORY_LABELS = {
+  equipment: 'Equipment',
+  wellbore: 'Wellbore',
+  weather: 'Weather',
+  waiting: 'Waiting',
+  other: 'Other',
+} as const;
+export type NptCategory = keyof typeof NPT_CATEGORY_LABELS;
+export const NPT_CATEGORIES = Object.keys(NPT_CATEGORY_LABELS) as NptCategory[];
+
+export const HOURS_A_DAY = 24;
+
+async function checkAfterSpud(
+  { wellId, date }: DailyCost | NptEvent,
+  lookup: Lookup,
+): Promise<Problem | null> {
+  const well = await lookup.get('well', wellId);
+  if (!well || date >= well.spudDate) return null;
+  const spud = formatDate(well.spudDate);
+  return invalid(`The date is before spud (${spud}). Book earlier costs on the spud day.`, 'date');
+}
+
+// ─── Category budgets ───
 
 const categoryBudgetSchema = field.shape({
   id: field.id(),
@@ -43,9 +70,7 @@ const categoryBudget: RecordDefinition<CategoryBudget> = {
   checkDelete: () => null,
 };
 
-const amountFields = Object.fromEntries(
-  COST_CATEGORIES.map((category) => [category, field.money(COST_CATEGORY_LABELS[category])]),
-) as Record<CostCategory, yup.NumberSchema<number>>;
+// ─── Daily reports ───
 
 const dailyCostSchema = field.shape({
   id: field.id(),
@@ -54,7 +79,7 @@ const dailyCostSchema = field.shape({
   depthStartFt: field.depthFt('Depth in'),
   depthEndFt: field.depthFt('Depth out'),
   sectionId: field.id().nullable(),
-  amounts: field.shape(amountFields),
+  amounts: field.shape(mapCategories((category) => field.money(COST_CATEGORY_LABELS[category]))),
   enteredBy: field.id(),
   isSample: yup.boolean(),
 });
@@ -71,26 +96,24 @@ const dailyCost: RecordDefinition<DailyCost> = {
     field: 'date',
     takenMessage: 'This well already has a report for that date. Edit that report instead.',
   },
+  group: ({ wellId }) => wellId,
   stamp: ({ after, actor }) => ({ ...after, enteredBy: actor.memberId }),
-  async check({ after }, lookup) {
+  check({ after }, lookup) {
     if (after.depthEndFt < after.depthStartFt) {
       return invalid('Depth out cannot be less than depth in.', 'depthEndFt');
     }
-    const well = await lookup.get('well', after.wellId);
-    if (well && after.date < well.spudDate) {
-      const spud = formatDate(well.spudDate);
-      return invalid(`The date is before spud (${spud}). Book earlier costs on the spud day.`, 'date');
-    }
-    return null;
+    return checkAfterSpud(after, lookup);
   },
   checkDelete: () => null,
 };
+
+// ─── Non-productive time ───
 
 const nptEventSchema = field.shape({
   id: field.id(),
   wellId: field.id(),
   date: field.date('Date'),
-  hours: field.number('Hours', 0, 24).moreThan(0, 'Hours must be above 0.'),
+  hours: field.number('Hours', 0, HOURS_A_DAY).moreThan(0, 'Hours must be above 0.'),
   cost: field.money('Cost'),
   category: field.choice('Category', NPT_CATEGORIES),
   description: field.text('Description'),
@@ -98,8 +121,17 @@ const nptEventSchema = field.shape({
 });
 export type NptEvent = yup.InferType<typeof nptEventSchema>;
 
-function dayOf({ wellId, date }: NptEvent): string {
-  return `${wellId}:${date}`;
+async function checkDayOfNpt(event: NptEvent, lookup: Lookup): Promise<Problem | null> {
+  const others = (await lookup.inGroup('nptEvent', event.wellId)).filter(
+    ({ id, date, isSample }) => id !== event.id && date === event.date && !isSample,
+  );
+  const bookedHours = sum(others.map(({ hours }) => hours));
+  // Whole seconds, so that hours such as 0.1 can add up to exactly 24.
+  if (Math.round((bookedHours + event.hours) * 3600) <= HOURS_A_DAY * 3600) return null;
+  return conflict(
+    `That date already has ${formatNumber(bookedHours, 2)} hours of NPT, and a day holds no more than 24 hours.`,
+    'hours',
+  );
 }
 
 const nptEvent: RecordDefinition<NptEvent> = {
@@ -108,14 +140,8 @@ const nptEvent: RecordDefinition<NptEvent> = {
   title: ({ date }) => formatDate(date),
   read: 'viewMoney',
   write: 'enterCosts',
-  group: dayOf,
-  async check({ after }, lookup) {
-    const others = (await lookup.inGroup('nptEvent', dayOf(after))).filter(({ id }) => id !== after.id);
-    const minutes = Math.round(sum([after, ...others].map(({ hours }) => hours * 60)));
-    return minutes > 24 * 60
-      ? conflict('NPT on that date would add up to more than 24 hours.', 'hours')
-      : null;
-  },
+  group: ({ wellId }) => wellId,
+  check: async ({ after }, lookup) => (await checkAfterSpud(after, lookup)) ?? checkDayOfNpt(after, lookup),
   checkDelete: () => null,
 };
 

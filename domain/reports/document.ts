@@ -1,0 +1,130 @@
+import { writeCsv } from '../csv';
+import { formatNumber, NO_VALUE } from '../numbers';
+
+export type ReportFormat = 'csv' | 'text';
+
+export interface Figure {
+  value: number;
+  decimals: number;
+}
+
+/** Null is a value that is missing or would divide by zero. */
+export type Cell = string | Figure | null;
+
+export interface ReportSection {
+  title: string;
+  columns: string[];
+  rows: Cell[][];
+  note?: string;
+  /** In formatted text, prints each row as a block of "column: value" lines, for rows too wide to align. */
+  asBlocks?: boolean;
+}
+
+export interface ReportDocument {
+  title: string;
+  /** Without an extension. */
+  fileName: string;
+  notes: string[];
+  sections: ReportSection[];
+}
+
+export interface ReportFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+const MAX_NAME_PART_LENGTH = 60;
+const COLUMN_GAP = '  ';
+
+export function toFigure(value: number | null, decimals = 0): Figure | null {
+  return value === null ? null : { value, decimals };
+}
+
+function isFigure(cell: Cell | undefined): cell is Figure {
+  return typeof cell === 'object' && cell !== null;
+}
+
+export function formatCell(cell: Cell): string {
+  return isFigure(cell) ? formatNumber(cell.value, cell.decimals) : (cell ?? NO_VALUE);
+}
+
+// ─── CSV ───
+
+function toCsvValue(cell: Cell): string | number | null {
+  return isFigure(cell) ? Number(cell.value.toFixed(cell.decimals)) : cell;
+}
+
+function renderCsv({ title, notes, sections }: ReportDocument): string {
+  const rows: Cell[][] = [
+    [title],
+    ...notes.map((note) => [note]),
+    ...sections.flatMap((section) => [
+      [],
+      [section.title],
+      section.columns,
+      ...section.rows,
+      ...(section.note ? [[section.note]] : []),
+    ]),
+  ];
+  // Strict readers refuse a file whose rows differ in length.
+  const length = Math.max(...sections.map((section) => section.columns.length));
+  return writeCsv(rows.map((row) => Array.from({ length }, (_, index) => toCsvValue(row[index] ?? null))));
+}
+
+// ─── Formatted text ───
+
+function alignTable({ columns, rows }: ReportSection): string[] {
+  const lines = [columns, ...rows.map((row) => row.map(formatCell))];
+  const layout = columns.map((_, index) => ({
+    width: lines.reduce((widest, line) => Math.max(widest, line[index]?.length ?? 0), 0),
+    isNumeric: rows.every((row) => typeof row[index] !== 'string'),
+  }));
+  return lines.map((line) =>
+    layout
+      .map(({ width, isNumeric }, index) => {
+        const text = line[index] ?? '';
+        return isNumeric ? text.padStart(width) : text.padEnd(width);
+      })
+      .join(COLUMN_GAP)
+      .trimEnd(),
+  );
+}
+
+function listBlocks({ columns, rows }: ReportSection): string[] {
+  const blocks = rows.map((row) =>
+    row.flatMap((cell, index) => (cell === '' ? [] : [`${columns[index]}: ${formatCell(cell)}`])).join('\n'),
+  );
+  return [blocks.join('\n\n')];
+}
+
+function renderTextSection(section: ReportSection): string {
+  const { title, rows, note, asBlocks } = section;
+  const body = rows.length === 0 ? ['None'] : (asBlocks ? listBlocks : alignTable)(section);
+  return [title, '-'.repeat(title.length), ...body, ...(note ? ['', note] : [])].join('\n');
+}
+
+function renderText({ title, notes, sections }: ReportDocument): string {
+  const heading = [title, '='.repeat(title.length), ...notes].join('\n');
+  return `${[heading, ...sections.map(renderTextSection)].join('\n\n')}\n`;
+}
+
+// ─── Files ───
+
+/** Joins parts into a name that is safe on any file system and in a mail attachment. */
+export function toFileName(...parts: string[]): string {
+  const words = parts.flatMap(
+    (part) =>
+      part
+        .slice(0, MAX_NAME_PART_LENGTH)
+        .toLowerCase()
+        .match(/[a-z0-9]+/g) ?? [],
+  );
+  return words.join('-');
+}
+
+export function renderReport(document: ReportDocument, format: ReportFormat): ReportFile {
+  return format === 'csv'
+    ? { name: `${document.fileName}.csv`, mimeType: 'text/csv', content: renderCsv(document) }
+    : { name: `${document.fileName}.txt`, mimeType: 'text/plain', content: renderText(document) };
+}
