@@ -1,0 +1,34 @@
+import { Command } from 'commander';
+import { version } from '../package.json';
+import { addAlertsCommand } from './alerts';
+import { addReadingsCommand } from './readings';
+import { addRigCommand } from './rig';
+import { addServeCommands } from './serve';
+import { addVerifyCommand } from './verify';
+
+const program = new Command('drillops')
+  .description('Managed pressure drilling monitoring, choke control, safety records and well costs.')
+  .version(version)
+  .showHelpAfterError('Add --help to see the options.');
+
+for (const addCommands of [
+  addServeCommands,
+  addRigCommand,
+  addReadingsCommand,
+  addAlertsCommand,
+  addVerifyCommand,
+]) {
+  addCommands(program);
+}
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
+program.parseAsync().catch((error: Error & { code?: string; port?: number }) => {
+  const isBusyPort = error.code === 'EADDRINUSE';
+  const message = isBusyPort
+    ? `Port ${error.port} is in use. Stop the program that has it, or choose another port (PORT=… for the app).`
+    : error.message || error.code;
+  console.error(`drillops: ${message}`);
+  process.exit(1);
+});

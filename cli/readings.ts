@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+
+// SEAM
+export function addReadingsCommand(program: Command): void {}

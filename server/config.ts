@@ -1,0 +1,34 @@
+export interface Config {
+  host: string;
+  port: number;
+  /** Holds the SQLite database. Null keeps it in memory. */
+  dataDir: string | null;
+  /** A PostgreSQL address, which replaces SQLite. */
+  databaseUrl: string | null;
+  /** The built browser app, when there is one to serve. */
+  webDir: string | null;
+  /** The only hosts, as "host" or "host:port", that feeds and PLCs may be on. */
+  rigHosts: string[];
+  /** PEM certificates to trust for WITSML stores, beside the system's. */
+  rigCa: string | null;
+  tls: { cert: string; key: string } | null;
+  /** The addresses of the proxy in front, whose forwarded headers are believed. */
+  trustProxy: string | null;
+  /** True in the demo, whose screens say that the rig is simulated. */
+  simulated: boolean;
+  logLevel: string;
+}
+
+export const DEFAULT_CONFIG: Config = {
+  host: '127.0.0.1',
+  port: 8080,
+  dataDir: null,
+  databaseUrl: null,
+  webDir: null,
+  rigHosts: [],
+  rigCa: null,
+  tls: null,
+  trustProxy: null,
+  simulated: false,
+  logLevel: 'info',
+};

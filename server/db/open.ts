@@ -1,0 +1,70 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import { Pool, types } from 'pg';
+import type { Config } from '../config';
+import { migrate } from './migrations';
+import type { Database, Schema } from './schema';
+
+export type DatabaseLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+const POSTGRES_TIMEOUT_MS = 4000;
+
+// Instants and counters are bigint columns, all far below 2^53.
+types.setTypeParser(types.builtins.INT8, Number);
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'drillops.sqlite');
+}
+
+export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Database> {
+  if (databaseUrl) return openWith(createPostgresDialect(databaseUrl));
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(dataDir && sqliteFileIn(dataDir));
+}
+
+/** Opens a database file, creating it if need be, or an in-memory database for null. */
+export function openSqlite(file: string | null): Promise<Database> {
+  // It holds password hashes and keys, so only its owner may read it.
+  if (file) closeSync(openSync(file, 'a', 0o600));
+  const database = new Sqlite(file ?? ':memory:');
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  return openWith(new TransactionalSqliteDialect({ database }));
+}
+
+export function isPostgres<S>(db: Kysely<S>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+async function openWith(dialect: Dialect): Promise<Database> {
+  const db = new Kysely<Schema>({ dialect });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+function createPostgresDialect(connectionString: string): Dialect {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: POSTGRES_TIMEOUT_MS,
+    // A frozen node must not keep its row locks from the node that replaces it.
+    idle_in_transaction_session_timeout: POSTGRES_TIMEOUT_MS,
+  });
+  // A broken connection fails its own queries and leaves the pool; unheard, its event would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}
+
+/** SQLite can roll back schema changes. Saying so means that a kill cannot leave half a migration. */
+class TransactionalSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}

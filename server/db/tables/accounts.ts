@@ -1,0 +1,6 @@
+import type { Kysely } from 'kysely';
+
+// SEAM
+export interface AccountTables {}
+
+export async function createAccountTables({ schema }: Kysely<unknown>): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { WellWorker } from '../leases';
+
+// SEAM
+export const watchFeed: WellWorker = async () => () => {};
