@@ -8,7 +8,7 @@ import type { MonitoringPause } from '../records/monitoring';
 import type { SyncRow } from './sync';
 
 export const SOCKET_PATH = '/socket';
-/** Each side says something at least this often, so that silence means a dead link. */
+/** The server says something at least this often, so that silence means a dead link. */
 export const HEARTBEAT_MS = 5 * SECOND_MS;
 export const MAX_FOLLOWED_WELLS = 20;
 
@@ -77,6 +77,8 @@ export interface WellSummary {
 
 export type LiveMessage =
   | { type: 'ready' | 'heartbeat'; serverTime: number }
+  /** Say hello again with a renewed token, and the socket stays open. */
+  | { type: 'tokenExpiring' }
   /** Records have changed: pull. */
   | { type: 'changed' }
   | { type: 'rows'; rows: SyncRow[] }

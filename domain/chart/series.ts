@@ -1,0 +1,89 @@
+import { STALE_AFTER_MS } from '../freshness';
+
+/** A line breaks where its channel is silent for this many of its usual intervals. */
+const GAP_INTERVALS = 2.5;
+const INTERVAL_SAMPLES = 31;
+
+/** One channel's samples in time order. Rows that lack the channel are simply not in it. */
+export interface Series {
+  times: number[];
+  values: number[];
+}
+
+export interface Sample {
+  time: number;
+  value: number;
+}
+
+export interface TimeRange {
+  from: number;
+  to: number;
+}
+
+export function createSeries(): Series {
+  return { times: [], values: [] };
+}
+
+/** The index of the first sample at or after `time`. */
+export function findIndex({ times }: Series, time: number): number {
+  let low = 0;
+  let high = times.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (times[middle]! < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Merges in samples that are in time order. One at a time already held replaces the old one. */
+export function mergeSeries(series: Series, added: Series): void {
+  if (added.times.length === 0) return;
+  const start = findIndex(series, added.times[0]!);
+  const { times, values } = series;
+  const laterTimes = times.splice(start);
+  const laterValues = values.splice(start);
+  let later = 0;
+  const keepUpTo = (time: number): void => {
+    for (; later < laterTimes.length && laterTimes[later]! <= time; later++) {
+      times.push(laterTimes[later]!);
+      values.push(laterValues[later]!);
+    }
+  };
+  added.times.forEach((time, index) => {
+    keepUpTo(time);
+    if (times[times.length - 1] !== time) times.push(time);
+    values[times.length - 1] = added.values[index]!;
+  });
+  keepUpTo(Infinity);
+}
+
+export function dropBefore(series: Series, time: number): void {
+  const count = findIndex(series, time);
+  series.times.splice(0, count);
+  series.values.splice(0, count);
+}
+
+/** How long a silence must be to count as a gap. A channel logged once a minute is not all gaps. */
+export function measureGapMs(series: Series, { from, to }: TimeRange): number {
+  const { times } = series;
+  const last = Math.min(findIndex(series, to), times.length - 1);
+  const first = Math.max(0, Math.min(findIndex(series, from), last - INTERVAL_SAMPLES));
+  const step = Math.ceil((last - first) / INTERVAL_SAMPLES);
+  const intervals: number[] = [];
+  for (let index = first; index < last; index += step) intervals.push(times[index + 1]! - times[index]!);
+  // With only one or two intervals there is no telling the usual one from an outage.
+  if (intervals.length < 3) return STALE_AFTER_MS;
+  const usualMs = intervals.sort((a, b) => a - b)[(intervals.length - 1) >> 1]!;
+  return Math.max(STALE_AFTER_MS, GAP_INTERVALS * usualMs);
+}
+
+/** The sample closest to `time`, or null inside a gap. */
+export function findNearest(series: Series, time: number): Sample | null {
+  const { times, values } = series;
+  const after = findIndex(series, time);
+  const distanceOf = (index: number): number => Math.abs((times[index] ?? Infinity) - time);
+  const index = distanceOf(after - 1) < distanceOf(after) ? after - 1 : after;
+  if (distanceOf(index) > measureGapMs(series, { from: time, to: time }) / 2) return null;
+  return { time: times[index]!, value: values[index]! };
+}

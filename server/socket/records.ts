@@ -1,0 +1,58 @@
+import type { SyncRow } from '@domain/protocol/sync';
+import { accessTo, viewRecord } from '@domain/records/visibility';
+import type { RecordsEvent } from '../bus/events';
+import type { Context } from '../context';
+import { createRecordCache } from '../db/recordCache';
+import { broadcast, type Audience } from './audience';
+import type { Peer, SocketPart } from './peer';
+
+/** Each notice makes every tablet pull, so a burst of writes becomes one. */
+const NOTICE_DELAY_MS = 200;
+
+/** Tells tablets when to pull, and hands them at once the rows that cannot wait for a pull. */
+export function attachRecords(ctx: Context, { byOrg }: Audience): SocketPart {
+  const notices = new Map<string, NodeJS.Timeout>();
+
+  function noticeChange(orgId: string): void {
+    if (notices.has(orgId)) return;
+    const notify = (): void => {
+      notices.delete(orgId);
+      broadcast(byOrg.get(orgId), { type: 'changed' });
+    };
+    notices.set(orgId, setTimeout(notify, NOTICE_DELAY_MS));
+  }
+
+  async function sendUrgentRows({ orgId, urgentRows }: RecordsEvent): Promise<void> {
+    const entities = [...new Set(urgentRows.map(({ entity }) => entity))];
+    const readsAll = ({ actor }: Peer): boolean =>
+      entities.every((entity) => accessTo(entity, actor.role) === 'all');
+    const peers = [...byOrg.get(orgId)];
+    broadcast(peers.filter(readsAll), { type: 'rows', rows: urgentRows });
+
+    const { lookup } = createRecordCache(ctx.db, orgId);
+    for (const peer of peers.filter((peer) => !readsAll(peer))) {
+      const rows: SyncRow[] = [];
+      for (const row of urgentRows) {
+        const record = row.record && (await viewRecord(row.entity, row.record, peer.actor, lookup));
+        if (record) rows.push({ ...row, record });
+      }
+      if (rows.length > 0) peer.send({ type: 'rows', rows });
+    }
+  }
+
+  const unsubscribes = [
+    ctx.bus.subscribe('records', async (event) => {
+      noticeChange(event.orgId);
+      if (event.urgentRows.length > 0) await sendUrgentRows(event);
+    }),
+    ctx.bus.subscribe('resumed', () => [...byOrg.keys()].forEach(noticeChange)),
+  ];
+
+  return {
+    handlers: {},
+    stop() {
+      for (const unsubscribe of unsubscribes) unsubscribe();
+      notices.forEach((timer) => clearTimeout(timer));
+    },
+  };
+}
