@@ -1,12 +1,6 @@
 import { countOf } from '../numbers';
 import { CASE_OUTCOME_LABELS, CASE_TYPE_LABELS, type Incident } from '../records/incidents';
-import {
-  toFigure,
-  toFileName,
-  type Cell,
-  type ReportDocument,
-  type ReportSection,
-} from '../reports/document';
+import { toFigure, type Cell, type ReportDocument, type ReportSection } from '../reports/document';
 import {
   CASE_OUTCOMES,
   CASE_TYPES,
@@ -104,7 +98,7 @@ export function buildOshaReport(request: OshaRequest): ReportDocument {
   const entries = listLogEntries(request.incidents, year);
   return {
     title: `OSHA log ${year}: ${establishment}`,
-    fileName: toFileName(establishment, 'osha log', String(year)),
+    fileName: `${establishment} OSHA log ${year}`,
     notes: [
       `${countOf(entries.length, 'recordable case')}, in the format of OSHA Forms 300 and 300A.`,
       'Days away and days restricted are counted up to 180 a case.',

@@ -6,7 +6,7 @@ import type { PlainDate } from '../dates';
 import { countDecimals, toMajorUnits } from '../money';
 import { COST_CATEGORIES, COST_CATEGORY_LABELS, NPT_CATEGORY_LABELS } from '../records/costs';
 import { WELL_STATUS_LABELS } from '../records/wells';
-import { toFigure, toFileName, type Cell, type ReportDocument, type ReportSection } from './document';
+import { toFigure, type Cell, type ReportDocument, type ReportSection } from './document';
 
 interface Source {
   ledger: Ledger;
@@ -191,7 +191,7 @@ export function buildCostReport(ledger: Ledger, today: PlainDate): ReportDocumen
   };
   return {
     title: `Cost report: ${name}`,
-    fileName: toFileName(name, 'cost report', today),
+    fileName: `${name} cost report ${today}`,
     notes: [
       `Prepared ${today}. Amounts are in ${currency}.`,
       ...(hasSampleRows(ledger) ? ['Includes sample data, which is not real cost.'] : []),

@@ -34,7 +34,6 @@ export interface ReportFile {
   content: string;
 }
 
-const MAX_NAME_PART_LENGTH = 60;
 const COLUMN_GAP = '  ';
 
 export function toFigure(value: number | null, decimals = 0): Figure | null {
@@ -110,18 +109,6 @@ function renderText({ title, notes, sections }: ReportDocument): string {
 }
 
 // ─── Files ───
-
-/** Joins parts into a name that is safe on any file system and in a mail attachment. */
-export function toFileName(...parts: string[]): string {
-  const words = parts.flatMap(
-    (part) =>
-      part
-        .slice(0, MAX_NAME_PART_LENGTH)
-        .toLowerCase()
-        .match(/[a-z0-9]+/g) ?? [],
-  );
-  return words.join('-');
-}
 
 export function renderReport(document: ReportDocument, format: ReportFormat): ReportFile {
   return format === 'csv'
