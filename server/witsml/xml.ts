@@ -1,0 +1,86 @@
+import { SaxesParser } from 'saxes';
+import { WitsmlError } from './errors';
+
+export interface XmlElement {
+  /** The local name, without a prefix. */
+  name: string;
+  namespace: string;
+  attributes: Record<string, { value: string } | undefined>;
+  children: XmlElement[];
+  text: string;
+}
+
+const MAX_DEPTH = 64;
+/** Shared by all leaves, of which a log has one for each row. */
+const NO_CHILDREN: XmlElement[] = [];
+const NO_ATTRIBUTES = {};
+
+/** `subject` names the document in errors: "The file", "The store's reply". */
+export function parseXml(xml: string, subject: string): XmlElement {
+  // Some stores use prefixes such as xsi without declaring them.
+  const parser = new SaxesParser({ xmlns: true, resolvePrefix: (prefix) => prefix || undefined });
+  const document: XmlElement = { name: '', namespace: '', attributes: {}, children: NO_CHILDREN, text: '' };
+  const ancestors: XmlElement[] = [];
+  let current = document;
+  let hasAttributes = false;
+  const refuse = (reason: string): never => {
+    throw new WitsmlError('unreadable', `${subject} ${reason}`);
+  };
+  const addText = (text: string): void => {
+    if (current.children === NO_CHILDREN) current.text += text;
+  };
+
+  parser.on('error', ({ message }) =>
+    refuse(`is malformed XML at line ${message.replace(/:(\d+): /, ', column $1: ')}`),
+  );
+  parser.on('doctype', () => refuse('has a DTD (<!DOCTYPE …>). WITSML never needs one, so it is not read.'));
+  parser.on('attribute', () => (hasAttributes = true));
+  parser.on('opentag', ({ local, uri, attributes }) => {
+    const element: XmlElement = {
+      name: local,
+      namespace: uri,
+      attributes: hasAttributes ? attributes : NO_ATTRIBUTES,
+      children: NO_CHILDREN,
+      text: '',
+    };
+    hasAttributes = false;
+    if (current.children === NO_CHILDREN) current.children = [];
+    current.children.push(element);
+    if (ancestors.push(current) > MAX_DEPTH) refuse(`nests elements more than ${MAX_DEPTH} deep.`);
+    current = element;
+  });
+  parser.on('closetag', () => (current = ancestors.pop() ?? document));
+  parser.on('text', addText);
+  parser.on('cdata', addText);
+  parser.write(xml.trimStart()).close();
+  return document.children[0] ?? refuse('holds no XML element.');
+}
+
+/** Children in another namespace are a vendor's own, whatever they are called. */
+export function listChildren(parent: XmlElement, name: string): XmlElement[] {
+  return parent.children.filter(
+    (child) => child.name === name && (child.namespace === parent.namespace || child.namespace === ''),
+  );
+}
+
+/** The trimmed text of the first such child, or null when it is absent or blank. */
+export function readText(parent: XmlElement, name: string): string | null {
+  return listChildren(parent, name)[0]?.text.trim() || null;
+}
+
+export function readAttribute(element: XmlElement, name: string): string | null {
+  return element.attributes[name]?.value.trim() || null;
+}
+
+/** By local name alone, because stores disagree about the namespaces of a SOAP reply. */
+export function findDescendant(parent: XmlElement, name: string): XmlElement | null {
+  for (const child of parent.children) {
+    const found = child.name === name ? child : findDescendant(child, name);
+    if (found) return found;
+  }
+  return null;
+}
+
+export function escapeXml(text: string): string {
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/"/g, '&quot;');
+}
