@@ -1,6 +1,6 @@
 import type { Ledger } from '../costs/ledger';
 import { dateIn } from '../dates';
-import { COST_CATEGORIES, mapCategories, type CostCategory } from '../records/costs';
+import { budgetIdOf, COST_CATEGORIES, mapCategories, type CostCategory } from '../records/costs';
 import { areOverlapping, checkSectionDepths, type HoleSection, type WellStatus } from '../records/wells';
 import { createDraftReader, orZero, toMoneyText, type DraftReader, type DraftResult } from './reader';
 
@@ -51,7 +51,14 @@ export function draftSection(id: string, above: readonly SectionDraft[]): Sectio
 export function toWellDraft({ well, sections, budgets }: WellSetup): WellDraft {
   const { id, name, field, rig, spudDate, currency, timeZone, status } = well;
   return {
-    ...{ id, name, field, rig, spudDate, currency, timeZone, status },
+    id,
+    name,
+    field,
+    rig,
+    spudDate,
+    currency,
+    timeZone,
+    status,
     plannedTdFt: String(well.plannedTdFt),
     afeTotal: toMoneyText(well.afeTotal, currency),
     sections: sections.map((section) => ({
@@ -110,7 +117,7 @@ export function readWellDraft(draft: WellDraft): DraftResult<WellSetup> {
   const budgets = COST_CATEGORIES.flatMap((category) => {
     const path = `budgets.${category}`;
     const amount = read.money(path, orZero(draft.budgets[category]), currency);
-    const budget = { id: `${well.id}:${category}`, wellId: well.id, category, amount };
+    const budget = { id: budgetIdOf(well.id, category), wellId: well.id, category, amount };
     read.check('categoryBudget', budget, () => path);
     return amount > 0 ? [budget] : [];
   });

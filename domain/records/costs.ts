@@ -57,6 +57,10 @@ const categoryBudgetSchema = field.shape({
 });
 export type CategoryBudget = yup.InferType<typeof categoryBudgetSchema>;
 
+export function budgetIdOf(wellId: string, category: CostCategory): string {
+  return `${wellId}:${category}`;
+}
+
 const categoryBudget: RecordDefinition<CategoryBudget> = {
   label: 'Category budget',
   schema: categoryBudgetSchema,
@@ -64,7 +68,7 @@ const categoryBudget: RecordDefinition<CategoryBudget> = {
   read: 'viewMoney',
   write: 'editWells',
   naturalKey: {
-    of: ({ wellId, category }) => `${wellId}:${category}`,
+    of: ({ wellId, category }) => budgetIdOf(wellId, category),
     takenMessage: 'This well already has a budget for that category.',
   },
   checkDelete: () => null,
