@@ -19,6 +19,17 @@ export const ROLE_LABELS: Record<Role, string> = {
   crew: 'Crew',
 };
 
+/** Shown where a role is chosen. */
+export const ROLE_SUMMARIES: Record<Role, string> = {
+  admin: 'Manages members and the subscription, wells, costs, plans and safety documents.',
+  engineer: 'Adds wells, connects feeds and PLCs, writes plans and enters costs.',
+  approver: "Approves or rejects other people's plans, and signs off permits.",
+  mpdOperator: 'Acknowledges alerts and sends choke setpoints.',
+  costController: 'Enters daily costs and NPT, and produces reports.',
+  hse: 'Writes JSAs and permits, reads all incidents and exports OSHA logs.',
+  crew: 'Sees wells and live data, and signs. Sees no money, plans or incidents.',
+};
+
 /** The signed-in member on whose behalf something is done. */
 export interface Actor {
   memberId: string;
@@ -58,4 +69,10 @@ export type Permission = keyof typeof GRANTS;
 
 export function can(role: Role, permission: Permission): boolean {
   return (GRANTS[permission] as readonly Role[]).includes(role);
+}
+
+/** Why a role is refused, and whom to ask. */
+export function describeRefusal(role: Role, permission: Permission): string {
+  const allowed = GRANTS[permission].map((holder) => ROLE_LABELS[holder]).join(', ');
+  return `The ${ROLE_LABELS[role]} role is not allowed this. It is open to: ${allowed}.`;
 }

@@ -14,6 +14,12 @@ export interface Config {
   tls: { cert: string; key: string } | null;
   /** The addresses of the proxy in front, whose forwarded headers are believed. */
   trustProxy: string | null;
+  /** The address that members open, for links in mail. */
+  publicUrl: string | null;
+  smtpUrl: string | null;
+  mailFrom: string | null;
+  /** The seat limit that an organization gets when it starts on the team plan or renews it. */
+  teamSeats: number;
   /** True in the demo, whose screens say that the rig is simulated. */
   simulated: boolean;
   logLevel: string;
@@ -29,6 +35,10 @@ export const DEFAULT_CONFIG: Config = {
   rigCa: null,
   tls: null,
   trustProxy: null,
+  publicUrl: null,
+  smtpUrl: null,
+  mailFrom: null,
+  teamSeats: 25,
   simulated: false,
   logLevel: 'info',
 };

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { DAY_MS } from '../dates';
-import { ROLES } from '../permissions';
+import { ROLE_LABELS, ROLES, type Role } from '../permissions';
 import * as field from '../records/fields';
 import { organizationSchema } from '../records/team';
 
@@ -112,7 +112,7 @@ export interface LinkDetails {
   purpose: 'invite' | 'reset';
   organizationName: string;
   email: string;
-  role: (typeof ROLES)[number];
+  role: Role;
 }
 
 // ─── Links ───
@@ -120,6 +120,17 @@ export interface LinkDetails {
 /** The code is the fragment, which browsers never send, so it stays out of proxy and server logs. */
 export function buildLink(serverUrl: string, code: string): string {
   return `${serverUrl}/invite#${code}`;
+}
+
+/** The words that carry a link, by mail or through the share sheet. */
+export function writeLinkMessage(link: LinkDetails, url: string): { subject: string; text: string } {
+  const { purpose, organizationName, role, email } = link;
+  const subject =
+    purpose === 'invite'
+      ? `Join ${organizationName} on drillops as ${ROLE_LABELS[role]}`
+      : `Set a new drillops password for ${organizationName}`;
+  const steps = 'Open this link in a browser, or paste it into the app under "I have a link".';
+  return { subject, text: `${subject}.\n\n${steps} It is for ${email} and works once.\n\n${url}\n` };
 }
 
 /** Finds a link in pasted text, which may be the whole message that carried it. */

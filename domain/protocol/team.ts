@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { ROLES, type Role } from '../permissions';
 import * as field from '../records/fields';
 import { PLAN_TIERS, type Member, type Organization } from '../records/team';
-import { emailField } from './auth';
+import { emailField, type LinkDetails } from './auth';
 
 export const idParamsSchema = field.shape({ id: field.id() });
 
@@ -55,8 +55,7 @@ export interface Team {
 }
 
 /** A new invite or reset. The server keeps only the code's hash, so this is the one time that it is told. */
-export interface IssuedLink {
-  email: string;
+export interface IssuedLink extends LinkDetails {
   code: string;
   /** Null when the server does not know its public address; the app then uses its own. */
   url: string | null;

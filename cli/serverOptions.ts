@@ -1,0 +1,137 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { parseServerUrl } from '@domain/protocol/auth';
+import { MAX_SEATS } from '@domain/records/team';
+import { DEFAULT_CONFIG, type Config } from '../server/config';
+import { sqliteFileIn } from '../server/db/open';
+import { findWebDir } from './process';
+
+const MAX_PORT = 65_535;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+export interface DataOptions {
+  dataDir: string;
+  databaseUrl?: string;
+  publicUrl?: string;
+}
+
+export interface ServerOptions extends DataOptions {
+  host: string;
+  port: number;
+  tlsCert?: string;
+  tlsKey?: string;
+  trustProxy?: string;
+  rigHosts?: string;
+  rigCa?: string;
+  smtpUrl?: string;
+  mailFrom?: string;
+  teamSeats: number;
+  logLevel: string;
+}
+
+/** An option that the environment can set too: `--data-dir` as DRILLOPS_DATA_DIR. */
+function createSetting(flags: string, description: string): Option {
+  const option = new Option(flags, description);
+  return option.env(`DRILLOPS_${option.name().replaceAll('-', '_').toUpperCase()}`);
+}
+
+function parseWholeNumber(min: number, max: number): (text: string) => number {
+  return (text) => {
+    if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
+    throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
+  };
+}
+
+function parsePublicUrl(text: string): string {
+  const url = parseServerUrl(text);
+  if (url === null)
+    throw new InvalidArgumentError('Give an address with no path, such as https://rig.example.');
+  return url;
+}
+
+/** The options of every command that acts on a server's data. */
+export function addDataOptions(command: Command): Command {
+  return command
+    .addOption(createSetting('--data-dir <folder>', 'holds the SQLite database').default('drillops-data'))
+    .addOption(createSetting('--database-url <url>', 'use this PostgreSQL database instead of SQLite'))
+    .addOption(
+      createSetting('--public-url <url>', 'the address that members open').argParser(parsePublicUrl),
+    );
+}
+
+export function addServerOptions(command: Command): Command {
+  const { host, port, teamSeats, logLevel } = DEFAULT_CONFIG;
+  const options = [
+    createSetting('--host <address>', 'beyond loopback, needs TLS or --trust-proxy').default(host),
+    new Option('--port <port>', 'the port to listen on')
+      .env('PORT')
+      .default(port)
+      .argParser(parseWholeNumber(0, MAX_PORT)),
+    createSetting('--tls-cert <file>', 'the PEM certificate chain'),
+    createSetting('--tls-key <file>', "the certificate's PEM key"),
+    createSetting(
+      '--trust-proxy <addresses>',
+      'the TLS proxy in front: addresses or ranges, comma-separated',
+    ),
+    createSetting('--rig-hosts <hosts>', 'where feeds and PLCs may be: host or host:port, comma-separated'),
+    createSetting('--rig-ca <file>', 'further PEM certificates to trust for WITSML stores'),
+    createSetting('--smtp-url <url>', 'mail invites through smtp://… or smtps://user:password@host'),
+    createSetting('--mail-from <address>', 'the sender of that mail'),
+    createSetting('--team-seats <count>', 'seats in the team plan')
+      .default(teamSeats)
+      .argParser(parseWholeNumber(1, MAX_SEATS)),
+    createSetting('--log-level <level>', 'how much to log').choices(LOG_LEVELS).default(logLevel),
+  ];
+  for (const option of options) command.addOption(option);
+  return addDataOptions(command);
+}
+
+function readLocation({ dataDir, databaseUrl, publicUrl }: DataOptions): Config {
+  return { ...DEFAULT_CONFIG, dataDir, databaseUrl: databaseUrl || null, publicUrl: publicUrl ?? null };
+}
+
+/** Refuses a folder that holds no database, since a mistyped path would otherwise get a new, empty one. */
+export function readDataConfig(options: DataOptions): Config {
+  if (!options.databaseUrl && !existsSync(sqliteFileIn(options.dataDir))) {
+    throw new Error(
+      `There is no database in ${options.dataDir}. Give the server's --data-dir or --database-url.`,
+    );
+  }
+  return readLocation(options);
+}
+
+export function readServerConfig(options: ServerOptions): Config {
+  const { host, port, tlsCert, tlsKey, trustProxy, rigCa, smtpUrl, mailFrom, teamSeats, logLevel } = options;
+  if (!tlsCert !== !tlsKey) throw new Error('Give --tls-cert and --tls-key together.');
+  if (!isLoopback(host) && !tlsCert && !trustProxy) {
+    throw new Error(
+      `Listening on "${host}" would send passwords in the clear. Give --tls-cert and --tls-key, or name the TLS proxy in front with --trust-proxy.`,
+    );
+  }
+  if (smtpUrl && !/^smtps?:\/\//.test(smtpUrl))
+    throw new Error('--smtp-url must start with smtp:// or smtps://.');
+  if (smtpUrl && !(mailFrom && options.publicUrl)) {
+    throw new Error('Mailing links needs --mail-from and --public-url as well as --smtp-url.');
+  }
+
+  return {
+    ...readLocation(options),
+    host,
+    port,
+    webDir: findWebDir(),
+    tls:
+      tlsCert && tlsKey ? { cert: readFileSync(tlsCert, 'utf8'), key: readFileSync(tlsKey, 'utf8') } : null,
+    trustProxy: trustProxy || null,
+    rigHosts: options.rigHosts?.split(/[,\s]+/).filter(Boolean) ?? [],
+    rigCa: rigCa ? readFileSync(rigCa, 'utf8') : null,
+    smtpUrl: smtpUrl || null,
+    mailFrom: mailFrom || null,
+    teamSeats,
+    logLevel,
+  };
+}
+
+function isLoopback(host: string): boolean {
+  return host === 'localhost' || host === '::1' || (isIP(host) === 4 && host.startsWith('127.'));
+}

@@ -1,0 +1,39 @@
+import type { InferType } from 'yup';
+import * as field from '../records/fields';
+
+export const auditQuerySchema = field.shape({
+  /** The part of an action before its dot, such as "choke". */
+  topic: field.id().optional(),
+  memberId: field.id().optional(),
+  wellId: field.id().optional(),
+  from: field.instant('From').optional(),
+  /** Not included. */
+  to: field.instant('To').optional(),
+  /** The `next` of the page before. */
+  cursor: field
+    .text('Cursor', field.MAX_NAME_LENGTH)
+    .matches(/^\d{1,15}:[\w-]+$/, 'The cursor is not one that this server gave.')
+    .optional(),
+});
+export type AuditQuery = InferType<typeof auditQuerySchema>;
+
+export interface AuditEvent {
+  id: string;
+  at: number;
+  /** Null when the server or the command line acted. */
+  memberId: string | null;
+  action: string;
+  wellId: string | null;
+  detail: string;
+}
+
+export interface AuditPage {
+  events: AuditEvent[];
+  next: string | null;
+}
+
+/** "team.roleChanged" as "Team: role changed". */
+export function describeAction(action: string): string {
+  const words = action.replace('.', ': ').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
