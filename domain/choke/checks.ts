@@ -15,6 +15,7 @@ type Sender = Pick<Actor, 'memberId' | 'role'>;
 // ─── Whether the panel can be used ───
 
 export const NOT_AN_OPERATOR = 'Only an MPD operator can send setpoints.';
+export const ANOTHER_PENDING = 'Another command is waiting for the PLC.';
 
 export function findOperatorProblem(facts: Pick<ChokeFacts, 'isArmed' | 'operatorIds'>, sender: Sender): string | null {
   if (!can(sender.role, 'sendSetpoints')) return NOT_AN_OPERATOR;
@@ -54,7 +55,7 @@ export function findBlocker(facts: ChokeFacts, sender: Sender): string | null {
   if (facts.control && facts.control.memberId !== sender.memberId) {
     return `${facts.control.name} has control. Take over to send a setpoint.`;
   }
-  return facts.lastCommand?.state === 'pending' ? 'Another command is waiting for the PLC.' : null;
+  return facts.lastCommand?.state === 'pending' ? ANOTHER_PENDING : null;
 }
 
 // ─── Whether this setpoint can be sent ───
@@ -141,14 +142,4 @@ export function findRefusal(
     ({ confirmation }) => !command.confirmations.includes(confirmation),
   );
   return missed ? `A second confirm is needed. ${missed.message}` : null;
-}
-
-// ─── Afterwards ───
-
-const REACHED_WITHIN_PSI = 10;
-
-/** Within 10 psi, and nearer the new setpoint than the old, so that a small step is not "reached" at once. */
-export function hasReachedSetpoint({ setpointPsi, previousPsi }: Change, sbpPsi: number): boolean {
-  const gapPsi = Math.abs(sbpPsi - setpointPsi);
-  return gapPsi <= REACHED_WITHIN_PSI && gapPsi < Math.abs(sbpPsi - previousPsi);
 }

@@ -1,7 +1,6 @@
 import * as yup from 'yup';
 import type { PlcSettings } from '../choke/plcSettings';
 import type { ChokeStatus, Person } from '../choke/status';
-import type { Actor } from '../permissions';
 import { anyPressure, confirmationsSchema, MAX_OPERATORS, type ChokeCommand, type CommandState } from '../records/choke';
 import * as field from '../records/fields';
 
@@ -53,20 +52,6 @@ export type ChokeServerMessage =
 
 export function toAnswer({ id, wellId, state, reason }: ChokeCommand): ChokeAnswer {
   return { type: state, wellId, commandId: id, reason };
-}
-
-// ─── Between server nodes ───
-
-export interface ChokeEvents {
-  /** From a socket on any node to the node that owns the well. */
-  chokeRequest: { wellId: string; actor: Actor; request: ChokeClientMessage };
-  chokeStatus: { wellId: string; status: ChokeStatus };
-  /** Asks the owner for a status now, because a tablet has just opened the well. */
-  chokeStatusWanted: { wellId: string };
-  chokeNotice: { memberId: string; notice: ChokeNotice };
-  /** Repeated while an operator has a socket open. Control lapses without it. */
-  operatorPresent: { memberId: string };
-  plcChanged: { wellId: string };
 }
 
 // ─── Connecting a PLC ───
