@@ -17,7 +17,10 @@ type Sender = Pick<Actor, 'memberId' | 'role'>;
 export const NOT_AN_OPERATOR = 'Only an MPD operator can send setpoints.';
 export const ANOTHER_PENDING = 'Another command is waiting for the PLC.';
 
-export function findOperatorProblem(facts: Pick<ChokeFacts, 'isArmed' | 'operatorIds'>, sender: Sender): string | null {
+export function findOperatorProblem(
+  facts: Pick<ChokeFacts, 'isArmed' | 'operatorIds'>,
+  sender: Sender,
+): string | null {
   if (!can(sender.role, 'sendSetpoints')) return NOT_AN_OPERATOR;
   if (!facts.isArmed) return 'Choke control is not armed. An engineer or admin arms it under PLC.';
   if (!facts.operatorIds.includes(sender.memberId)) {
@@ -78,7 +81,9 @@ export function findOldValueProblem(activePsi: number | null, previousPsi: numbe
 
 /** A command that timed out counts, since it may have been applied. */
 export function sumRecentChanges(commands: readonly ChokeCommand[], now: number): number {
-  const recent = commands.filter(({ state, sentAt }) => state !== 'rejected' && now - sentAt < RECENT_CHANGE_MS);
+  const recent = commands.filter(
+    ({ state, sentAt }) => state !== 'rejected' && now - sentAt < RECENT_CHANGE_MS,
+  );
   return sum(recent.map(({ setpointPsi, previousPsi }) => Math.abs(setpointPsi - previousPsi)));
 }
 

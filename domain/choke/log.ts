@@ -4,7 +4,10 @@ import { formatNumber } from '../numbers';
 import type { ChokeCommand } from '../records/choke';
 import { formatPsi } from './setpoint';
 
-export function describeChange({ previousPsi, setpointPsi }: Pick<ChokeCommand, 'previousPsi' | 'setpointPsi'>): string {
+export function describeChange({
+  previousPsi,
+  setpointPsi,
+}: Pick<ChokeCommand, 'previousPsi' | 'setpointPsi'>): string {
   return `${formatPsi(previousPsi)} → ${formatPsi(setpointPsi)} psi`;
 }
 

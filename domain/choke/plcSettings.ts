@@ -24,7 +24,13 @@ const MAX_WORD = 65_535;
 
 function defineWhole(min: number, max: number): yup.NumberSchema<number> {
   const message = `Enter a whole number from ${min} to ${max}.`;
-  return yup.number().typeError(message).required(message).integer(message).min(min, message).max(max, message);
+  return yup
+    .number()
+    .typeError(message)
+    .required(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message);
 }
 
 const SCALE_MESSAGE = 'Enter what one count is worth, such as 1 or 0.1.';
@@ -36,15 +42,18 @@ const scale = yup
   .max(1e6, SCALE_MESSAGE);
 const address = defineWhole(0, MAX_WORD);
 const dataType = yup.string().oneOf(DATA_TYPES).required();
-const wordPoint = yup.object({ table: yup.string().oneOf(WORD_TABLES).required(), address });
-const anyPoint = yup.object({ table: yup.string().oneOf(TABLES).required(), address });
+const wordPoint = yup.object({ table: yup.string().oneOf(WORD_TABLES).required(), address }).noUnknown();
+const anyPoint = yup.object({ table: yup.string().oneOf(TABLES).required(), address }).noUnknown();
 
 const registerMapShape = yup.object({
   wordOrder: yup.string().oneOf(WORD_ORDERS).required(),
   /** How both setpoint registers hold a pressure: value = register × scale, in `unit`. */
-  pressure: yup.object({ dataType, scale, unit: yup.string().oneOf(PRESSURE_UNITS).required() }).required(),
+  pressure: yup
+    .object({ dataType, scale, unit: yup.string().oneOf(PRESSURE_UNITS).required() })
+    .noUnknown()
+    .required(),
   /** The only address that is ever written. Always a holding register. */
-  setpoint: yup.object({ address }).required(),
+  setpoint: yup.object({ address }).noUnknown().required(),
   active: wordPoint.required(),
   position: wordPoint.shape({ dataType, scale }).required(),
   remote: anyPoint.shape({ remoteValue: defineWhole(0, MAX_WORD) }).required(),
@@ -117,20 +126,26 @@ function findMapProblem(map: RegisterMap): { field: string; message: string } | 
 
 const HOST_MESSAGE = "Enter the PLC's host name or IP address, without a port.";
 
-export const plcSettingsSchema = yup.object({
-  host: yup
-    .string()
-    .required(HOST_MESSAGE)
-    .max(253, HOST_MESSAGE)
-    .matches(/^([\w.-]+|[\da-f]*:[\da-f]*:[\da-f:.]*)$/i, HOST_MESSAGE),
-  port: defineWhole(1, MAX_WORD),
-  unitId: defineWhole(0, 255),
-  map: registerMapShape.required().test('layout', (map, { path, createError }) => {
-    // yup runs this test even when a field inside the map is missing; that field reports itself.
-    const problem = registerMapShape.isValidSync(map, { strict: true }) ? findMapProblem(map) : null;
-    return !problem || createError({ path: `${path}.${problem.field}`, message: problem.message });
-  }),
-});
+export const plcSettingsSchema = yup
+  .object({
+    host: yup
+      .string()
+      .required(HOST_MESSAGE)
+      .max(253, HOST_MESSAGE)
+      .matches(/^([\w.-]+|[\da-f]*:[\da-f]*:[\da-f:.]*)$/i, HOST_MESSAGE),
+    port: defineWhole(1, MAX_WORD),
+    unitId: defineWhole(0, 255),
+    map: registerMapShape
+      .noUnknown()
+      .required()
+      .test('layout', (map, { path, createError }) => {
+        // yup runs this test even when a field inside the map is missing; that field reports itself.
+        const problem = registerMapShape.isValidSync(map, { strict: true }) ? findMapProblem(map) : null;
+        return !problem || createError({ path: `${path}.${problem.field}`, message: problem.message });
+      }),
+  })
+  .noUnknown()
+  .required();
 
 export type PlcSettings = yup.InferType<typeof plcSettingsSchema>;
 

@@ -18,7 +18,9 @@ export function parseSetpoint(text: string): Parsed<number> {
   }
   // Much of the world writes one thousand five hundred as 1.500.
   if (/^\d+\.\d{3}$/.test(typed)) {
-    return { error: `"${typed}" could mean two things. Enter it with no thousands mark and one decimal at most.` };
+    return {
+      error: `"${typed}" could mean two things. Enter it with no thousands mark and one decimal at most.`,
+    };
   }
   const parsed = parseNumber(typed);
   if (parsed.error === undefined && parsed.value !== roundPsi(parsed.value)) {

@@ -1,7 +1,13 @@
 import * as yup from 'yup';
 import type { PlcSettings } from '../choke/plcSettings';
 import type { ChokeStatus, Person } from '../choke/status';
-import { anyPressure, confirmationsSchema, MAX_OPERATORS, type ChokeCommand, type CommandState } from '../records/choke';
+import {
+  anyPressure,
+  confirmationsSchema,
+  MAX_OPERATORS,
+  type ChokeCommand,
+  type CommandState,
+} from '../records/choke';
 import * as field from '../records/fields';
 
 // ─── Tablet to server ───
@@ -46,9 +52,7 @@ export type ChokeNotice =
   | { type: 'controlTaken'; wellId: string; by: Person };
 
 export type ChokeServerMessage =
-  | ChokeNotice
-  | { type: 'chokeStatus'; status: ChokeStatus }
-  | { type: 'chokeUnconnected'; wellId: string };
+  ChokeNotice | { type: 'chokeStatus'; status: ChokeStatus } | { type: 'chokeUnconnected'; wellId: string };
 
 export function toAnswer({ id, wellId, state, reason }: ChokeCommand): ChokeAnswer {
   return { type: state, wellId, commandId: id, reason };

@@ -18,7 +18,10 @@ export function anyPressure(label: string): yup.NumberSchema<number> {
   return field.number(label, -1e9, 1e9);
 }
 
-export const confirmationsSchema = field.list(field.choice('Confirmation', CONFIRMATIONS), CONFIRMATIONS.length);
+export const confirmationsSchema = field.list(
+  field.choice('Confirmation', CONFIRMATIONS),
+  CONFIRMATIONS.length,
+);
 
 const chokeCommandSchema = field.shape({
   id: field.id(),
@@ -78,7 +81,9 @@ export function operatorListId(wellId: string): string {
 
 /** Until a well's operators are named, every MPD operator counts as one. */
 export function isWellOperator(list: OperatorList | null, member: Pick<Actor, 'memberId' | 'role'>): boolean {
-  return can(member.role, 'sendSetpoints') && (!list?.memberIds.length || list.memberIds.includes(member.memberId));
+  return (
+    can(member.role, 'sendSetpoints') && (!list?.memberIds.length || list.memberIds.includes(member.memberId))
+  );
 }
 
 export const chokeRecords = { chokeCommand, operatorList };

@@ -71,7 +71,11 @@ function serveConnection(device: ModbusDevice, socket: Socket): void {
 }
 
 /** Written from the Modbus specification, so that it shares no code with the client that it stands opposite. */
-export async function startModbusServer(device: ModbusDevice, host: string, port: number): Promise<ModbusServer> {
+export async function startModbusServer(
+  device: ModbusDevice,
+  host: string,
+  port: number,
+): Promise<ModbusServer> {
   const sockets = new Set<Socket>();
   const server = createServer({ noDelay: true }, (socket) => {
     sockets.add(socket);

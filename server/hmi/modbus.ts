@@ -62,7 +62,9 @@ export function openModbusGateway(
       if (isClosed) throw new Error('The gateway was closed while it connected.');
     } catch (cause) {
       socket.destroy();
-      throw new Error(`Nothing answers at ${host}:${port}. Check the address and the rig network.`, { cause });
+      throw new Error(`Nothing answers at ${host}:${port}. Check the address and the rig network.`, {
+        cause,
+      });
     }
     const client = new ModbusRTU();
     await client.linkTCP(socket, { port });
@@ -141,7 +143,9 @@ export function openModbusGateway(
       return { outcome: 'delivered' };
     } catch (error) {
       const refusal = describeRefusal(error);
-      return refusal ? { outcome: 'refused', reason: `The PLC refused it: ${refusal}.` } : { outcome: 'unknown' };
+      return refusal
+        ? { outcome: 'refused', reason: `The PLC refused it: ${refusal}.` }
+        : { outcome: 'unknown' };
     }
   }
 

@@ -29,12 +29,17 @@ export async function listActiveOperators(lookup: Lookup, memberIds: readonly st
   const operators: Person[] = [];
   for (const memberId of memberIds) {
     const member = await lookup.get('member', memberId);
-    if (member?.isActive && can(member.role, 'sendSetpoints')) operators.push({ memberId, name: member.displayName });
+    if (member?.isActive && can(member.role, 'sendSetpoints'))
+      operators.push({ memberId, name: member.displayName });
   }
   return operators;
 }
 
-export async function readAuthority(db: Database, lookup: Lookup, { orgId, wellId }: WellLease): Promise<Authority> {
+export async function readAuthority(
+  db: Database,
+  lookup: Lookup,
+  { orgId, wellId }: WellLease,
+): Promise<Authority> {
   const organization = await lookup.get('organization', orgId);
   const well = await lookup.get('well', wellId);
   const list = await lookup.get('operatorList', operatorListId(wellId));
@@ -52,7 +57,9 @@ export function touchesAuthority({ orgId, changed }: RecordsEvent, lease: WellLe
     orgId === lease.orgId &&
     changed.some(
       ({ entity, id, wellId }) =>
-        ORG_ENTITIES.includes(entity) || id === lease.wellId || (wellId === lease.wellId && WELL_ENTITIES.includes(entity)),
+        ORG_ENTITIES.includes(entity) ||
+        id === lease.wellId ||
+        (wellId === lease.wellId && WELL_ENTITIES.includes(entity)),
     )
   );
 }

@@ -53,7 +53,8 @@ async function claim(desk: Desk, batch: RecordBatch, submission: Submission): Pr
   await requireLease(batch.db, desk.lease);
   if (await batch.cache.find('chokeCommand', draft.id)) {
     const first = await batch.get('chokeCommand', draft.id);
-    const command = first?.wellId === draft.wellId ? first : reject(desk, draft, 'That command id is already used.');
+    const command =
+      first?.wellId === draft.wellId ? first : reject(desk, draft, 'That command id is already used.');
     return { isNew: false, command };
   }
 
@@ -65,9 +66,20 @@ async function claim(desk: Desk, batch: RecordBatch, submission: Submission): Pr
   if (refusal) return { isNew: false, command };
 
   const { sentAt, wellId } = command;
-  const control = facts.control ?? { memberId: actor.memberId, name: sentByName, since: sentAt, takenFrom: null };
+  const control = facts.control ?? {
+    memberId: actor.memberId,
+    name: sentByName,
+    since: sentAt,
+    takenFrom: null,
+  };
   if (!facts.control) await logControl(desk, batch.db, actor.memberId, control);
-  await recordAudit(batch.db, { ...actor, at: sentAt, action: 'choke.sent', wellId, detail: describeChange(command) });
+  await recordAudit(batch.db, {
+    ...actor,
+    at: sentAt,
+    action: 'choke.sent',
+    wellId,
+    detail: describeChange(command),
+  });
   return { isNew: true, command, control, recentChangePsi: facts.recentChangePsi };
 }
 
@@ -101,8 +113,12 @@ async function dispatch(desk: Desk, submission: Submission): Promise<void> {
   try {
     claimed = await writeRecords(ctx, lease.orgId, (batch) => claim(desk, batch, submission));
   } catch (err) {
-    ctx.log.warn({ err, wellId: lease.wellId }, 'A choke command could not be claimed, so it was not written');
-    const sentByName = desk.authority.operators.find(({ memberId }) => memberId === actor.memberId)?.name ?? '';
+    ctx.log.warn(
+      { err, wellId: lease.wellId },
+      'A choke command could not be claimed, so it was not written',
+    );
+    const sentByName =
+      desk.authority.operators.find(({ memberId }) => memberId === actor.memberId)?.name ?? '';
     return recordOutcome(desk, reject(desk, { ...draft, sentByName }, NOT_LOGGED));
   }
 

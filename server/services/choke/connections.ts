@@ -77,14 +77,23 @@ async function changePlc(
   ctx.bus.publish('rigSettings', { wellId, part: 'plc' });
 }
 
-export async function getPlcConnection(ctx: Context, orgId: string, wellId: string): Promise<PlcConnection | null> {
+export async function getPlcConnection(
+  ctx: Context,
+  orgId: string,
+  wellId: string,
+): Promise<PlcConnection | null> {
   await requireWell(ctx.db, orgId, wellId);
   const plc = await findPlc(ctx.db, orgId, wellId);
   return plc && { settings: plc.settings, revision: plc.revision, armedAt: plc.armedAt };
 }
 
 /** Only reads. */
-export async function testPlc(ctx: Context, orgId: string, wellId: string, settings: PlcSettings): Promise<PlcReading> {
+export async function testPlc(
+  ctx: Context,
+  orgId: string,
+  wellId: string,
+  settings: PlcSettings,
+): Promise<PlcReading> {
   await requireWell(ctx.db, orgId, wellId);
   const plc = await locate(ctx, settings);
   await requireUnshared(ctx.db, wellId, plc);
@@ -92,7 +101,12 @@ export async function testPlc(ctx: Context, orgId: string, wellId: string, setti
 }
 
 /** Any change disarms the PLC. Saving the same settings again changes nothing. */
-export async function savePlc(ctx: Context, member: Member, wellId: string, settings: PlcSettings): Promise<PlcConnection> {
+export async function savePlc(
+  ctx: Context,
+  member: Member,
+  wellId: string,
+  settings: PlcSettings,
+): Promise<PlcConnection> {
   const { orgId } = member;
   await requireWell(ctx.db, orgId, wellId);
   const plc = await locate(ctx, settings);
@@ -104,7 +118,13 @@ export async function savePlc(ctx: Context, member: Member, wellId: string, sett
       return null;
     }
     await requireUnshared(db, wellId, plc);
-    const row = { ...saved, settings: JSON.stringify(settings), address: plc.address, port: settings.port, control: null };
+    const row = {
+      ...saved,
+      settings: JSON.stringify(settings),
+      address: plc.address,
+      port: settings.port,
+      control: null,
+    };
     await db
       .insertInto('plcs')
       .values({ wellId, orgId, ...row })
@@ -116,13 +136,22 @@ export async function savePlc(ctx: Context, member: Member, wellId: string, sett
 }
 
 /** Arms the PLC if both setpoint registers show what the rig's panel does. It only reads the PLC. */
-export async function armPlc(ctx: Context, member: Member, wellId: string, request: ArmRequest): Promise<void> {
+export async function armPlc(
+  ctx: Context,
+  member: Member,
+  wellId: string,
+  request: ArmRequest,
+): Promise<void> {
   const { orgId } = member;
   const memberIds = [...new Set(request.operatorIds)];
   async function requireSamePlc(db: Database): Promise<StoredPlc> {
     const plc = await requirePlc(db, orgId, wellId);
     if (plc.revision === request.revision) return plc;
-    throw new HttpError(409, 'plcChanged', "Someone has changed the PLC's settings. Check them, then arm it.");
+    throw new HttpError(
+      409,
+      'plcChanged',
+      "Someone has changed the PLC's settings. Check them, then arm it.",
+    );
   }
 
   const problem = findArmingProblem(await readOnce(ctx, await requireSamePlc(ctx.db)), request.panelPsi);
@@ -132,7 +161,11 @@ export async function armPlc(ctx: Context, member: Member, wellId: string, reque
     await requireSamePlc(batch.db);
     const operators = await listActiveOperators(batch, memberIds);
     if (operators.length === 0 || operators.length < memberIds.length) {
-      throw new HttpError(400, 'invalid', "Only active members with the MPD operator role can be a well's operators.");
+      throw new HttpError(
+        400,
+        'invalid',
+        "Only active members with the MPD operator role can be a well's operators.",
+      );
     }
     await batch.db.updateTable('plcs').set({ armedAt: ctx.now() }).where('wellId', '=', wellId).execute();
     await batch.put('operatorList', { id: operatorListId(wellId), wellId, memberIds });

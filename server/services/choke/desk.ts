@@ -105,13 +105,19 @@ export function followLastCommand(desk: Desk): void {
   if (command !== last.command) recordOutcome(desk, command);
 
   // Once the rig's panel has set another value, nothing that follows is this command's doing.
-  const isOurs = [command.previousPsi, last.write?.psi ?? null].some((ours) => isSamePressure(ours, plc?.activePsi ?? null));
+  const isOurs = [command.previousPsi, last.write?.psi ?? null].some((ours) =>
+    isSamePressure(ours, plc?.activePsi ?? null),
+  );
   if (plc && !isOurs && command.state !== 'pending') last.write = null;
 }
 
 /** Takes up the command that an earlier owner left. It is watched to its end, and never written. */
 export function adoptLastCommand(desk: Desk): void {
-  const command = sortNewestFirst(desk.ledger.listRecent()).find(({ state }) => state !== 'rejected');
+  const [command, ...earlier] = sortNewestFirst(desk.ledger.listRecent()).filter(
+    ({ state }) => state !== 'rejected',
+  );
+  for (const lost of earlier)
+    if (lost.state === 'pending') desk.ledger.record({ ...lost, state: 'timedOut' });
   if (!command) return;
   const psi = desk.link?.fitSetpoint(command.setpointPsi) ?? null;
   desk.last = { command, write: psi === null ? null : { psi, codeBefore: null } };

@@ -25,7 +25,9 @@ export async function openLedger(ctx: Context, lease: WellLease): Promise<Ledger
   const isRecent = ({ state, sentAt }: ChokeCommand): boolean =>
     state === 'pending' || ctx.now() - sentAt <= FOLLOW_UP_MS;
   const stored = sortNewestFirst(await listRecords(ctx.db, orgId, 'chokeCommand', { wellId }));
-  const recent = new Map<string, ChokeCommand>(stored.filter(isRecent).map((command) => [command.id, command]));
+  const recent = new Map<string, ChokeCommand>(
+    stored.filter(isRecent).map((command) => [command.id, command]),
+  );
 
   function remember(command: ChokeCommand): void {
     for (const old of recent.values()) if (!isRecent(old)) recent.delete(old.id);
@@ -49,7 +51,9 @@ export async function openLedger(ctx: Context, lease: WellLease): Promise<Ledger
   }
 
   function flush(): Promise<void> {
-    return takeTurn(save).catch((err: unknown) => ctx.log.warn({ err, wellId }, 'Could not store a choke outcome yet'));
+    return takeTurn(save).catch((err: unknown) =>
+      ctx.log.warn({ err, wellId }, 'Could not store a choke outcome yet'),
+    );
   }
 
   return {

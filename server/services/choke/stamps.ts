@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { STAMP_LIFE_MS } from '@domain/choke/status';
 
-export const TOO_OLD = 'It took too long to reach the PLC, so it was not sent. Check the link and review it again.';
+export const TOO_OLD =
+  'It took too long to reach the PLC, so it was not sent. Check the link and review it again.';
 
 export interface Stamps {
   issue(): string;

@@ -59,7 +59,9 @@ function listen(desk: Desk): (() => void)[] {
     bus.subscribe('chokeRequest', ({ actor, request }) => {
       if (request.wellId !== lease.wellId || actor.orgId !== lease.orgId) return;
       lapseControl(desk);
-      return request.type === 'choke' ? submitCommand(desk, actor, request) : changeControl(desk, actor, request);
+      return request.type === 'choke'
+        ? submitCommand(desk, actor, request)
+        : changeControl(desk, actor, request);
     }),
     bus.subscribe('readings', ({ wellId, readings, isHistory, receivedAt }) => {
       if (wellId !== lease.wellId || isHistory) return;
@@ -71,7 +73,10 @@ function listen(desk: Desk): (() => void)[] {
       if (desk.control && memberIds.includes(desk.control.memberId)) desk.holderSeenAt = ctx.now();
     }),
     bus.subscribe('chokeStatusWanted', ({ wellId }) => wellId === lease.wellId && review(desk, 'always')),
-    bus.subscribe('rigSettings', ({ wellId, part }) => wellId === lease.wellId && part === 'plc' && reloadAuthority(desk)),
+    bus.subscribe(
+      'rigSettings',
+      ({ wellId, part }) => wellId === lease.wellId && part === 'plc' && reloadAuthority(desk),
+    ),
     bus.subscribe('records', (event) => desk.link && touchesAuthority(event, lease) && reloadAuthority(desk)),
     bus.subscribe('resumed', () => reloadAuthority(desk)),
   ];

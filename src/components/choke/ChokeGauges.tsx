@@ -21,7 +21,11 @@ export function ChokeGauges({ positionPct, setpointPsi, sbpPsi, maxPsi }: ChokeG
   const position = positionPct === null ? NO_VALUE : `${formatNumber(positionPct)}%`;
   return (
     <Row gap="lg">
-      <View accessible role="img" aria-label={`Choke position: ${positionPct === null ? 'unknown' : `${position} open`}`}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Choke position: ${positionPct === null ? 'unknown' : `${position} open`}`}
+      >
         <CircularProgress
           size={RING_SIZE}
           width={RING_WIDTH}

@@ -5,7 +5,19 @@ import type { Bottomhole, ChokeStatus } from '@domain/choke/status';
 import { placeInWindow } from '@domain/hydraulics';
 import { formatNumber } from '@domain/numbers';
 import type { Confirmation } from '@domain/records/choke';
-import { Badge, Button, Column, Dialog, Divider, Fact, Icon, Notice, Row, Text, type ButtonProps } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Dialog,
+  Divider,
+  Fact,
+  Icon,
+  Notice,
+  Row,
+  Text,
+  type ButtonProps,
+} from '@/components/ui';
 
 /** Longer than any double tap, so that the tap that opened a step cannot also pass it. */
 const FIRST_PAUSE_MS = 400;
@@ -21,7 +33,13 @@ interface ConfirmSetpointProps {
   onCancel: () => void;
 }
 
-export function ConfirmSetpoint({ wellName, status, change, onSend, onCancel }: ConfirmSetpointProps): ReactElement {
+export function ConfirmSetpoint({
+  wellName,
+  status,
+  change,
+  onSend,
+  onCancel,
+}: ConfirmSetpointProps): ReactElement {
   const [isReviewed, setIsReviewed] = useState(false);
   const cautions = listCautions(status, change);
   const reasons = cautions.map(({ confirmation }) => confirmation);
@@ -104,11 +122,18 @@ function Pressure({ label, psi }: { label: string; psi: number }): ReactElement 
   );
 }
 
-function BottomholeFacts({ bottomhole, setpointPsi }: { bottomhole: Bottomhole | null; setpointPsi: number }): ReactElement {
+function BottomholeFacts({
+  bottomhole,
+  setpointPsi,
+}: {
+  bottomhole: Bottomhole | null;
+  setpointPsi: number;
+}): ReactElement {
   if (!bottomhole) {
     return (
       <Notice tone="warning">
-        The resulting bottomhole pressure is unknown. It needs mud weight, vertical depth, flow in and friction.
+        The resulting bottomhole pressure is unknown. It needs mud weight, vertical depth, flow in and
+        friction.
       </Notice>
     );
   }
@@ -120,7 +145,11 @@ function BottomholeFacts({ bottomhole, setpointPsi }: { bottomhole: Bottomhole |
       <Fact label="Resulting bottomhole pressure" value={`${formatNumber(bhpPsi)} psi`} />
       <Fact
         label="Plan's window"
-        value={window ? `${formatNumber(window.porePsi)}–${formatNumber(window.fracPsi)} psi` : 'None at this depth'}
+        value={
+          window
+            ? `${formatNumber(window.porePsi)}–${formatNumber(window.fracPsi)} psi`
+            : 'None at this depth'
+        }
       />
       {place && (
         <Badge

@@ -27,7 +27,8 @@ export function SetpointEntry({ status, text, onChangeText, onReview }: Setpoint
   const [problem, setProblem] = useState<string | null>(null);
   const previousPsi = status?.plc?.activePsi ?? null;
   const parsed = parseSetpoint(text);
-  const change = previousPsi === null || parsed.value === undefined ? null : { previousPsi, setpointPsi: parsed.value };
+  const change =
+    previousPsi === null || parsed.value === undefined ? null : { previousPsi, setpointPsi: parsed.value };
   const disabled = previousPsi === null;
 
   function edit(next: string): void {
