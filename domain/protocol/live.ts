@@ -5,6 +5,7 @@ import { NO_INPUTS, type LiveLimits, type TypedInputs } from '../hydraulics';
 import { CHANNELS, createReading, type Reading } from '../readings';
 import * as field from '../records/fields';
 import type { MonitoringPause } from '../records/monitoring';
+import type { ChokeClientMessage, ChokeServerMessage } from './choke';
 import type { SyncRow } from './sync';
 
 export const SOCKET_PATH = '/socket';
@@ -49,7 +50,7 @@ export const liveSchemas = {
 type Requests = typeof liveSchemas;
 export type LiveRequest<T extends keyof Requests = keyof Requests> = yup.InferType<Requests[T]>;
 
-export type ClientMessage = yup.InferType<typeof helloSchema> | LiveRequest;
+export type ClientMessage = yup.InferType<typeof helloSchema> | LiveRequest | ChokeClientMessage;
 
 // ─── Server to tablet ───
 
@@ -94,7 +95,7 @@ export type LiveMessage =
   | { type: 'summaries'; wells: WellSummary[] }
   | { type: 'refused'; request: string; wellId: string | null; message: string };
 
-export type ServerMessage = LiveMessage;
+export type ServerMessage = LiveMessage | ChokeServerMessage;
 export type MessageOf<T extends ServerMessage['type']> = ServerMessage & { type: T };
 
 export function slotOf(time: number): number {
