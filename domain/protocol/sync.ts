@@ -17,6 +17,8 @@ export interface Operation {
   /** The server version that the edit started from; 0 for a new record. */
   baseVersion: number;
   createdAt: number;
+  /** The version of the organization's record that the tablet held, which tells whether it knew of a lapse. */
+  orgVersion?: number;
 }
 
 /** The server's copy of a record. */
@@ -50,6 +52,8 @@ export interface PullReply {
   hasMore: boolean;
   /** Why the rows start again from the beginning, when they do. */
   reset: 'roleChanged' | 'restored' | null;
+  /** When the server's data began: at the organization's creation, or its latest restore. */
+  epoch: number;
   serverTime: number;
 }
 

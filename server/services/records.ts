@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { BaseFields, Lookup, RecordRef } from '@domain/records/definition';
 import { findProblems, pickFields } from '@domain/records/decide';
 import { definitionOf, keysOf, type Entity, type Fields, type Stored } from '@domain/records/registry';
@@ -39,7 +38,7 @@ export async function writeRecords<T>(
   const changed = new Map<string, CachedRecord>();
 
   const outcome = await ctx.db.transaction().execute(async (db) => {
-    let seq = await lockSequence(db, orgId);
+    let seq = await lockSequence(db, orgId, ctx.now());
     const cache = createRecordCache(db, orgId);
     const replaced = new Map<string, RecordRef>();
 
@@ -110,10 +109,10 @@ export async function writeRecords<T>(
   return outcome;
 }
 
-async function lockSequence(db: Database, orgId: string): Promise<number> {
+async function lockSequence(db: Database, orgId: string, now: number): Promise<number> {
   const { seq } = await db
     .insertInto('sequences')
-    .values({ orgId, seq: 0, epoch: randomUUID() })
+    .values({ orgId, seq: 0, epoch: now })
     .onConflict((clash) => clash.column('orgId').doUpdateSet({ orgId }))
     .returning('seq')
     .executeTakeFirstOrThrow();

@@ -19,8 +19,8 @@ export interface RecordRow {
 
 export interface RecordTables {
   records: RecordRow;
-  /** A restore starts a new `epoch`, which tells tablets that their cursors are void. */
-  sequences: { orgId: string; seq: number; epoch: string };
+  /** A restore sets `epoch` to its own time, which tells tablets that their cursors are void. */
+  sequences: { orgId: string; seq: number; epoch: number };
   appliedOperations: { orgId: string; id: string; version: number };
   syncLogs: SyncLog & { orgId: string; memberId: string };
 }
@@ -54,7 +54,7 @@ export async function createRecordTables({ schema }: Kysely<unknown>): Promise<v
     .createTable('sequences')
     .addColumn('orgId', 'text', (column) => column.primaryKey())
     .addColumn('seq', 'bigint', (column) => column.notNull())
-    .addColumn('epoch', 'text', (column) => column.notNull())
+    .addColumn('epoch', 'bigint', (column) => column.notNull())
     .execute();
 
   await schema

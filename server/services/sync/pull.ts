@@ -13,7 +13,7 @@ const ROWS_PER_QUERY = 1000;
 const MAX_QUERIES_PER_PAGE = 5;
 
 /** A cursor holds only while the database and the member's role are those that it was made for. */
-const CURSOR = /^([\w-]+)\.(\w+)\.(\d{1,15})$/;
+const CURSOR = /^(\d{1,15})\.(\w+)\.(\d{1,15})$/;
 
 /** A row as one member may see it, or null when they may not know of it. */
 export async function viewSyncRow(row: SyncRow, actor: Actor, lookup: Lookup): Promise<SyncRow | null> {
@@ -88,6 +88,7 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
     cursor: `${epoch}.${actor.role}.${seq}`,
     hasMore: seq < newestSeq,
     reset,
+    epoch,
     serverTime: ctx.now(),
   };
   return `{"rows":[${texts.join(',')}],${JSON.stringify(rest).slice(1)}`;
@@ -95,7 +96,7 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
 
 function readCursor(
   cursor: string,
-  epoch: string,
+  epoch: number,
   newestSeq: number,
   actor: Actor,
 ): { seq: number; reset: PullReply['reset'] } {
@@ -107,7 +108,7 @@ function readCursor(
       'invalid',
       'That is not a cursor from this server. Leave it empty to start over.',
     );
-  if (cursorEpoch !== epoch || Number(seq) > newestSeq) return { seq: 0, reset: 'restored' };
+  if (Number(cursorEpoch) !== epoch || Number(seq) > newestSeq) return { seq: 0, reset: 'restored' };
   if (role !== actor.role) return { seq: 0, reset: 'roleChanged' };
   return { seq: Number(seq), reset: null };
 }

@@ -1,0 +1,2 @@
+/** A device's file system needs no preparing. See the web twin. */
+export async function reserveFiles(): Promise<void> {}

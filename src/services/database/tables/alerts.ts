@@ -1,0 +1,2 @@
+// SEAM
+export const ALERT_TABLES = '';

@@ -1,0 +1,2 @@
+// SEAM
+export const COST_TABLES = '';
