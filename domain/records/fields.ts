@@ -22,6 +22,7 @@ export function id(): yup.StringSchema<string> {
 export function text(label: string, maxLength = MAX_TEXT_LENGTH): yup.StringSchema<string> {
   return yup
     .string()
+    .meta({ label })
     .defined(`${label} is missing.`)
     .typeError(`${label} must be text.`)
     .max(maxLength, `${label} can have at most ${formatNumber(maxLength)} characters.`);
@@ -35,6 +36,7 @@ export function name(label: string, maxLength = MAX_NAME_LENGTH): yup.StringSche
 export function number(label: string, min: number, max: number): yup.NumberSchema<number> {
   return yup
     .number()
+    .meta({ label })
     .required(`${label} is required.`)
     .typeError(`${label} must be a number.`)
     .min(min, min === 0 ? `${label} cannot be negative.` : `${label} must be at least ${min}.`)
@@ -48,18 +50,20 @@ export function depthFt(label: string): yup.NumberSchema<number> {
 /** Whole minor units, such as cents. */
 export function money(label: string): yup.NumberSchema<number> {
   return number(label, 0, MAX_MONEY)
+    .meta({ unit: 'money' })
     .max(MAX_MONEY, `${label} is too large.`)
     .integer(`${label} must be in whole minor units.`);
 }
 
 /** Epoch milliseconds. */
 export function instant(label = 'Time'): yup.NumberSchema<number> {
-  return number(label, 0, MAX_INSTANT).integer();
+  return number(label, 0, MAX_INSTANT).meta({ unit: 'instant' }).integer();
 }
 
 export function date(label: string): yup.StringSchema<string> {
   return yup
     .string()
+    .meta({ label })
     .required(`${label} is required.`)
     .test('date', `${label} must be a real date.`, (value) => !value || isPlainDate(value));
 }
@@ -67,6 +71,7 @@ export function date(label: string): yup.StringSchema<string> {
 export function choice<T extends string>(label: string, values: readonly T[]): yup.StringSchema<T> {
   return yup
     .string<T>()
+    .meta({ label })
     .required(`${label} is required.`)
     .oneOf(values, `${label} must be one of: ${values.join(', ')}.`) as yup.StringSchema<T>;
 }

@@ -28,7 +28,10 @@ export function useLocalQuery<T>(
 }
 
 /** In no particular order. */
-export function useRecords<E extends Entity>(entity: E, filter: RecordFilter = {}): UseQueryResult<Stored<E>[]> {
+export function useRecords<E extends Entity>(
+  entity: E,
+  filter: RecordFilter = {},
+): UseQueryResult<Stored<E>[]> {
   return useLocalQuery([entity, filter], [entity], ({ records }) => records.list(entity, filter));
 }
 
@@ -42,7 +45,8 @@ export function useRecordWriter(): Pick<RecordStore, 'save' | 'saveAll' | 'remov
 }
 
 export function refreshLocalQueries(client: QueryClient, changed: ReadonlySet<Subject>): void {
-  const predicate = ({ meta }: Query): boolean => ((meta?.subjects ?? []) as Subject[]).some((subject) => changed.has(subject));
+  const predicate = ({ meta }: Query): boolean =>
+    ((meta?.subjects ?? []) as Subject[]).some((subject) => changed.has(subject));
   // A first read still under way would be taken for the new one, although it may predate the change.
   void client.cancelQueries({ predicate });
   void client.invalidateQueries({ predicate });

@@ -14,7 +14,9 @@ export async function openLocalDatabase(name: string): Promise<LocalDatabase> {
   await reserveFiles();
   const connection = await openDatabaseAsync(`${name}.db`);
   try {
-    await connection.execAsync('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000');
+    await connection.execAsync(
+      'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000',
+    );
     await migrate(connection);
   } catch (error) {
     await connection.closeAsync();

@@ -61,7 +61,10 @@ export async function loadPayloads(sql: Sql, operationIds: string[]): Promise<Ma
 
 export async function removeWaiting(sql: Sql, operationIds: string[]): Promise<void> {
   if (operationIds.length === 0) return;
-  await sql.run('delete from outbox where id in (select value from json_each(?))', JSON.stringify(operationIds));
+  await sql.run(
+    'delete from outbox where id in (select value from json_each(?))',
+    JSON.stringify(operationIds),
+  );
 }
 
 /** Moves operations, each given as its id and the reason, from the outbox to the "Not applied" list. */
@@ -73,7 +76,10 @@ export async function turnDown(sql: Sql, reasons: [string, string][]): Promise<v
      from json_each(?) cross join outbox on outbox.id = value ->> 0 order by position`,
     JSON.stringify(reasons),
   );
-  await removeWaiting(sql, reasons.map(([id]) => id));
+  await removeWaiting(
+    sql,
+    reasons.map(([id]) => id),
+  );
 }
 
 export async function addNotApplied(sql: Sql, entries: Omit<NotApplied, 'id'>[]): Promise<void> {

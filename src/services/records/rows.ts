@@ -11,7 +11,12 @@ export interface RecordFilter {
   naturalKey?: string;
 }
 
-const FILTER_COLUMNS = { id: 'id', wellId: 'well_id', group: 'group_key', naturalKey: 'natural_key' } as const;
+const FILTER_COLUMNS = {
+  id: 'id',
+  wellId: 'well_id',
+  group: 'group_key',
+  naturalKey: 'natural_key',
+} as const;
 
 export interface LocalRow extends RecordRef {
   version: number;
@@ -29,12 +34,22 @@ export function refKey({ entity, id }: RecordRef): string {
 
 /** Runs a query whose one column, `json`, is JSON text. */
 export async function selectJson<T>(sql: Sql, query: string, ...params: (string | number)[]): Promise<T[]> {
-  const [row] = await sql.all<{ list: string | null }>(`select group_concat(json) as list from (${query})`, ...params);
+  const [row] = await sql.all<{ list: string | null }>(
+    `select group_concat(json) as list from (${query})`,
+    ...params,
+  );
   return JSON.parse(`[${row?.list ?? ''}]`) as T[];
 }
 
-export function selectRecords<E extends Entity>(sql: Sql, entity: E, filter: RecordFilter = {}): Promise<Stored<E>[]> {
-  const given = Object.entries(filter).filter(([, value]) => value !== undefined) as [keyof RecordFilter, string][];
+export function selectRecords<E extends Entity>(
+  sql: Sql,
+  entity: E,
+  filter: RecordFilter = {},
+): Promise<Stored<E>[]> {
+  const given = Object.entries(filter).filter(([, value]) => value !== undefined) as [
+    keyof RecordFilter,
+    string,
+  ][];
   const conditions = given.map(([key]) => ` and ${FILTER_COLUMNS[key]} = ?`).join('');
   const query = `select body as json from records where entity = ?${conditions}`;
   return selectJson(sql, query, entity, ...given.map(([, value]) => value));

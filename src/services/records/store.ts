@@ -53,7 +53,10 @@ export function createRecordStore({ database, actor, createId, now }: StoreOptio
       await alongside?.(sql);
       return written;
     });
-    announce({ subjects: new Set(['sync', ...writes.map(({ entity }) => entity)]), isLocal: writes.length > 0 });
+    announce({
+      subjects: new Set(['sync', ...writes.map(({ entity }) => entity)]),
+      isLocal: writes.length > 0,
+    });
     return records;
   }
 
@@ -65,7 +68,10 @@ export function createRecordStore({ database, actor, createId, now }: StoreOptio
     list: (entity, filter) => selectRecords(database, entity, filter),
     save: async (entity, draft) => (await commit([saving(entity, draft)]))[0] as Stored<typeof entity>,
     async saveAll(writes, removals = []) {
-      await commit([...removals.map(removing), ...writes.map(({ entity, record }) => saving(entity, record))]);
+      await commit([
+        ...removals.map(removing),
+        ...writes.map(({ entity, record }) => saving(entity, record)),
+      ]);
     },
     async remove(entity, id) {
       await commit([removing({ entity, id })]);

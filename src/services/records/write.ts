@@ -25,7 +25,12 @@ export interface LocalWrite extends RecordRef {
 }
 
 /** Checks one write, then stores the record and its outbox operation. Call it inside a transaction. */
-export async function writeLocally(sql: Sql, write: LocalWrite, attempt: Attempt, operationId: string): Promise<AnyRecord | null> {
+export async function writeLocally(
+  sql: Sql,
+  write: LocalWrite,
+  attempt: Attempt,
+  operationId: string,
+): Promise<AnyRecord | null> {
   const { entity, id, draft } = write;
   const { actor, now } = attempt;
   const lookup = createLookup(sql);
@@ -38,7 +43,9 @@ export async function writeLocally(sql: Sql, write: LocalWrite, attempt: Attempt
 
   if (draft) {
     if (draft.version !== undefined && draft.version < foreignVersion) {
-      throw new RecordError([conflict('Someone else changed this while you were editing. Open it again to see their change.')]);
+      throw new RecordError([
+        conflict('Someone else changed this while you were editing. Open it again to see their change.'),
+      ]);
     }
     const decision = await decideSave(entity, draft, before, attempt, lookup);
     if (decision.problems) throw new RecordError(decision.problems);
@@ -50,8 +57,14 @@ export async function writeLocally(sql: Sql, write: LocalWrite, attempt: Attempt
   }
 
   const payload = fields && JSON.stringify(fields);
-  if (payload && payload.length > MAX_RECORD_CHARS) throw new RecordError([invalid('This is larger than 512 kB. Shorten it.')]);
-  const record = fields && { ...fields, version, updatedAt: now, createdBy: before ? before.createdBy : actor.memberId };
+  if (payload && payload.length > MAX_RECORD_CHARS)
+    throw new RecordError([invalid('This is larger than 512 kB. Shorten it.')]);
+  const record = fields && {
+    ...fields,
+    version,
+    updatedAt: now,
+    createdBy: before ? before.createdBy : actor.memberId,
+  };
   const isSample = (record ?? before)?.isSample;
 
   if (isSample && !record) await dropRows(sql, [write]);
@@ -61,7 +74,12 @@ export async function writeLocally(sql: Sql, write: LocalWrite, attempt: Attempt
   await sql.run(
     `insert into outbox (id, entity, record_id, title, payload, created_at, org_version)
      values (?, ?, ?, ?, ?, ?, (select version from records where entity = 'organization'))`,
-    operationId, entity, id, describeRecord(entity, record ?? before), payload, now,
+    operationId,
+    entity,
+    id,
+    describeRecord(entity, record ?? before),
+    payload,
+    now,
   );
   return record;
 }

@@ -26,10 +26,23 @@ export function logRun({ database, tally, createId }: Run, outcome: Outcome): Pr
   const { startedAt, mode, isAutomatic, error } = outcome;
   const { pushed, pulled, conflicts, failed, notes } = tally;
   const unlisted = notes.length - LISTED_NOTES;
-  const lines = [error, ...notes.slice(0, LISTED_NOTES), unlisted > 0 && `And ${countOf(unlisted, 'more change')}.`];
+  const lines = [
+    error,
+    ...notes.slice(0, LISTED_NOTES),
+    unlisted > 0 && `And ${countOf(unlisted, 'more change')}.`,
+  ];
   const isWhole = !error && failed === 0;
   const result = isWhole ? 'ok' : pushed + pulled > 0 ? 'partial' : 'failed';
-  let log: SyncLog = { id: createId(), startedAt, mode, pushed, pulled, conflicts, result, detail: joinLines(lines) };
+  let log: SyncLog = {
+    id: createId(),
+    startedAt,
+    mode,
+    pushed,
+    pulled,
+    conflicts,
+    result,
+    detail: joinLines(lines),
+  };
 
   return database.transaction(async (sql) => {
     const [newest] = await selectJson<SyncLog>(
@@ -37,9 +50,18 @@ export function logRun({ database, tally, createId }: Run, outcome: Outcome): Pr
       'select body as json from sync_logs where is_automatic and rowid = (select max(rowid) from sync_logs)',
     );
     if (newest && isAutomatic && !isWhole && newest.detail === log.detail) return;
-    if (newest && !isAutomatic && mode === 'full' && !error && startedAt - newest.startedAt < JOIN_MS) log = combine(newest, log);
-    await sql.run('replace into sync_logs values (?, ?, ?, 0)', log.id, JSON.stringify(log), Number(isAutomatic));
-    await sql.run('delete from sync_logs where rowid not in (select rowid from sync_logs order by rowid desc limit ?)', KEPT_LOGS);
+    if (newest && !isAutomatic && mode === 'full' && !error && startedAt - newest.startedAt < JOIN_MS)
+      log = combine(newest, log);
+    await sql.run(
+      'replace into sync_logs values (?, ?, ?, 0)',
+      log.id,
+      JSON.stringify(log),
+      Number(isAutomatic),
+    );
+    await sql.run(
+      'delete from sync_logs where rowid not in (select rowid from sync_logs order by rowid desc limit ?)',
+      KEPT_LOGS,
+    );
   });
 }
 

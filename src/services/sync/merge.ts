@@ -4,7 +4,15 @@ import type { Actor } from '@domain/permissions';
 import type { RecordRef } from '@domain/records/definition';
 import { definitionOf, describeRecord, keysOf, type Entity } from '@domain/records/registry';
 import type { Sql } from '../database/queue';
-import { addNotApplied, listWaiting, refOf, removeWaiting, turnDown, type NotApplied, type Waiting } from '../records/outbox';
+import {
+  addNotApplied,
+  listWaiting,
+  refOf,
+  removeWaiting,
+  turnDown,
+  type NotApplied,
+  type Waiting,
+} from '../records/outbox';
 import { dropRows, findRows, putRows, refKey, type HeldRow, type LocalRow } from '../records/rows';
 import type { Tally } from './tally';
 
@@ -32,7 +40,8 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
     const ref = refOf(operation);
     operations.set(operation.id, operation);
     edits.set(refKey(ref), [...(edits.get(refKey(ref)) ?? []), operation]);
-    if (operation.naturalKey && operation.baseVersion === 0) editsByNaturalKey.set(`${ref.entity} ${operation.naturalKey}`, ref);
+    if (operation.naturalKey && operation.baseVersion === 0)
+      editsByNaturalKey.set(`${ref.entity} ${operation.naturalKey}`, ref);
   }
 
   const kept = new Map<string, LocalRow>();
@@ -67,14 +76,21 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
   }
 
   /** Later edits of a record build on its first, so they go with it. */
-  function reject(ref: RecordRef, status: OperationResult['status'], reason: string, row: SyncRow | null): void {
+  function reject(
+    ref: RecordRef,
+    status: OperationResult['status'],
+    reason: string,
+    row: SyncRow | null,
+  ): void {
     const rejected = edits.get(refKey(ref)) ?? [];
     if (!rejected[0]) return;
     edits.delete(refKey(ref));
     for (const { id } of rejected) turnedDown.push([id, reason]);
     if (status === 'conflict') tally.conflicts++;
     else tally.failed += rejected.length;
-    tally.notes.push(`${rejected[0].title}: ${status === 'conflict' ? 'the server overrode your edit' : 'failed'}. ${reason}`);
+    tally.notes.push(
+      `${rejected[0].title}: ${status === 'conflict' ? 'the server overrode your edit' : 'failed'}. ${reason}`,
+    );
     if (row) keep(row, row.version !== held.get(refKey(ref))?.version);
     else dropped.push(ref);
   }
@@ -82,14 +98,23 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
   function countReplacement({ entity, record }: SyncRow): void {
     if (definitionOf(entity).urgent) return;
     tally.conflicts++;
-    tally.notes.push(`${describeRecord(entity, record)}: ${record ? "replaced by the server's newer copy" : 'deleted on the server'}.`);
+    tally.notes.push(
+      `${describeRecord(entity, record)}: ${record ? "replaced by the server's newer copy" : 'deleted on the server'}.`,
+    );
   }
 
   function offerBack({ entity, id, record }: HeldRow, serverCopy: SyncRow['record']): void {
     if (checkWriter(entity, { actor })) return;
     const title = describeRecord(entity, record ?? serverCopy);
     const payload = record && { ...pickFields(entity, record) };
-    lost.push({ entity, recordId: id, title, payload, reason: LOST, createdAt: (record ?? serverCopy)?.updatedAt ?? 0 });
+    lost.push({
+      entity,
+      recordId: id,
+      title,
+      payload,
+      reason: LOST,
+      createdAt: (record ?? serverCopy)?.updatedAt ?? 0,
+    });
     tally.notes.push(`${title}: ${LOST}`);
   }
 

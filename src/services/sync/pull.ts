@@ -40,16 +40,22 @@ export async function pullRecord(run: Run, { entity, id }: RecordRef): Promise<v
 }
 
 async function fetchPage({ api, signal, onReply }: Run, cursor: string): Promise<PullReply> {
-  const { data } = await api.get<PullReply>('/sync/pull', { params: { cursor }, signal, timeout: TIMEOUT_MS });
+  const { data } = await api.get<PullReply>('/sync/pull', {
+    params: { cursor },
+    signal,
+    timeout: TIMEOUT_MS,
+  });
   requireReply(Array.isArray(data?.rows) && typeof data.cursor === 'string');
   onReply(data.serverTime);
   // Passing over such a row would move the cursor beyond it for good.
-  if (!data.rows.every(({ entity }) => isEntity(entity))) throw new Error('The server is newer than this app. Update the app.');
+  if (!data.rows.every(({ entity }) => isEntity(entity)))
+    throw new Error('The server is newer than this app. Update the app.');
   return data;
 }
 
 async function takePage(run: Run, { rows, cursor, reset, epoch }: PullReply): Promise<void> {
-  if (reset === 'restored') run.tally.notes.push('The server was restored from a backup, so everything was pulled again.');
+  if (reset === 'restored')
+    run.tally.notes.push('The server was restored from a backup, so everything was pulled again.');
   await commitMerge(run, rows, {
     async before(sql) {
       if (reset) await dropUnreadable(sql, run.actor.role, reset === 'roleChanged');

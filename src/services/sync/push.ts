@@ -1,4 +1,9 @@
-import { MAX_PUSH_OPERATIONS, type Operation, type OperationResult, type PushReply } from '@domain/protocol/sync';
+import {
+  MAX_PUSH_OPERATIONS,
+  type Operation,
+  type OperationResult,
+  type PushReply,
+} from '@domain/protocol/sync';
 import type { RecordRef } from '@domain/records/definition';
 import { isAxiosError } from 'axios';
 import { listWaiting, loadPayloads, refOf, type Waiting } from '../records/outbox';
@@ -18,7 +23,10 @@ export async function pushOutbox(run: Run): Promise<void> {
 
   for (;;) {
     const waiting = await listWaiting(run.database);
-    const batch = takeBatch(waiting.filter((operation) => !setAside.has(refKey(refOf(operation)))), size);
+    const batch = takeBatch(
+      waiting.filter((operation) => !setAside.has(refKey(refOf(operation)))),
+      size,
+    );
     const [first] = batch;
     if (!first) return;
 
@@ -45,7 +53,9 @@ export async function pushRecord(run: Run, ref: RecordRef): Promise<void> {
     const results = await send(run, [operation]);
     if (results[0]?.status !== 'applied' && operation !== waiting[0]) {
       run.tally.failed++;
-      run.tally.notes.push(`${operation.title}: stays queued, as it may need the changes before it. ${results[0]?.message}`);
+      run.tally.notes.push(
+        `${operation.title}: stays queued, as it may need the changes before it. ${results[0]?.message}`,
+      );
       return;
     }
     await takeResults(run, [operation], results);
@@ -65,14 +75,27 @@ function takeBatch(waiting: Waiting[], size: number): Waiting[] {
   return [...batch.values()];
 }
 
-async function send({ api, database, actor, signal, onReply }: Run, batch: Waiting[]): Promise<OperationResult[]> {
-  const payloads = await loadPayloads(database, batch.map(({ id }) => id));
-  const operations = batch.flatMap(({ id, entity, recordId, op, baseVersion, createdAt, orgVersion }): Operation[] => {
-    const payload = payloads.get(id);
-    return payload === undefined ? [] : [{ id, entity, recordId, op, payload, baseVersion, createdAt, orgVersion }];
-  });
+async function send(
+  { api, database, actor, signal, onReply }: Run,
+  batch: Waiting[],
+): Promise<OperationResult[]> {
+  const payloads = await loadPayloads(
+    database,
+    batch.map(({ id }) => id),
+  );
+  const operations = batch.flatMap(
+    ({ id, entity, recordId, op, baseVersion, createdAt, orgVersion }): Operation[] => {
+      const payload = payloads.get(id);
+      return payload === undefined
+        ? []
+        : [{ id, entity, recordId, op, payload, baseVersion, createdAt, orgVersion }];
+    },
+  );
   const body = { memberId: actor.memberId, operations };
-  const { data } = await api.post<Partial<PushReply> | null>('/sync/push', body, { signal, timeout: TIMEOUT_MS });
+  const { data } = await api.post<Partial<PushReply> | null>('/sync/push', body, {
+    signal,
+    timeout: TIMEOUT_MS,
+  });
   const results = Array.isArray(data?.results) ? data.results : null;
   requireReply(results !== null && operations.every(({ id }, index) => results[index]?.id === id));
   onReply();

@@ -55,7 +55,11 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
   const { database, records, now } = options;
   const listeners = new Set<(status: SyncStatus) => void>();
   const stopping = new AbortController();
-  let status = { ...INITIAL_SYNC_STATUS, waiting: await countWaiting(database), hasPulled: (await readCursor(database)) !== '' };
+  let status = {
+    ...INITIAL_SYNC_STATUS,
+    waiting: await countWaiting(database),
+    hasPulled: (await readCursor(database)) !== '',
+  };
   let queue = Promise.resolve();
   let requested: Promise<void> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -67,7 +71,11 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     for (const listener of listeners) listener(status);
   }
 
-  async function perform(mode: SyncLog['mode'], isAutomatic: boolean, work: (run: Run) => Promise<void>): Promise<void> {
+  async function perform(
+    mode: SyncLog['mode'],
+    isAutomatic: boolean,
+    work: (run: Run) => Promise<void>,
+  ): Promise<void> {
     if (stopping.signal.aborted) return;
     clearTimeout(timer);
     const startedAt = now();
@@ -91,7 +99,13 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     }
     const waiting = await countWaiting(database);
     const hasPulled = status.hasPulled || (await readCursor(database)) !== '';
-    report({ phase: error ? 'offline' : 'online', error, waiting, hasPulled, ...(!error && { syncedAt: now() }) });
+    report({
+      phase: error ? 'offline' : 'online',
+      error,
+      waiting,
+      hasPulled,
+      ...(!error && { syncedAt: now() }),
+    });
     failures = error ? failures + 1 : 0;
     // History that cannot be uploaded now goes with a later run.
     if (!error) await uploadLogs(run).catch(() => {});
@@ -105,7 +119,9 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
   function enqueue(task: () => Promise<void>): Promise<void> {
     queue = queue
       .then(task)
-      .catch((error: Error) => report({ phase: 'offline', error: `This tablet's storage failed: ${error.message}` }))
+      .catch((error: Error) =>
+        report({ phase: 'offline', error: `This tablet's storage failed: ${error.message}` }),
+      )
       .then(waitForNextRun);
     return queue;
   }
@@ -126,18 +142,26 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
 
   const unsubscribe = records.subscribe(({ isLocal }) => {
     if (!isLocal) return;
-    countWaiting(database).then((waiting) => report({ waiting }), () => {});
+    countWaiting(database).then(
+      (waiting) => report({ waiting }),
+      () => {},
+    );
     if (isStarted) void request();
   });
 
   return {
     request,
-    run: (mode) => enqueue(() => perform(mode, false, { push: pushOutbox, pull: pullChanges, full: syncBothWays }[mode])),
+    run: (mode) =>
+      enqueue(() => perform(mode, false, { push: pushOutbox, pull: pullChanges, full: syncBothWays }[mode])),
     runSingle: (direction, ref) =>
-      enqueue(() => perform('single', false, (run) => (direction === 'push' ? pushRecord : pullRecord)(run, ref))),
+      enqueue(() =>
+        perform('single', false, (run) => (direction === 'push' ? pushRecord : pullRecord)(run, ref)),
+      ),
     async receive(received) {
       const rows = received.filter(({ entity }) => isEntity(entity));
-      await commitMerge({ ...options, tally: createTally() }, rows, { take: (merge) => rows.forEach((row) => merge.takeRow(row)) });
+      await commitMerge({ ...options, tally: createTally() }, rows, {
+        take: (merge) => rows.forEach((row) => merge.takeRow(row)),
+      });
     },
     start() {
       isStarted = true;

@@ -1,0 +1,27 @@
+import { Schema } from 'yup';
+import { formatInstant } from '../dates';
+import { formatMoney } from '../money';
+import { definitionOf, type Entity } from './registry';
+
+export interface InputLine {
+  label: string;
+  value: string;
+}
+
+/** What someone typed into a record, field by field, under the labels and in the units of its schema. */
+export function listInputs(entity: Entity, payload: object, currency: string): InputLine[] {
+  return walk(definitionOf(entity).schema, payload, currency);
+}
+
+function walk(schema: unknown, value: unknown, currency: string): InputLine[] {
+  if (!(schema instanceof Schema) || value == null || value === '') return [];
+  const { innerType, fields = {} } = schema as { innerType?: unknown; fields?: Record<string, unknown> };
+  if (Array.isArray(value)) return value.flatMap((item) => walk(innerType, item, currency));
+  if (typeof value === 'object')
+    return Object.entries(value).flatMap(([key, part]) => walk(fields[key], part, currency));
+
+  const { label, unit } = (schema.meta() ?? {}) as { label?: string; unit?: 'money' | 'instant' };
+  if (!label) return [];
+  if (unit === 'money') return [{ label, value: formatMoney(value as number, currency) }];
+  return [{ label, value: unit === 'instant' ? formatInstant(value as number) : String(value) }];
+}

@@ -1,0 +1,4 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// SEAM
+export const liveSlice = createSlice({ name: 'live', initialState: {}, reducers: {} });
