@@ -17,12 +17,14 @@ export const MAX_FOLLOWED_WELLS = 20;
 export const HISTORY_MS = DAY_MS;
 /** Server and tablet compare row counts in slots of this length to find what the tablet lacks. */
 export const SLOT_MS = 30 * MINUTE_MS;
-export const MAX_PAGE_ROWS = 2_000;
+export const MAX_PAGE_ROWS = 1_000;
 
 export const CLOSE_CODES = {
   badMessage: 4400,
   /** The token is wrong, expired or revoked: renew it once, then connect again. */
   unauthorized: 4401,
+  tooManyMessages: 4429,
+  serverFault: 1011,
 } as const;
 
 // ─── Tablet to server ───
@@ -64,6 +66,13 @@ export interface WellSetup {
 
 export const NO_SETUP: WellSetup = { limits: null, inputs: NO_INPUTS, pause: null };
 
+/** The state of the server's link to a well's WITSML store. */
+export interface FeedSource {
+  isConnected: boolean;
+  /** Why the latest poll failed, if it did. */
+  error: string | null;
+}
+
 /** The start of a slot, and the rows in it. */
 export type SlotCount = [slotStart: number, rows: number];
 
@@ -83,12 +92,13 @@ export type LiveMessage =
   /** Records have changed: pull. */
   | { type: 'changed' }
   | { type: 'rows'; rows: SyncRow[] }
-  | { type: 'following'; wellId: string; serverTime: number; feed: FeedState; setup: WellSetup }
+  | { type: 'following'; wellId: string; feed: FeedState; setup: WellSetup; source: FeedSource }
+  | { type: 'source'; wellId: string; source: FeedSource }
   | { type: 'setup'; wellId: string; setup: WellSetup }
   /** Live rows, oldest first, and when the server received them. */
   | { type: 'readings'; wellId: string; receivedAt: number; readings: Reading[] }
-  /** Old rows that the server has just fetched to fill a gap. */
-  | { type: 'backlog'; wellId: string; rows: PackedReading[] }
+  /** The server has filled a gap with old rows: count again. */
+  | { type: 'backlog'; wellId: string }
   | { type: 'historyCounts'; wellId: string; counts: SlotCount[] }
   /** `next` is where the following page starts, or null after the last. */
   | { type: 'history'; wellId: string; from: number; rows: PackedReading[]; next: number | null }

@@ -43,8 +43,8 @@ const monitoringPause: RecordDefinition<MonitoringPause> = {
   async audit({ after, now }, lookup) {
     const well = (await lookup.get('well', after.wellId))?.name;
     return after.until > now + RESUME_SLACK_MS
-      ? { action: 'monitoringPaused', detail: `${well}, until ${toIso(after.until)}: ${after.reason}` }
-      : { action: 'monitoringResumed', detail: `${well}` };
+      ? { action: 'monitoring.paused', detail: `${well}, until ${toIso(after.until)}: ${after.reason}` }
+      : { action: 'monitoring.resumed', detail: `${well}` };
   },
 };
 
@@ -76,7 +76,7 @@ const wellInputs: RecordDefinition<WellInputs> = {
     const well = (await lookup.get('well', after.wellId))?.name;
     const friction = `${formatNumber(after.frictionPsi)} psi at ${formatNumber(after.frictionFlowGpm)} gpm`;
     return {
-      action: 'wellInputsChanged',
+      action: 'monitoring.inputsChanged',
       detail: `${well}: mud ${formatNumber(after.mudWeightPpg, 2)} ppg, TVD ${formatNumber(after.tvdFt)} ft, friction ${friction}`,
     };
   },

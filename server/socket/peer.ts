@@ -11,6 +11,8 @@ export interface Peer {
   send(message: ServerMessage): void;
   /** Sends a message that was encoded once for many peers. */
   sendEncoded(bytes: Buffer): void;
+  /** Closes the socket if it belongs to that session, or to any for null. */
+  revoke(sessionId: string | null): void;
 }
 
 /** How one type of message is checked and answered. */
@@ -29,7 +31,7 @@ export interface SocketPart {
   onOpen?(peer: Peer): void;
   onFollow?(peer: Peer, wellId: string): void;
   onClose?(peer: Peer): void;
-  stop: Stop;
+  stop?: Stop;
 }
 
 /** Ties a handler's message type to its schema. */

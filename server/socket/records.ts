@@ -1,8 +1,9 @@
 import type { SyncRow } from '@domain/protocol/sync';
-import { accessTo, viewRecord } from '@domain/records/visibility';
+import { accessTo } from '@domain/records/visibility';
 import type { RecordsEvent } from '../bus/events';
 import type { Context } from '../context';
 import { createRecordCache } from '../db/recordCache';
+import { viewSyncRow } from '../services/sync/pull';
 import { broadcast, type Audience } from './audience';
 import type { Peer, SocketPart } from './peer';
 
@@ -33,25 +34,22 @@ export function attachRecords(ctx: Context, { byOrg }: Audience): SocketPart {
     for (const peer of peers.filter((peer) => !readsAll(peer))) {
       const rows: SyncRow[] = [];
       for (const row of urgentRows) {
-        const record = row.record && (await viewRecord(row.entity, row.record, peer.actor, lookup));
-        if (record) rows.push({ ...row, record });
+        const visible = await viewSyncRow(row, peer.actor, lookup);
+        if (visible) rows.push(visible);
       }
       if (rows.length > 0) peer.send({ type: 'rows', rows });
     }
   }
 
-  const unsubscribes = [
-    ctx.bus.subscribe('records', async (event) => {
-      noticeChange(event.orgId);
-      if (event.urgentRows.length > 0) await sendUrgentRows(event);
-    }),
-    ctx.bus.subscribe('resumed', () => [...byOrg.keys()].forEach(noticeChange)),
-  ];
+  const unsubscribe = ctx.bus.subscribe('records', async (event) => {
+    noticeChange(event.orgId);
+    if (event.urgentRows.length > 0) await sendUrgentRows(event);
+  });
 
   return {
     handlers: {},
     stop() {
-      for (const unsubscribe of unsubscribes) unsubscribe();
+      unsubscribe();
       notices.forEach((timer) => clearTimeout(timer));
     },
   };
