@@ -1,0 +1,89 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import type { Trace } from '@domain/chart/trace';
+import { judgeFeed, readFreshValue, type FeedState, type Freshness } from '@domain/freshness';
+import { assessDownhole, type Downhole } from '@domain/hydraulics';
+import { NO_SETUP, type WellSetup } from '@domain/protocol/live';
+import { isPaused } from '@domain/records/monitoring';
+import {
+  followWell,
+  getTrace,
+  keepWatching,
+  onFeedChange,
+  UNKNOWN_FEED,
+  type FeedView,
+} from '@/services/feed';
+import { sendNow } from '@/services/socket';
+import { useAppSelector } from '@/store';
+import { useIsSocketOpen, useServerTime } from './socket';
+
+export interface LiveFeed extends Omit<FeedView, 'setup'> {
+  /** The server's time. */
+  now: number;
+  freshness: Freshness;
+  setup: WellSetup;
+  /** False until the limits are known, so that their absence means nothing yet. */
+  hasSetup: boolean;
+  downhole: Downhole;
+  isPaused: boolean;
+  isOnline: boolean;
+}
+
+/** Follows a well while mounted. It renders again every second, since a feed goes stale by doing nothing. */
+export function useFeed(wellId: string): LiveFeed {
+  const view = useAppSelector((state) => state.live.feeds[wellId]) ?? UNKNOWN_FEED;
+  const isOnline = useIsSocketOpen();
+  const now = useServerTime();
+  useEffect(() => followWell(wellId), [wellId]);
+
+  const setup = view.setup ?? NO_SETUP;
+  return {
+    ...view,
+    now,
+    setup,
+    hasSetup: view.setup !== null,
+    freshness: judgeFeed(view.feed, now),
+    downhole: assessDownhole(view.feed, setup, now),
+    isPaused: isPaused(setup.pause, now),
+    isOnline,
+  };
+}
+
+/** The readings of a well that is being followed. */
+export function useTrace(wellId: string): Trace {
+  return useSyncExternalStore(onFeedChange, () => getTrace(wellId));
+}
+
+/** Goes on following the well after the screen has closed, so that a lost link is still noticed. */
+export function useKeepWatching(wellId: string, isWanted: boolean): void {
+  useEffect(() => {
+    if (isWanted) keepWatching(wellId);
+  }, [wellId, isWanted]);
+}
+
+export interface WellGlance {
+  freshness: Freshness;
+  /** The last known hole depth, however old. */
+  depthFt: number | null;
+  /** Null unless fresh. */
+  sbpPsi: number | null;
+}
+
+/** By well id, for the wells that have ever had a reading. Call it once, in the list. */
+export function useWellSummaries(): Record<string, WellGlance | undefined> {
+  const summaries = useAppSelector((state) => state.live.summaries);
+  const isOnline = useIsSocketOpen();
+  const now = useServerTime();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    sendNow({ type: 'watchSummaries', isOn: true });
+    return () => void sendNow({ type: 'watchSummaries', isOn: false });
+  }, [isOnline]);
+
+  const glanceAt = (feed: FeedState): WellGlance => ({
+    freshness: judgeFeed(feed, now),
+    depthFt: feed.latest.depthFt?.value ?? null,
+    sbpPsi: readFreshValue(feed, 'sbpPsi', now),
+  });
+  return Object.fromEntries(Object.entries(summaries).map(([wellId, feed]) => [wellId, glanceAt(feed)]));
+}
