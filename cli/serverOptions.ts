@@ -27,6 +27,7 @@ export interface ServerOptions extends DataOptions {
   smtpUrl?: string;
   mailFrom?: string;
   teamSeats: number;
+  metricsToken?: string;
   logLevel: string;
 }
 
@@ -50,24 +51,36 @@ function parsePublicUrl(text: string): string {
   return url;
 }
 
+export function createPortOption(): Option {
+  return new Option('--port <port>', 'the port to listen on')
+    .env('PORT')
+    .default(DEFAULT_CONFIG.port)
+    .argParser(parseWholeNumber(0, MAX_PORT));
+}
+
+export function createDataDirOption(): Option {
+  return createSetting('--data-dir <folder>', 'holds the SQLite database').default('drillops-data');
+}
+
 /** The options of every command that acts on a server's data. */
 export function addDataOptions(command: Command): Command {
   return command
-    .addOption(createSetting('--data-dir <folder>', 'holds the SQLite database').default('drillops-data'))
-    .addOption(createSetting('--database-url <url>', 'use this PostgreSQL database instead of SQLite'))
+    .addOption(createDataDirOption())
+    .addOption(
+      new Option('--database-url <url>', 'use this PostgreSQL database instead of SQLite').env(
+        'DATABASE_URL',
+      ),
+    )
     .addOption(
       createSetting('--public-url <url>', 'the address that members open').argParser(parsePublicUrl),
     );
 }
 
 export function addServerOptions(command: Command): Command {
-  const { host, port, teamSeats, logLevel } = DEFAULT_CONFIG;
+  const { host, teamSeats, logLevel } = DEFAULT_CONFIG;
   const options = [
     createSetting('--host <address>', 'beyond loopback, needs TLS or --trust-proxy').default(host),
-    new Option('--port <port>', 'the port to listen on')
-      .env('PORT')
-      .default(port)
-      .argParser(parseWholeNumber(0, MAX_PORT)),
+    createPortOption(),
     createSetting('--tls-cert <file>', 'the PEM certificate chain'),
     createSetting('--tls-key <file>', "the certificate's PEM key"),
     createSetting(
@@ -81,6 +94,7 @@ export function addServerOptions(command: Command): Command {
     createSetting('--team-seats <count>', 'seats in the team plan')
       .default(teamSeats)
       .argParser(parseWholeNumber(1, MAX_SEATS)),
+    createSetting('--metrics-token <token>', 'serve /metrics to whoever sends this bearer token'),
     createSetting('--log-level <level>', 'how much to log').choices(LOG_LEVELS).default(logLevel),
   ];
   for (const option of options) command.addOption(option);
@@ -128,6 +142,7 @@ export function readServerConfig(options: ServerOptions): Config {
     smtpUrl: smtpUrl || null,
     mailFrom: mailFrom || null,
     teamSeats,
+    metricsToken: options.metricsToken || null,
     logLevel,
   };
 }

@@ -15,10 +15,7 @@ export async function checkNotLapsed(entity: Entity, actor: Actor, lookup: Looku
 }
 
 /** The server asks this at the push. Work queued before the tablet learned of the lapse still uploads. */
-export function checkQueuedWrite(
-  operation: Operation & { orgVersion?: number },
-  organization: Stored<'organization'>,
-): Problem | null {
+export function checkQueuedWrite(operation: Operation, organization: Stored<'organization'>): Problem | null {
   const { lapsedAt, version } = organization;
   if (lapsedAt === null) return null;
   const wasQueuedUnaware = operation.createdAt < lapsedAt || (operation.orgVersion ?? version) < version;

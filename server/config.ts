@@ -20,6 +20,8 @@ export interface Config {
   mailFrom: string | null;
   /** The seat limit that an organization gets when it starts on the team plan or renews it. */
   teamSeats: number;
+  /** The bearer token for /metrics, which is off without one. */
+  metricsToken: string | null;
   /** True in the demo, whose screens say that the rig is simulated. */
   simulated: boolean;
   logLevel: string;
@@ -39,6 +41,7 @@ export const DEFAULT_CONFIG: Config = {
   smtpUrl: null,
   mailFrom: null,
   teamSeats: 25,
+  metricsToken: null,
   simulated: false,
   logLevel: 'info',
 };

@@ -1,0 +1,42 @@
+import { Redirect, Slot, usePathname } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ErrorState, LoadingState } from '@/components/ui';
+import { useOrganizationWatcher, useSessionRunner, useSessionState } from '@/hooks/session';
+import { restoreSession } from '@/services/auth';
+import { makeStyles } from '@/theme';
+
+const OPEN_PATHS = ['/sign-in', '/setup', '/invite'];
+
+/** Mounts its children, the app's navigator among them, only while a member is signed in, and afresh for each. */
+export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+  useSessionRunner();
+  const state = useSessionState();
+  const styles = useStyles();
+
+  if (state.status === 'signedOut') return <SignedOut />;
+  if (state.status === 'signedIn') {
+    const { memberId, role } = state.session.actor;
+    return <SignedIn key={`${memberId} ${role}`}>{children}</SignedIn>;
+  }
+  return (
+    <View role="main" style={styles.page}>
+      {state.status === 'opening' ? (
+        <LoadingState step="Opening your data" />
+      ) : (
+        <ErrorState title="Your data cannot be opened" error={state.message} onRetry={restoreSession} />
+      )}
+    </View>
+  );
+}
+
+function SignedOut(): ReactElement {
+  return OPEN_PATHS.includes(usePathname()) ? <Slot /> : <Redirect href="/sign-in" />;
+}
+
+function SignedIn({ children }: { children: ReactNode }): ReactNode {
+  useOrganizationWatcher();
+  return children;
+}
+
+const useStyles = makeStyles((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));
