@@ -87,3 +87,10 @@ export function findNearest(series: Series, time: number): Sample | null {
   if (distanceOf(index) > measureGapMs(series, { from: time, to: time }) / 2) return null;
   return { time: times[index]!, value: values[index]! };
 }
+
+/** How far the newest value has moved over a period, or null when there is no sample from back then. */
+export function measureChange(series: Series, overMs: number): number | null {
+  const last = series.times.length - 1;
+  const earlier = last < 0 ? null : findNearest(series, series.times[last]! - overMs);
+  return earlier && earlier.time < series.times[last]! ? series.values[last]! - earlier.value : null;
+}
