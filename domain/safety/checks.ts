@@ -1,0 +1,127 @@
+import { can, type Actor } from '../permissions';
+import { conflict, forbidden, invalid, type Change, type Lookup, type Problem } from '../records/definition';
+import { hashBody, isApprover, KINDS, statementFor, type DocKind } from './body';
+import { explainBlockedSave, listSigners, loadDocument } from './document';
+import { EMPTY_PAD_MESSAGE, hashImage, isSignedImage } from './image';
+import type { Attendee, Revision, SafetyEvent, Signature, SignatureImage } from './parts';
+import { isPadEmpty } from './strokes';
+
+// None of these asks whether the document has since been edited, voided or had the signer removed.
+// An offline tablet cannot know that, and a signature that was honestly given must reach the server.
+
+export const MAX_ATTENDEES = 200;
+
+type Verdict = Promise<Problem | null>;
+
+interface Part {
+  docId: string;
+  wellId: string;
+}
+
+export async function isListed(lookup: Lookup, docId: string, memberId: string): Promise<boolean> {
+  return (await lookup.inGroup('attendee', docId)).some(({ personId }) => personId === memberId);
+}
+
+export function checkWriterOf(kind: DocKind, { role }: Actor): Problem | null {
+  return can(role, KINDS[kind].writtenBy)
+    ? null
+    : forbidden(`Only an HSE officer or an admin can write a ${KINDS[kind].noun}.`);
+}
+
+export async function checkRevision({ after, actor }: Change<Revision>, lookup: Lookup): Verdict {
+  const { body } = after;
+  const doc = await lookup.get('safetyDoc', after.docId);
+  const refusal = await checkAuthor(after, actor, lookup);
+  if (refusal) return refusal;
+  if (doc?.kind !== body.kind) return invalid('A document cannot change its kind.');
+  if (after.bodyHash !== hashBody(body)) return invalid('The hash does not match the text.');
+  const numbers = (await lookup.inGroup('safetyRevision', after.docId)).map(({ number }) => number);
+  if (after.number > Math.max(0, ...numbers) + 1) return invalid('The revision before this one is missing.');
+  if (body.kind === 'permit' && !(await lookup.get('member', body.approverId))) {
+    return invalid('Choose an approver from the team.', 'body.approverId');
+  }
+  return null;
+}
+
+export async function checkAttendee({ after, actor }: Change<Attendee>, lookup: Lookup): Verdict {
+  const refusal = await checkAuthor(after, actor, lookup);
+  if (refusal) return refusal;
+  const isMember = (await lookup.get('member', after.personId)) !== null;
+  if (isMember === after.isGuest) {
+    return invalid(isMember ? 'A member cannot be listed as a guest.' : 'That person is not on the team.');
+  }
+  const listed = await lookup.inGroup('attendee', after.docId);
+  if (listed.length < MAX_ATTENDEES) return null;
+  return invalid(`A document can list at most ${MAX_ATTENDEES} people. Start a second one for the rest.`);
+}
+
+export async function checkImage({ after, actor }: Change<SignatureImage>, lookup: Lookup): Verdict {
+  const mayRead = can(actor.role, 'readAllSafetyDocs') || (await isListed(lookup, after.docId, actor.memberId));
+  if (!mayRead) return forbidden('You can sign only a document that lists you.');
+  if (!(await findKind(after, lookup))) return missingDocument();
+  return isPadEmpty(after.strokes) || !isSignedImage(after.imagePng) ? invalid(EMPTY_PAD_MESSAGE) : null;
+}
+
+export async function checkSignature({ after, actor }: Change<Signature>, lookup: Lookup): Verdict {
+  const isOwn = after.personId === actor.memberId;
+  if (!isOwn && !can(actor.role, 'runMeetings')) return forbidden('Crew can sign only for themselves.');
+  const revision = await lookup.get('safetyRevision', after.revisionId);
+  if (revision?.docId !== after.docId || revision.wellId !== after.wellId) return missingDocument();
+
+  const { body } = revision;
+  if (body.kind === 'permit' && isApprover(body, after.personId)) {
+    if (!isOwn || !can(actor.role, 'signOffPermits')) {
+      return forbidden(`Only ${body.approverName} can sign off this permit, from their own session.`);
+    }
+    if (after.printedName !== body.approverName) return invalid("The printed name is not the approver's.");
+  } else {
+    const attendees = await lookup.inGroup('attendee', after.docId);
+    const isSigner = ({ personId, name }: Attendee): boolean =>
+      personId === after.personId && name === after.printedName;
+    if (!attendees.some(isSigner)) return forbidden(`${after.printedName} is not listed on this document.`);
+  }
+
+  if (after.bodyHash !== revision.bodyHash || after.statement !== statementFor(body, after.personId)) {
+    return invalid('This signature was made for other text. Read the document and sign again.');
+  }
+  const image = await lookup.get('signatureImage', after.imageId);
+  const hasImage =
+    image?.docId === after.docId &&
+    image.createdBy === actor.memberId &&
+    hashImage(image.imagePng) === after.imageHash;
+  return hasImage ? null : invalid('This signature has no image of its own. Sign again on the pad.');
+}
+
+export async function checkEvent({ after, actor }: Change<SafetyEvent>, lookup: Lookup): Verdict {
+  const refusal = await checkAuthor(after, actor, lookup);
+  if (refusal) return refusal;
+  const document = await loadDocument(lookup, after.docId);
+  if (!document) return missingDocument();
+  if (after.action !== 'saved' && after.reason.trim() === '') return invalid('Reason is required.', 'reason');
+  if (after.action === 'removed') {
+    return document.attendees.some(({ id }) => id === after.subjectId) ? null : invalid('That person is not listed.');
+  }
+
+  const revision = document.revisions.find(({ id }) => id === after.subjectId);
+  if (!revision) return missingDocument();
+  const isPermit = document.doc.kind === 'permit';
+  if (after.action === 'closedOut' && !isPermit) return invalid('Only a permit is closed out.');
+  if (after.action !== 'saved') return null;
+  if (isPermit) return invalid("A permit takes effect with its approver's sign-off.");
+  const blocked = explainBlockedSave(listSigners(document, revision).filter(({ removal }) => !removal));
+  return blocked ? conflict(blocked) : null;
+}
+
+async function checkAuthor(part: Part, actor: Actor, lookup: Lookup): Verdict {
+  const kind = await findKind(part, lookup);
+  return kind ? checkWriterOf(kind, actor) : missingDocument();
+}
+
+async function findKind({ docId, wellId }: Part, lookup: Lookup): Promise<DocKind | null> {
+  const doc = await lookup.get('safetyDoc', docId);
+  return doc?.wellId === wellId ? doc.kind : null;
+}
+
+function missingDocument(): Problem {
+  return invalid('Its document or revision does not exist.');
+}

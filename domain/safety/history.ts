@@ -1,0 +1,37 @@
+import type { SafetyDocument } from './document';
+import type { SafetyEvent } from './parts';
+
+export interface HistoryLine {
+  id: string;
+  at: number;
+  text: string;
+}
+
+/** Who wrote, saved, removed, voided and closed out, oldest first. */
+export function listHistory(document: SafetyDocument): HistoryLine[] {
+  const revisions = document.revisions.map(({ id, number, writtenAt, writtenByName }) => ({
+    id,
+    at: writtenAt,
+    text: `${writtenByName} wrote revision ${number}`,
+  }));
+  const events = document.events.map((event) => ({
+    id: event.id,
+    at: event.at,
+    text: `${event.byName} ${describeEvent(document, event)}${event.reason && `: ${event.reason}`}`,
+  }));
+  return [...revisions, ...events].sort((a, b) => a.at - b.at);
+}
+
+function describeEvent({ attendees, revisions }: SafetyDocument, { action, subjectId }: SafetyEvent): string {
+  const isSubject = ({ id }: { id: string }): boolean => id === subjectId;
+  switch (action) {
+    case 'saved':
+      return `saved revision ${revisions.find(isSubject)?.number ?? ''}`;
+    case 'removed':
+      return `removed ${attendees.find(isSubject)?.name ?? 'an attendee'}`;
+    case 'voided':
+      return 'voided the document';
+    case 'closedOut':
+      return 'closed out the permit';
+  }
+}

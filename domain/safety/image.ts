@@ -1,0 +1,83 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import UPNG from 'upng-js';
+import { PAD_HEIGHT, PAD_WIDTH } from './strokes';
+
+/** A strip under the ink names the signature and its text, so that a copied picture gives itself away. */
+export const CAPTION_HEIGHT = 24;
+export const IMAGE_WIDTH = PAD_WIDTH;
+export const IMAGE_HEIGHT = PAD_HEIGHT + CAPTION_HEIGHT;
+
+export const EMPTY_PAD_MESSAGE = 'The pad is empty. Sign with a finger; a tap or a dot is not a signature.';
+
+const MIN_INK_PIXELS = 100;
+const MAX_INK_SHARE = 0.9;
+const INK_BELOW = 160;
+const CHANNELS = 4;
+const PNG_MAGIC_BYTES = 8;
+const CHUNK_FRAME_BYTES = 12;
+const STORED_CHUNKS = 'IHDR sRGB PLTE IDAT IEND';
+
+export function captionImage(signatureId: string, bodyHash: string): string {
+  return `Signature ${signatureId.slice(0, 13)} for text ${bodyHash.slice(0, 16)}`;
+}
+
+export function hashImage(imagePng: string): string {
+  return bytesToHex(sha256(toByteArray(imagePng)));
+}
+
+/**
+ * Tablets capture in full colour at their own pixel density, at up to 100 kB. This redraws a capture at
+ * one size in black and white, which takes about 3 kB. Null when the capture came out blank.
+ */
+export function shrinkCapture(capturePng: string): string | null {
+  const pixels = redraw(toByteArray(capturePng));
+  if (!hasInk(pixels)) return null;
+  return fromByteArray(new Uint8Array(UPNG.encode([pixels.buffer], IMAGE_WIDTH, IMAGE_HEIGHT, 0)));
+}
+
+/** True for a picture that `shrinkCapture` could have made. */
+export function isSignedImage(imagePng: string): boolean {
+  try {
+    const bytes = toByteArray(imagePng);
+    return fromByteArray(bytes) === imagePng && hasStoredLayout(bytes) && hasInk(redraw(bytes));
+  } catch {
+    return false;
+  }
+}
+
+function redraw(png: Uint8Array): Uint8Array<ArrayBuffer> {
+  const image = UPNG.decode(png.slice().buffer);
+  const source = new Uint8Array(UPNG.toRGBA8(image)[0] ?? []);
+  const pixels = new Uint8Array(IMAGE_WIDTH * IMAGE_HEIGHT * CHANNELS).fill(255);
+  for (let y = 0; y < IMAGE_HEIGHT; y++) {
+    const sourceRow = Math.floor(((y + 0.5) * image.height) / IMAGE_HEIGHT) * image.width;
+    for (let x = 0; x < IMAGE_WIDTH; x++) {
+      const from = (sourceRow + Math.floor(((x + 0.5) * image.width) / IMAGE_WIDTH)) * CHANNELS;
+      const isInk = (source[from + 3] ?? 0) > 127 && (source[from + 1] ?? 255) < INK_BELOW;
+      const to = (y * IMAGE_WIDTH + x) * CHANNELS;
+      if (isInk) pixels.fill(0, to, to + 3);
+    }
+  }
+  return pixels;
+}
+
+/** A failed capture is all white, all clear or all black. The caption does not count. */
+function hasInk(pixels: Uint8Array): boolean {
+  const padPixels = PAD_WIDTH * PAD_HEIGHT;
+  let inked = 0;
+  for (let pixel = 0; pixel < padPixels; pixel++) if (pixels[pixel * CHANNELS] === 0) inked++;
+  return inked >= MIN_INK_PIXELS && inked <= padPixels * MAX_INK_SHARE;
+}
+
+/** The decoder trusts a file's size and text chunks, so only our own size and chunks may reach it. */
+function hasStoredLayout(png: Uint8Array): boolean {
+  const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
+  const chunks: string[] = [];
+  for (let at = PNG_MAGIC_BYTES; at < png.length; at += view.getUint32(at) + CHUNK_FRAME_BYTES) {
+    chunks.push(String.fromCharCode(...png.subarray(at + 4, at + 8)));
+  }
+  const [width, height] = [view.getUint32(16), view.getUint32(20)];
+  return chunks.join(' ') === STORED_CHUNKS && width === IMAGE_WIDTH && height === IMAGE_HEIGHT;
+}
