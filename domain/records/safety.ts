@@ -29,6 +29,11 @@ const documentPart = {
   insertOnly: true,
 } as const;
 
+/** Records are only ever added, so their number names one state of a document. */
+export function sealKeyOf(docId: string, recordCount: number): string {
+  return `${docId}:${recordCount}`;
+}
+
 async function findName({ memberId }: Actor, lookup: Lookup): Promise<string> {
   return (await lookup.get('member', memberId))?.displayName ?? memberId;
 }
@@ -132,6 +137,10 @@ const safetySeal: RecordDefinition<parts.SafetySeal> = {
   label: 'Seal',
   schema: parts.safetySealSchema,
   write: 'serverOnly',
+  naturalKey: {
+    of: ({ docId, manifest }) => sealKeyOf(docId, manifest.length),
+    takenMessage: 'The document is already sealed as it stands.',
+  },
 };
 
 export const safetyRecords = {

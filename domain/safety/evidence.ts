@@ -1,6 +1,7 @@
 import { toIso } from '../dates';
+import type { Lookup } from '../records/definition';
 import { exportBody } from './body';
-import { assembleDocument, type SafetyDocument } from './document';
+import { assembleDocument, loadDocument, type SafetyDocument } from './document';
 import { encodeCanonical, hashCanonical } from './hashing';
 import type { ManifestEntry, SafetySeal, SignatureImage } from './parts';
 
@@ -135,7 +136,7 @@ export function coversAll(seal: SafetySeal, { revisions, attendees, signatures, 
 }
 
 /** The document as it stood at this seal. Null while some of its records have yet to reach the tablet. */
-export function exportEvidence(
+function exportEvidence(
   document: SafetyDocument,
   images: readonly SignatureImage[],
   seal: SafetySeal,
@@ -159,6 +160,19 @@ export function exportEvidence(
     ...content,
     seal: { sealedAt: toIso(seal.sealedAt), publicKey, manifest, signature },
   };
+}
+
+/** Null until the document has a seal. */
+export async function loadEvidence(lookup: Lookup, docId: string): Promise<Evidence | null> {
+  const seal = findNewestSeal(await lookup.inGroup('safetySeal', docId));
+  const document = seal && (await loadDocument(lookup, docId));
+  return document && exportEvidence(document, await lookup.inGroup('signatureImage', docId), seal);
+}
+
+export function writeEvidence(evidence: Evidence): string {
+  // Indented for reading, but with each pen point on one line rather than five.
+  const text = JSON.stringify(evidence, null, 2);
+  return `${text.replace(/\[\n\s+(\d+),\n\s+(\d+),\n\s+(\d+)\n\s+\]/g, '[$1, $2, $3]')}\n`;
 }
 
 function sealedIn({ manifest }: SafetySeal): (part: { id: string }) => boolean {
