@@ -1,7 +1,7 @@
 import { can, type Actor } from '../permissions';
 import { conflict, forbidden, invalid, type Change, type Lookup, type Problem } from '../records/definition';
 import { hashBody, isApprover, KINDS, statementFor, type DocKind } from './body';
-import { explainBlockedSave, listSigners, loadDocument } from './document';
+import { canTakeSignature, explainBlockedSave, listSigners, loadDocument } from './document';
 import { EMPTY_PAD_MESSAGE, hashImage, isSignedImage } from './image';
 import type { Attendee, Revision, SafetyEvent, Signature, SignatureImage } from './parts';
 import { isPadEmpty } from './strokes';
@@ -63,23 +63,26 @@ export async function checkImage({ after, actor }: Change<SignatureImage>, looku
 }
 
 export async function checkSignature({ after, actor }: Change<Signature>, lookup: Lookup): Verdict {
-  const isOwn = after.personId === actor.memberId;
-  if (!isOwn && !can(actor.role, 'runMeetings')) return forbidden('Crew can sign only for themselves.');
   const revision = await lookup.get('safetyRevision', after.revisionId);
   if (revision?.docId !== after.docId || revision.wellId !== after.wellId) return missingDocument();
 
   const { body } = revision;
-  if (body.kind === 'permit' && isApprover(body, after.personId)) {
-    if (!isOwn || !can(actor.role, 'signOffPermits')) {
-      return forbidden(`Only ${body.approverName} can sign off this permit, from their own session.`);
-    }
-    if (after.printedName !== body.approverName) return invalid("The printed name is not the approver's.");
-  } else {
-    const attendees = await lookup.inGroup('attendee', after.docId);
-    const isSigner = ({ personId, name }: Attendee): boolean =>
-      personId === after.personId && name === after.printedName;
-    if (!attendees.some(isSigner)) return forbidden(`${after.printedName} is not listed on this document.`);
+  const { personId, printedName } = after;
+  const signsOff = isApprover(body, personId);
+  if (!canTakeSignature(actor, { personId, isApprover: signsOff })) {
+    return forbidden(
+      signsOff
+        ? 'Only its approver can sign off a permit, from their own session.'
+        : 'Crew can sign only for themselves.',
+    );
   }
+  const isNamed =
+    body.kind === 'permit' && signsOff
+      ? printedName === body.approverName
+      : (await lookup.inGroup('attendee', after.docId)).some(
+          (attendee) => attendee.personId === personId && attendee.name === printedName,
+        );
+  if (!isNamed) return forbidden(`${printedName} is not listed on this document.`);
 
   if (after.bodyHash !== revision.bodyHash || after.statement !== statementFor(body, after.personId)) {
     return invalid('This signature was made for other text. Read the document and sign again.');

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../dates';
+import { can, type Actor } from '../permissions';
 import type { Lookup } from '../records/definition';
 import { isApprover } from './body';
 import type { DocParts, EventAction, Person, SafetyEvent, Signature } from './parts';
@@ -114,6 +115,23 @@ export function hasEnded({ progress }: Pick<SafetyDocument, 'progress'>): boolea
 
 export function isReadyToSeal({ progress, signatures }: SafetyDocument): boolean {
   return signatures.length > 0 && (progress === 'saved' || progress === 'approved' || hasEnded({ progress }));
+}
+
+export function describePerson({ isGuest, company, job }: Person): string {
+  return [isGuest ? 'Guest' : 'Member', company, job].filter(Boolean).join(' · ');
+}
+
+/** Staff witness anyone's signature but a permit's sign-off. Crew give only their own. */
+export function canTakeSignature(actor: Actor, signer: Pick<Signer, 'personId' | 'isApprover'>): boolean {
+  const isOwn = signer.personId === actor.memberId;
+  return signer.isApprover ? isOwn && can(actor.role, 'signOffPermits') : isOwn || can(actor.role, 'runMeetings');
+}
+
+/** Who signs after this person: the next one down the list who has yet to, going round to the top. */
+export function findNextSigner(waiting: readonly Signer[], all: readonly Signer[], afterId: string): Signer | null {
+  const start = all.findIndex(({ personId }) => personId === afterId) + 1;
+  const inTurn = [...all.slice(start), ...all.slice(0, start)];
+  return inTurn.find((signer) => signer.personId !== afterId && waiting.includes(signer)) ?? null;
 }
 
 /** The member whose session took a signature, unless it was the signer's own. */

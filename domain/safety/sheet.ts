@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import { KINDS, listParticulars, tabulateHazards } from './body';
 import {
+  describePerson,
   findWitness,
   isClockInDoubt,
   listSigners,
@@ -101,10 +102,6 @@ function renderSigning(signature: StoredSignature, formatTime: FormatTime): stri
   return `${formatTime(signature.signedAt)}
     <small>${witness === null ? 'On their own session' : `Witnessed by ${typed(witness)}`}</small><small>${receipt}</small>
     ${isClockInDoubt(signature) ? `<small class="flag">The tablet's clock was wrong</small>` : ''}`;
-}
-
-export function describePerson({ isGuest, company, job }: Pick<Signer, 'isGuest' | 'company' | 'job'>): string {
-  return [isGuest ? 'Guest' : 'Member', company, job].filter(Boolean).join(' · ');
 }
 
 function describeSeal({ seal, document }: SheetSource, formatTime: FormatTime): string {

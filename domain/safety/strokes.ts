@@ -13,25 +13,15 @@ const FINEST_STEP = 1.5;
 export type Point = [x: number, y: number, elapsedMs: number];
 export type Stroke = Point[];
 
-export interface PadFrame {
-  scale: number;
-  left: number;
-  top: number;
+/** The scale at which the pad fills a view of this size without distortion. */
+export function fitPad(viewWidth: number, viewHeight: number): number {
+  return Math.min(viewWidth / PAD_WIDTH, viewHeight / PAD_HEIGHT);
 }
 
-/** Where the pad sits when it is centred, undistorted, in a view of this size. */
-export function fitPad(viewWidth: number, viewHeight: number): PadFrame {
-  const scale = Math.min(viewWidth / PAD_WIDTH, viewHeight / PAD_HEIGHT);
-  return { scale, left: (viewWidth - PAD_WIDTH * scale) / 2, top: (viewHeight - PAD_HEIGHT * scale) / 2 };
-}
-
-export function toPadPoint(frame: PadFrame, viewX: number, viewY: number, elapsedMs: number): Point {
+/** A finger that slides off the pad draws along its edge. */
+export function toPadPoint(scale: number, viewX: number, viewY: number, elapsedMs: number): Point {
   const clamp = (value: number, max: number): number => Math.min(max, Math.max(0, value));
-  return [
-    clamp((viewX - frame.left) / frame.scale, PAD_WIDTH),
-    clamp((viewY - frame.top) / frame.scale, PAD_HEIGHT),
-    Math.max(0, elapsedMs),
-  ];
+  return [clamp(viewX / scale, PAD_WIDTH), clamp(viewY / scale, PAD_HEIGHT), Math.max(0, elapsedMs)];
 }
 
 /** Taps and dots add no length however many there are, and a wiggle on the spot has no span. */

@@ -1,0 +1,35 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { CAPTION_HEIGHT, IMAGE_HEIGHT, IMAGE_WIDTH } from '@domain/safety/image';
+import { PAD_HEIGHT, PAD_WIDTH, type Stroke, traceStrokes } from '@domain/safety/strokes';
+import { InkPath } from './SignaturePad';
+
+interface SignatureFilmProps {
+  ref: Ref<View>;
+  strokes: readonly Stroke[];
+  caption: string;
+}
+
+/** What is captured as the PNG: the ink at one size, black on white, whatever the screen and theme. */
+export function SignatureFilm({ ref, strokes, caption }: SignatureFilmProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.hideout}>
+      <View ref={ref} collapsable={false} style={styles.film}>
+        <Svg width={PAD_WIDTH} height={PAD_HEIGHT}>
+          <InkPath d={traceStrokes(strokes)} color="black" />
+        </Svg>
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.caption}>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clipped rather than hidden or transparent, either of which would be captured blank.
+  hideout: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', zIndex: -1, pointerEvents: 'none' },
+  film: { width: IMAGE_WIDTH, height: IMAGE_HEIGHT, backgroundColor: 'white' },
+  caption: { height: CAPTION_HEIGHT, fontSize: 15, color: 'black', textAlign: 'center' },
+});
