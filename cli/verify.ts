@@ -22,21 +22,28 @@ export function addVerifyCommand(program: Command): void {
 
 function readKeyOption(text: string): string {
   const digits = parseFingerprint(text);
-  if (digits === null) throw new InvalidArgumentError('Give all 32 digits of the fingerprint that the app shows.');
+  if (digits === null)
+    throw new InvalidArgumentError('Give all 32 digits of the fingerprint that the app shows.');
   return digits;
 }
 
 async function readEvidence(file: string): Promise<Evidence> {
   try {
-    if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20) throw new Error(`It is larger than ${MAX_FILE_MB} MB.`);
+    if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
+      throw new Error(`It is larger than ${MAX_FILE_MB} MB.`);
     return parseEvidence(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
     const cause = makePrintable((error as Error).message).replace(/\.?$/, '.');
-    throw new Error(`Cannot verify ${file}. ${cause} Use the UTF-8 file as the app exported it.`, { cause: error });
+    throw new Error(`Cannot verify ${file}. ${cause} Use the UTF-8 file as the app exported it.`, {
+      cause: error,
+    });
   }
 }
 
-function judgeEvidence(evidence: Evidence, expectedKey: string | null): { isGenuine: boolean; lines: string[] } {
+function judgeEvidence(
+  evidence: Evidence,
+  expectedKey: string | null,
+): { isGenuine: boolean; lines: string[] } {
   const changes = findChanges(evidence, checkSeal);
   if (changes.length > 0) {
     const lines = ['FAILED: this file is not what was sealed.', ...changes.map((change) => `  ${change}`)];

@@ -1,6 +1,14 @@
 import { can, type Actor } from '../permissions';
 import { KINDS } from '../safety/body';
-import { checkAttendee, checkEvent, checkImage, checkRevision, checkSignature, checkWriterOf, isListed } from '../safety/checks';
+import {
+  checkAttendee,
+  checkEvent,
+  checkImage,
+  checkRevision,
+  checkSignature,
+  checkWriterOf,
+  isListed,
+} from '../safety/checks';
 import * as parts from '../safety/parts';
 import type { Lookup, RecordDefinition, RecordRef } from './definition';
 
@@ -103,7 +111,6 @@ const signature: RecordDefinition<parts.Signature> = {
   },
   stamp: async ({ after, actor, now }, lookup) => ({
     ...after,
-    signedInId: actor.memberId,
     signedInName: await findName(actor, lookup),
     receivedAt: now,
   }),
@@ -128,7 +135,10 @@ const safetyEvent: RecordDefinition<parts.SafetyEvent> = {
       after.action === 'removed'
         ? (await lookup.get('attendee', after.subjectId))?.name
         : (await lookup.get('safetyRevision', after.subjectId))?.body.topic;
-    return { action: EVENT_AUDIT_ACTIONS[after.action], detail: [subject, after.reason].filter(Boolean).join(': ') };
+    return {
+      action: EVENT_AUDIT_ACTIONS[after.action],
+      detail: [subject, after.reason].filter(Boolean).join(': '),
+    };
   },
 };
 

@@ -6,11 +6,14 @@ import type { EventAction, Person, Revision } from './parts';
 import type { Stroke } from './strokes';
 import { toPerson } from './summary';
 
-// The records that each thing a person does turns into. Fields that say who was signed in, and when
+// The records that each thing a person does turns into. The signed-in member's name, and when
 // the server received them, are left for the record's stamp.
 
 export interface Moment {
   now: number;
+  clockSkewMs: number | null;
+  /** The member who is signed in. */
+  memberId: string;
   newId(): string;
 }
 
@@ -52,7 +55,7 @@ export function signRevision(
   revision: Revision,
   signer: Person,
   { signatureId, imagePng, strokes }: Ink,
-  moment: Moment & { clockSkewMs: number | null },
+  moment: Moment,
 ): Write[] {
   const image = { ...newPart({ id: revision.docId, wellId: revision.wellId }, moment), imagePng, strokes };
   const signature = {
@@ -69,7 +72,7 @@ export function signRevision(
     signedAt: moment.now,
     clockSkewMs: moment.clockSkewMs,
     receivedAt: moment.now,
-    signedInId: signer.personId,
+    signedInId: moment.memberId,
     signedInName: '',
   };
   return [
@@ -78,7 +81,12 @@ export function signRevision(
   ];
 }
 
-export function removeSigner({ doc }: SafetyDocument, signer: Signer, reason: string, moment: Moment): Write[] {
+export function removeSigner(
+  { doc }: SafetyDocument,
+  signer: Signer,
+  reason: string,
+  moment: Moment,
+): Write[] {
   return signer.attendeeIds.map((attendeeId) => writeEvent(doc, 'removed', attendeeId, reason, moment));
 }
 
@@ -99,7 +107,13 @@ function writeRevision(doc: DocRef, number: number, body: Body, moment: Moment):
   };
 }
 
-function writeEvent(doc: DocRef, action: EventAction, subjectId: string, reason: string, moment: Moment): Write {
+function writeEvent(
+  doc: DocRef,
+  action: EventAction,
+  subjectId: string,
+  reason: string,
+  moment: Moment,
+): Write {
   return {
     entity: 'safetyEvent',
     record: { ...newPart(doc, moment), action, subjectId, reason, at: moment.now, byName: '' },

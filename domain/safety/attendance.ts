@@ -39,7 +39,12 @@ export function listAttendance(
     .filter(({ document, site }) => startsInRange(document.current.body.startsAt, query, site.timeZone))
     .sort((a, b) => a.document.current.body.startsAt - b.document.current.body.startsAt)
     .flatMap(({ document, site }) =>
-      listSigners(document, document.current).map((signer) => ({ document, site, signer, key: foldForSearch(signer.name) })),
+      listSigners(document, document.current).map((signer) => ({
+        document,
+        site,
+        signer,
+        key: foldForSearch(signer.name),
+      })),
     )
     .filter(({ key, signer }) => matches(`${key}\n${foldForSearch(signer.company)}`));
   found.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
@@ -77,5 +82,7 @@ function describeAttendance({ progress, signatures }: SafetyDocument, signer: Si
   if (progress === 'voided') return 'Document void';
   if (signer.removal) return `Removed: ${signer.removal.reason}`;
   if (signer.signature) return 'Signed';
-  return signatures.some(({ personId }) => personId === signer.personId) ? 'Signed earlier text only' : 'Not signed';
+  return signatures.some(({ personId }) => personId === signer.personId)
+    ? 'Signed earlier text only'
+    : 'Not signed';
 }

@@ -28,7 +28,8 @@ export const KINDS: Record<DocKind, KindTerms> = {
     topic: 'Topic',
     leader: 'Leader',
     people: 'Attendees',
-    statement: 'By signing I confirm that I attended, understood the above, and agree to sign electronically.',
+    statement:
+      'By signing I confirm that I attended, understood the above, and agree to sign electronically.',
     writtenBy: 'runMeetings',
   },
   jsa: {
@@ -139,9 +140,16 @@ export function tabulateHazards(body: Body): { headings: string[]; rows: string[
   return body.kind === 'jsa'
     ? {
         headings: ['Steps', 'Hazards', 'Controls'],
-        rows: body.hazards.map(({ step, hazard, control }, index) => [`${index + 1}. ${step}`, hazard, control]),
+        rows: body.hazards.map(({ step, hazard, control }, index) => [
+          `${index + 1}. ${step}`,
+          hazard,
+          control,
+        ]),
       }
-    : { headings: ['Hazards', 'Controls'], rows: body.hazards.map(({ hazard, control }) => [hazard, control]) };
+    : {
+        headings: ['Hazards', 'Controls'],
+        rows: body.hazards.map(({ hazard, control }) => [hazard, control]),
+      };
 }
 
 /** When, where and who, as labelled values. Empty ones are left out. */

@@ -56,13 +56,17 @@ export async function checkAttendee({ after, actor }: Change<Attendee>, lookup: 
 }
 
 export async function checkImage({ after, actor }: Change<SignatureImage>, lookup: Lookup): Verdict {
-  const mayRead = can(actor.role, 'readAllSafetyDocs') || (await isListed(lookup, after.docId, actor.memberId));
+  const mayRead =
+    can(actor.role, 'readAllSafetyDocs') || (await isListed(lookup, after.docId, actor.memberId));
   if (!mayRead) return forbidden('You can sign only a document that lists you.');
   if (!(await findKind(after, lookup))) return missingDocument();
   return isPadEmpty(after.strokes) || !isSignedImage(after.imagePng) ? invalid(EMPTY_PAD_MESSAGE) : null;
 }
 
 export async function checkSignature({ after, actor }: Change<Signature>, lookup: Lookup): Verdict {
+  if (after.signedInId !== actor.memberId) {
+    return forbidden('Only the member whose session took a signature can send it.');
+  }
   const revision = await lookup.get('safetyRevision', after.revisionId);
   if (revision?.docId !== after.docId || revision.wellId !== after.wellId) return missingDocument();
 
@@ -102,7 +106,9 @@ export async function checkEvent({ after, actor }: Change<SafetyEvent>, lookup: 
   if (!document) return missingDocument();
   if (after.action !== 'saved' && after.reason.trim() === '') return invalid('Reason is required.', 'reason');
   if (after.action === 'removed') {
-    return document.attendees.some(({ id }) => id === after.subjectId) ? null : invalid('That person is not listed.');
+    return document.attendees.some(({ id }) => id === after.subjectId)
+      ? null
+      : invalid('That person is not listed.');
   }
 
   const revision = document.revisions.find(({ id }) => id === after.subjectId);

@@ -124,11 +124,17 @@ export function describePerson({ isGuest, company, job }: Person): string {
 /** Staff witness anyone's signature but a permit's sign-off. Crew give only their own. */
 export function canTakeSignature(actor: Actor, signer: Pick<Signer, 'personId' | 'isApprover'>): boolean {
   const isOwn = signer.personId === actor.memberId;
-  return signer.isApprover ? isOwn && can(actor.role, 'signOffPermits') : isOwn || can(actor.role, 'runMeetings');
+  return signer.isApprover
+    ? isOwn && can(actor.role, 'signOffPermits')
+    : isOwn || can(actor.role, 'runMeetings');
 }
 
 /** Who signs after this person: the next one down the list who has yet to, going round to the top. */
-export function findNextSigner(waiting: readonly Signer[], all: readonly Signer[], afterId: string): Signer | null {
+export function findNextSigner(
+  waiting: readonly Signer[],
+  all: readonly Signer[],
+  afterId: string,
+): Signer | null {
   const start = all.findIndex(({ personId }) => personId === afterId) + 1;
   const inTurn = [...all.slice(start), ...all.slice(0, start)];
   return inTurn.find((signer) => signer.personId !== afterId && waiting.includes(signer)) ?? null;

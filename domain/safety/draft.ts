@@ -15,7 +15,12 @@ export function blankRow(kind: DocKind): HazardControl & { step?: string } {
 export function blankBody(kind: DocKind, leader: string, now: number): Body {
   const startsAt = now - (now % MINUTE_MS);
   const common = { kind, topic: '', startsAt, place: '', leader, notes: '', hazards: [blankRow(kind)] };
-  const permit = { permitType: 'hotWork', endsAt: startsAt + USUAL_PERMIT_MS, approverId: '', approverName: '' };
+  const permit = {
+    permitType: 'hotWork',
+    endsAt: startsAt + USUAL_PERMIT_MS,
+    approverId: '',
+    approverName: '',
+  };
   return (kind === 'permit' ? { ...common, ...permit } : common) as Body;
 }
 

@@ -35,7 +35,11 @@ export interface Evidence extends Content {
 
 export type Site = Pick<SafetySeal, 'wellName' | 'timeZone'>;
 
-export function exportContent(document: SafetyDocument, images: readonly SignatureImage[], site: Site): Content {
+export function exportContent(
+  document: SafetyDocument,
+  images: readonly SignatureImage[],
+  site: Site,
+): Content {
   const { doc, current, progress } = document;
   return {
     document: {
@@ -122,7 +126,13 @@ export function describeEntry(section: Section, entry: Entry): ManifestEntry {
 
 /** The bytes that the server's key signs. */
 export function encodeStatement({ sealedAt, publicKey, manifest }: SealedStatement): Uint8Array {
-  return encodeCanonical({ format: EVIDENCE_FORMAT, formatVersion: EVIDENCE_VERSION, sealedAt, publicKey, manifest });
+  return encodeCanonical({
+    format: EVIDENCE_FORMAT,
+    formatVersion: EVIDENCE_VERSION,
+    sealedAt,
+    publicKey,
+    manifest,
+  });
 }
 
 /** Records are only ever added, so the seal that covers the most is the newest. */
@@ -130,7 +140,10 @@ export function findNewestSeal<S extends SafetySeal>(seals: readonly S[]): S | n
   return [...seals].sort((a, b) => b.manifest.length - a.manifest.length)[0] ?? null;
 }
 
-export function coversAll(seal: SafetySeal, { revisions, attendees, signatures, events }: SafetyDocument): boolean {
+export function coversAll(
+  seal: SafetySeal,
+  { revisions, attendees, signatures, events }: SafetyDocument,
+): boolean {
   const isSealed = sealedIn(seal);
   return [...revisions, ...attendees, ...signatures, ...events].every(isSealed);
 }

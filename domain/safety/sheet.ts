@@ -73,12 +73,17 @@ function renderRevision(source: SheetSource, revision: StoredRevision, formatTim
   const signers = listSigners(source.document, revision).filter(
     ({ signature, removal }) => signature ?? (isCurrent && !removal),
   );
-  const particulars = listParticulars(body, formatTime).map(([label, value]) => `<b>${label}:</b> ${typed(value)}`);
+  const particulars = listParticulars(body, formatTime).map(
+    ([label, value]) => `<b>${label}:</b> ${typed(value)}`,
+  );
   const { headings, rows } = tabulateHazards(body);
   const statements = new Set(signers.flatMap(({ signature }) => signature?.statement ?? []));
   const signerRows = signers.map((signer) => renderSigner(source, signer, formatTime));
   return `<h1>${typed(body.topic)}</h1><p>${particulars.join(' · ')}</p><p>${typed(body.notes)}</p>
-    ${renderTable(headings, rows.map((row) => row.map(typed)))}
+    ${renderTable(
+      headings,
+      rows.map((row) => row.map(typed)),
+    )}
     <p><code>Revision ${revision.number} · SHA-256 ${escapeHtml(revision.bodyHash)}</code></p>
     <h2>${KINDS[body.kind].people}</h2>${[...statements].map((statement) => `<p>“${typed(statement)}”</p>`).join('')}
     ${renderTable(['Name', 'Signature', 'Signed'], signerRows)}`;
@@ -98,14 +103,16 @@ function renderSigner({ images }: SheetSource, signer: Signer, formatTime: Forma
 
 function renderSigning(signature: StoredSignature, formatTime: FormatTime): string {
   const witness = findWitness(signature);
-  const receipt = signature.version > 0 ? `Received ${formatTime(signature.receivedAt)}` : 'Not yet sent to the server';
+  const receipt =
+    signature.version > 0 ? `Received ${formatTime(signature.receivedAt)}` : 'Not yet sent to the server';
   return `${formatTime(signature.signedAt)}
     <small>${witness === null ? 'On their own session' : `Witnessed by ${typed(witness)}`}</small><small>${receipt}</small>
     ${isClockInDoubt(signature) ? `<small class="flag">The tablet's clock was wrong</small>` : ''}`;
 }
 
 function describeSeal({ seal, document }: SheetSource, formatTime: FormatTime): string {
-  if (!seal || !coversAll(seal, document)) return 'Not sealed. The server seals a finished document once it has synced.';
+  if (!seal || !coversAll(seal, document))
+    return 'Not sealed. The server seals a finished document once it has synced.';
   return `Sealed ${formatTime(seal.sealedAt)} with key <code>${formatFingerprint(seal.publicKey)}</code>.
     The proof is the evidence file, which <code>drillops verify</code> checks.`;
 }

@@ -41,7 +41,10 @@ export const STARTER_TOPICS: readonly StarterTopic[] = [
     place: 'Rig floor',
     notes: 'Agree how back pressure is held below the annular, and who watches it during the change.',
     hazards: [
-      { hazard: 'Trapped pressure below the element', control: 'Close the annular, bleed off, confirm 0 psi' },
+      {
+        hazard: 'Trapped pressure below the element',
+        control: 'Close the annular, bleed off, confirm 0 psi',
+      },
       { hazard: 'Suspended load over the rotary table', control: 'Tag lines; nobody under the load' },
       { hazard: 'Open rotary and slippery floor', control: 'Barrier the opening; wash down first' },
       { hazard: 'New element leaks', control: 'Confirm latch, test, equalize before opening' },

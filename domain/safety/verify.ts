@@ -31,7 +31,10 @@ const entriesSchema = yup.array(entrySchema).required();
 
 function hex(digits: number): yup.StringSchema {
   const message = `\${path} must be ${digits} lower-case hexadecimal digits`;
-  return yup.string().required().matches(new RegExp(`^[0-9a-f]{${digits}}$`), message);
+  return yup
+    .string()
+    .required()
+    .matches(new RegExp(`^[0-9a-f]{${digits}}$`), message);
 }
 
 const evidenceSchema = yup

@@ -3,7 +3,13 @@ import { sealKeyOf } from '@domain/records/safety';
 import type { Database } from './schema';
 
 /** Each of these records is one entry of a seal's manifest. */
-export const SEALED_ENTITIES: Entity[] = ['safetyDoc', 'safetyRevision', 'attendee', 'signature', 'safetyEvent'];
+export const SEALED_ENTITIES: Entity[] = [
+  'safetyDoc',
+  'safetyRevision',
+  'attendee',
+  'signature',
+  'safetyEvent',
+];
 
 /** Beyond this many ids, reading the organization's index is cheaper than naming them. */
 const MAX_NAMED_RECORDS = 500;
@@ -15,7 +21,10 @@ export interface DocScope {
 }
 
 /** Documents, finished or not, that have no seal for their present records. It reads indexes only. */
-export async function listUnsealed(db: Database, scope?: DocScope): Promise<{ orgId: string; docId: string }[]> {
+export async function listUnsealed(
+  db: Database,
+  scope?: DocScope,
+): Promise<{ orgId: string; docId: string }[]> {
   let records = db.selectFrom('records');
   if (scope) records = records.where('orgId', '=', scope.orgId);
   if (scope && scope.recordIds.length <= MAX_NAMED_RECORDS) {
@@ -35,6 +44,8 @@ export async function listUnsealed(db: Database, scope?: DocScope): Promise<{ or
     .groupBy(['orgId', 'groupKey'])
     .execute();
   return documents.flatMap(({ orgId, groupKey: docId, recordCount }) =>
-    docId === null || sealed.has(`${orgId} ${sealKeyOf(docId, Number(recordCount))}`) ? [] : [{ orgId, docId }],
+    docId === null || sealed.has(`${orgId} ${sealKeyOf(docId, Number(recordCount))}`)
+      ? []
+      : [{ orgId, docId }],
   );
 }

@@ -1,6 +1,6 @@
 import { createPrivateKey, createPublicKey, generateKeyPairSync, sign, verify } from 'node:crypto';
-import type { Database } from '../../db/schema';
-import { loadSecret } from '../../db/secrets';
+import type { Context } from '../../context';
+import { loadSecret } from '../secrets';
 
 export interface SealKey {
   /** The raw Ed25519 public key, in hexadecimal. */
@@ -9,8 +9,8 @@ export interface SealKey {
 }
 
 /** Made on first use and kept in the database, so that every node and every backup has the same one. */
-export async function loadSealKey(db: Database): Promise<SealKey> {
-  const privateKey = createPrivateKey(await loadSecret(db, 'sealKey', generatePem));
+export async function loadSealKey(ctx: Context): Promise<SealKey> {
+  const privateKey = createPrivateKey(await loadSecret(ctx, 'sealKey', generatePem));
   const { x = '' } = createPublicKey(privateKey).export({ format: 'jwk' });
   return {
     publicKey: Buffer.from(x, 'base64url').toString('hex'),

@@ -17,7 +17,7 @@ const SWEEP_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Seals each finished document, and again whenever a record joins it. Every node may run this at once. */
 export async function startSealing(ctx: Context): Promise<Stop> {
-  const key = await loadSealKey(ctx.db);
+  const key = await loadSealKey(ctx);
   let isStopped = false;
   let queue = Promise.resolve();
 
@@ -66,13 +66,20 @@ async function sealDocument(ctx: Context, key: SealKey, orgId: string, docId: st
   });
 }
 
-async function draftSeal(lookup: Lookup, docId: string, key: SealKey, now: number): Promise<SafetySeal | null> {
+async function draftSeal(
+  lookup: Lookup,
+  docId: string,
+  key: SealKey,
+  now: number,
+): Promise<SafetySeal | null> {
   const document = await loadDocument(lookup, docId);
   const well = document && (await lookup.get('well', document.doc.wellId));
   if (!document || !well || !isReadyToSeal(document)) return null;
 
   const site = { wellName: well.name, timeZone: well.timeZone };
-  const manifest = buildManifest(exportContent(document, await lookup.inGroup('signatureImage', docId), site));
+  const manifest = buildManifest(
+    exportContent(document, await lookup.inGroup('signatureImage', docId), site),
+  );
   if (await lookup.withKey('safetySeal', sealKeyOf(docId, manifest.length))) return null;
 
   const { publicKey } = key;

@@ -6,14 +6,31 @@ import { KINDS } from '@domain/safety/body';
 import type { SafetyDocument } from '@domain/safety/document';
 import { type Person, personFields } from '@domain/safety/parts';
 import { createMatcher, foldForSearch } from '@domain/safety/summary';
-import { Button, Chip, Column, Dialog, FieldRow, Form, Input, Row, SectionLabel, SubmitButton, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  Column,
+  Dialog,
+  FieldRow,
+  Form,
+  Input,
+  Row,
+  SectionLabel,
+  SubmitButton,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { usePeopleToInvite, useSafetyWriter } from '@/hooks/safety';
 import { createId } from '@/services/ids';
 
 /** More than this are found by searching. */
 const MAX_CHOICES = 30;
 const NO_GUEST = { name: '', company: '', job: '' };
-const guestSchema = yup.object({ name: personFields.name, company: personFields.company, job: personFields.job });
+const guestSchema = yup.object({
+  name: personFields.name,
+  company: personFields.company,
+  job: personFields.job,
+});
 
 type GuestFields = typeof NO_GUEST;
 
@@ -34,7 +51,9 @@ export function AddPeopleDialog({ document, guestsOnly, onClose }: AddPeopleDial
   const isPicked = ({ personId }: Person): boolean => picked.some((person) => person.personId === personId);
 
   function toggle(person: Person): void {
-    setPicked(isPicked(person) ? picked.filter(({ personId }) => personId !== person.personId) : [...picked, person]);
+    setPicked(
+      isPicked(person) ? picked.filter(({ personId }) => personId !== person.personId) : [...picked, person],
+    );
   }
 
   function keepGuest(fields: GuestFields): void {
@@ -63,7 +82,13 @@ export function AddPeopleDialog({ document, guestsOnly, onClose }: AddPeopleDial
           </>
         );
         return (
-          <Dialog wide visible title={`Who signs this ${KINDS[document.doc.kind].noun}?`} onDismiss={onClose} actions={actions}>
+          <Dialog
+            wide
+            visible
+            title={`Who signs this ${KINDS[document.doc.kind].noun}?`}
+            onDismiss={onClose}
+            actions={actions}
+          >
             {!guestsOnly && (
               <>
                 {lastCrew.length > 0 && (
@@ -132,7 +157,9 @@ function Choices({ title, people, query, isPicked, onToggle }: ChoicesProps): Re
           />
         ))}
       </Row>
-      {found.length > shown.length && <Text variant="caption">Search to find the other {found.length - shown.length}.</Text>}
+      {found.length > shown.length && (
+        <Text variant="caption">Search to find the other {found.length - shown.length}.</Text>
+      )}
     </Column>
   );
 }

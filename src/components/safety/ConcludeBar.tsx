@@ -29,7 +29,12 @@ function Save({ document }: { document: SafetyDocument }): ReactElement {
         busy={save.isPending}
         onPress={save.mutate}
       />
-      <Text variant="caption" align="center" color={save.isError ? 'criticalText' : 'secondary'} aria-live="polite">
+      <Text
+        variant="caption"
+        align="center"
+        color={save.isError ? 'criticalText' : 'secondary'}
+        aria-live="polite"
+      >
         {save.isError ? describeError(save.error) : (blocked ?? 'Everyone has signed.')}
       </Text>
     </Column>

@@ -52,7 +52,9 @@ function StarterTopics(): ReactElement {
   // Whatever the leader typed stays. Only blanks and another starter's words are replaced.
   function apply(starter: StarterTopic): void {
     const keepTyped = (key: 'topic' | 'place' | 'notes'): string =>
-      values[key].trim() === '' || STARTER_TOPICS.some((other) => other[key] === values[key]) ? starter[key] : values[key];
+      values[key].trim() === '' || STARTER_TOPICS.some((other) => other[key] === values[key])
+        ? starter[key]
+        : values[key];
     const stock = [blankRow('meeting'), ...STARTER_TOPICS.flatMap(({ hazards }) => hazards)];
     const typedRows = values.hazards.filter(
       (row) => !stock.some(({ hazard, control }) => hazard === row.hazard && control === row.control),
@@ -66,7 +68,12 @@ function StarterTopics(): ReactElement {
       <SectionLabel>Start from a topic</SectionLabel>
       <Row wrap gap="sm">
         {STARTER_TOPICS.map((starter) => (
-          <Chip key={starter.label} label={starter.label} selected={values.notes === starter.notes} onPress={() => apply(starter)} />
+          <Chip
+            key={starter.label}
+            label={starter.label}
+            selected={values.notes === starter.notes}
+            onPress={() => apply(starter)}
+          />
         ))}
       </Row>
     </Column>
@@ -87,7 +94,9 @@ function PermitFields(): ReactElement {
       </FieldRow>
       <SelectField name="approverId" label="Approver" options={approvers} />
       {members && approvers.length === 0 && (
-        <Notice tone="warning">Nobody on the team can sign off permits. Ask an admin to give someone the Approver role.</Notice>
+        <Notice tone="warning">
+          Nobody on the team can sign off permits. Ask an admin to give someone the Approver role.
+        </Notice>
       )}
     </>
   );
@@ -114,14 +123,24 @@ function HazardRows(): ReactElement {
                 </Column>
                 <Column gap="none">
                   {isJsa && index > 0 && (
-                    <IconButton icon="arrow-up" label={`Move step ${index + 1} up`} onPress={() => swap(index, index - 1)} />
+                    <IconButton
+                      icon="arrow-up"
+                      label={`Move step ${index + 1} up`}
+                      onPress={() => swap(index, index - 1)}
+                    />
                   )}
-                  <IconButton icon="trash-can-outline" label={`Remove ${noun} ${index + 1}`} onPress={() => remove(index)} />
+                  <IconButton
+                    icon="trash-can-outline"
+                    label={`Remove ${noun} ${index + 1}`}
+                    onPress={() => remove(index)}
+                  />
                 </Column>
               </Row>
             </Card>
           ))}
-          {submitCount > 0 && typeof errors.hazards === 'string' && <Text color="criticalText">{errors.hazards}</Text>}
+          {submitCount > 0 && typeof errors.hazards === 'string' && (
+            <Text color="criticalText">{errors.hazards}</Text>
+          )}
           <Button
             kind="tint"
             icon="plus"

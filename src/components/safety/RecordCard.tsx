@@ -13,7 +13,10 @@ import { shareEvidence, shareSheet } from '@/services/safety/exports';
 export function RecordCard({ document }: { document: SafetyDocument }): ReactElement {
   const docId = document.doc.id;
   const seal = findNewestSeal(useRecords('safetySeal', { group: docId }).data ?? []);
-  const share = useMutation({ mutationFn: (send: typeof shareSheet) => send(docId), networkMode: 'always' });
+  const share = useMutation({
+    mutationFn: (send: typeof shareSheet) => send(document),
+    networkMode: 'always',
+  });
   const isSending = (send: typeof shareSheet): boolean => share.isPending && share.variables === send;
 
   return (
@@ -31,7 +34,13 @@ export function RecordCard({ document }: { document: SafetyDocument }): ReactEle
         </Notice>
       )}
       <Row wrap gap="sm">
-        <Button kind="slate" icon="file-pdf-box" label="Sign-in sheet (PDF)" busy={isSending(shareSheet)} onPress={() => share.mutate(shareSheet)} />
+        <Button
+          kind="slate"
+          icon="file-pdf-box"
+          label="Sign-in sheet (PDF)"
+          busy={isSending(shareSheet)}
+          onPress={() => share.mutate(shareSheet)}
+        />
         <Button
           kind="tint"
           icon="file-certificate-outline"

@@ -29,7 +29,14 @@ export function SignatureFilm({ ref, strokes, caption }: SignatureFilmProps): Re
 
 const styles = StyleSheet.create({
   // Clipped rather than hidden or transparent, either of which would be captured blank.
-  hideout: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', zIndex: -1, pointerEvents: 'none' },
+  hideout: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    zIndex: -1,
+    pointerEvents: 'none',
+  },
   film: { width: IMAGE_WIDTH, height: IMAGE_HEIGHT, backgroundColor: 'white' },
   caption: { height: CAPTION_HEIGHT, fontSize: 15, color: 'black', textAlign: 'center' },
 });

@@ -27,7 +27,14 @@ interface SignaturePadProps {
   fill: boolean;
 }
 
-export function SignaturePad({ label, strokes, onBegin, onStroke, disabled, fill }: SignaturePadProps): ReactElement {
+export function SignaturePad({
+  label,
+  strokes,
+  onBegin,
+  onStroke,
+  disabled,
+  fill,
+}: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [scale, setScale] = useState(1);
@@ -92,7 +99,16 @@ export function SignaturePad({ label, strokes, onBegin, onStroke, disabled, fill
 }
 
 export function InkPath({ d, color }: { d: string; color: string }): ReactElement {
-  return <Path d={d} fill="none" stroke={color} strokeWidth={PEN_WIDTH} strokeLinecap="round" strokeLinejoin="round" />;
+  return (
+    <Path
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={PEN_WIDTH}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 }
 
 interface Pen {

@@ -17,7 +17,12 @@ export function SignerRow({ signer, isSelected, isSigning, onPress }: SignerRowP
   const waiting = isSigning ? 'Signing' : 'To sign';
   const state = removal ? 'Removed' : signature ? `Signed at ${formatClock(signature.signedAt)}` : waiting;
   return (
-    <Card selected={isSelected} onPress={onPress} accessibilityLabel={`${name}, ${state}`} style={styles.card}>
+    <Card
+      selected={isSelected}
+      onPress={onPress}
+      accessibilityLabel={`${name}, ${state}`}
+      style={styles.card}
+    >
       <Row>
         <Column grow gap="none">
           <Text variant="strong" numberOfLines={2} color={removal ? 'secondary' : 'text'}>

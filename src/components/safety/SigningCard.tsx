@@ -55,7 +55,11 @@ export function SigningCard(props: SigningCardProps): ReactElement {
     }
   }
 
-  const confirmLabel = signer.isApprover ? 'Sign off permit' : props.isLast ? 'Confirm signature' : 'Confirm and pass on';
+  const confirmLabel = signer.isApprover
+    ? 'Sign off permit'
+    : props.isLast
+      ? 'Confirm signature'
+      : 'Confirm and pass on';
   return (
     <Card style={twoPane && styles.fill}>
       <SignatureFilm ref={film} strokes={strokes} caption={captionImage(signatureId, revision.bodyHash)} />
@@ -82,7 +86,14 @@ export function SigningCard(props: SigningCardProps): ReactElement {
         fill={twoPane}
       />
       <Row>
-        <Button large kind="tint" label="Clear" disabled={isBusy} onPress={() => setStrokes([])} style={styles.clear} />
+        <Button
+          large
+          kind="tint"
+          label="Clear"
+          disabled={isBusy}
+          onPress={() => setStrokes([])}
+          style={styles.clear}
+        />
         <Button large label={confirmLabel} busy={isBusy} onPress={confirm} style={styles.confirm} />
       </Row>
       {failure !== null && (

@@ -13,7 +13,8 @@ import {
 } from '@domain/safety/document';
 import { acceptsSignatures, stageAt, summarizeDocument } from '@domain/safety/summary';
 import { Button, Card, Column, IconButton, Row, SectionLabel, Text, useLayout } from '@/components/ui';
-import { useSafetyAccess, useSafetyClock, useSafetyWriter } from '@/hooks/safety';
+import { useSafetyClock, useSafetyWriter } from '@/hooks/safety';
+import { useReadOnly, useSession } from '@/hooks/session';
 import { space } from '@/theme';
 import { AddPeopleDialog } from './AddPeopleDialog';
 import { ConcludeBar } from './ConcludeBar';
@@ -38,9 +39,15 @@ interface SigningDeskProps {
 }
 
 /** One tree for every screen size, so that turning the tablet keeps the ink on the pad. */
-export function SigningDesk({ document, isPassedRound = false, children, passButton }: SigningDeskProps): ReactElement {
+export function SigningDesk({
+  document,
+  isPassedRound = false,
+  children,
+  passButton,
+}: SigningDeskProps): ReactElement {
   const { twoPane } = useLayout();
-  const { actor, isReadOnly } = useSafetyAccess();
+  const { actor } = useSession();
+  const isReadOnly = useReadOnly();
   const now = useSafetyClock();
   const write = useSafetyWriter();
   const { doc, current, signers, removed } = document;
@@ -60,9 +67,17 @@ export function SigningDesk({ document, isPassedRound = false, children, passBut
   const selected = everyone.find(({ personId }) => personId === chosenId) ?? own ?? waiting[0] ?? null;
   const signing = selected && waiting.includes(selected) ? selected : null;
 
-  const removeButton = mayManage && !isPassedRound && selected && !selected.isApprover && !selected.removal && (
-    <IconButton icon="account-remove-outline" label={`Remove ${selected.name}`} onPress={() => setLeaving(selected)} />
-  );
+  const removeButton = mayManage &&
+    !isPassedRound &&
+    selected &&
+    !selected.isApprover &&
+    !selected.removal && (
+      <IconButton
+        icon="account-remove-outline"
+        label={`Remove ${selected.name}`}
+        onPress={() => setLeaving(selected)}
+      />
+    );
 
   return (
     <ScrollView scrollEnabled={!twoPane} contentContainerStyle={[styles.desk, twoPane && styles.twoPanes]}>
@@ -88,17 +103,26 @@ export function SigningDesk({ document, isPassedRound = false, children, passBut
               isLast={waiting.length === 1}
               aside={removeButton}
               onBegin={setChosenId}
-              onSigned={() => setChosenId(findNextSigner(waiting, signers, signing.personId)?.personId ?? null)}
+              onSigned={() =>
+                setChosenId(findNextSigner(waiting, signers, signing.personId)?.personId ?? null)
+              }
             />
           </Column>
         )}
       </Column>
 
       <Column gap="sm" style={twoPane && styles.list}>
-        <SectionLabel aside={<Text variant="strong">{`${summary.signedCount} of ${signers.length} signed`}</Text>}>
+        <SectionLabel
+          aside={<Text variant="strong">{`${summary.signedCount} of ${signers.length} signed`}</Text>}
+        >
           {terms.people}
         </SectionLabel>
-        <ScrollView scrollEnabled={twoPane} persistentScrollbar style={styles.rows} contentContainerStyle={styles.rowStack}>
+        <ScrollView
+          scrollEnabled={twoPane}
+          persistentScrollbar
+          style={styles.rows}
+          contentContainerStyle={styles.rowStack}
+        >
           {everyone.length === 0 && (
             <Card>
               <Text color="secondary">Nobody is listed yet. Add the people who will sign.</Text>
@@ -131,7 +155,9 @@ export function SigningDesk({ document, isPassedRound = false, children, passBut
         {mayManage && !isPassedRound && <ConcludeBar document={document} />}
       </Column>
 
-      {isAdding && <AddPeopleDialog document={document} guestsOnly={isPassedRound} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <AddPeopleDialog document={document} guestsOnly={isPassedRound} onClose={() => setAdding(false)} />
+      )}
       {leaving && (
         <ReasonDialog
           title={`Remove ${leaving.name}?`}

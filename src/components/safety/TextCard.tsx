@@ -25,17 +25,31 @@ export function TextCard({ document, stage, showsRevisions }: TextCardProps): Re
     </Row>
   );
   return (
-    <Card hero stripe={stage === 'draft' ? 'info' : STAGE_LOOKS[stage].tone} title={current.body.topic} aside={badges}>
+    <Card
+      hero
+      stripe={stage === 'draft' ? 'info' : STAGE_LOOKS[stage].tone}
+      title={current.body.topic}
+      aside={badges}
+    >
       {ending && (
-        <Notice title={`${ending.action === 'voided' ? 'Voided' : 'Closed out'} by ${ending.byName}`}>{ending.reason}</Notice>
+        <Notice title={`${ending.action === 'voided' ? 'Voided' : 'Closed out'} by ${ending.byName}`}>
+          {ending.reason}
+        </Notice>
       )}
       {stage === 'expired' && (
-        <Notice tone="critical">This permit has expired. Stop the work, then extend it or close it out.</Notice>
+        <Notice tone="critical">
+          This permit has expired. Stop the work, then extend it or close it out.
+        </Notice>
       )}
       <DocumentText body={current.body} />
       {showsRevisions && revisions.length > 1 && (
         <Row>
-          <Button kind="tint" icon="history" label={labelRevisions(earlierCount)} onPress={() => setLookingBack(true)} />
+          <Button
+            kind="tint"
+            icon="history"
+            label={labelRevisions(earlierCount)}
+            onPress={() => setLookingBack(true)}
+          />
         </Row>
       )}
       {isLookingBack && <RevisionsDialog document={document} onClose={() => setLookingBack(false)} />}

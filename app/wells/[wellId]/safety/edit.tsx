@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { reviseDocument } from '@domain/safety/actions';
+import { type Body, KINDS } from '@domain/safety/body';
+import { countSignatures, hasEnded, type SafetyDocument } from '@domain/safety/document';
+import { goBack } from '@/components/frame';
+import { DocumentEditor } from '@/components/safety/DocumentEditor';
+import { DocumentLoader } from '@/components/safety/DocumentLoader';
+import { Notice } from '@/components/ui';
+import { useSafetyWriter } from '@/hooks/safety';
+
+export default function EditDocumentScreen(): ReactElement {
+  const { wellId, docId } = useLocalSearchParams<{ wellId: string; docId: string }>();
+  return (
+    <DocumentLoader wellId={wellId} docId={docId}>
+      {(document) => <Editor document={document} />}
+    </DocumentLoader>
+  );
+}
+
+function Editor({ document }: { document: SafetyDocument }): ReactElement {
+  const { doc, current } = document;
+  const write = useSafetyWriter();
+  const [opened] = useState(current);
+  const signedCount = countSignatures(document, current);
+  const { noun } = KINDS[doc.kind];
+
+  async function save(body: Body): Promise<void> {
+    if (hasEnded(document)) throw new Error(`This ${noun} has ended and cannot be edited. Start a new one.`);
+    await write((moment) => reviseDocument(current, body, moment));
+    goBack(`/wells/${doc.wellId}/safety/${doc.id}`);
+  }
+
+  return (
+    <DocumentEditor
+      isNew={false}
+      wellId={doc.wellId}
+      body={opened.body}
+      submitLabel={signedCount > 0 ? 'Save and clear the signatures' : 'Save changes'}
+      onSubmit={save}
+    >
+      {signedCount > 0 && (
+        <Notice tone="warning" title="Saving a change clears the signatures">
+          {`It makes revision ${current.number + 1}, which everyone signs again. Revision ${current.number} stays readable, with ${signedCount === 1 ? 'its signature' : `its ${signedCount} signatures`}.`}
+          {doc.kind === 'permit' && ' The permit is not active until the approver signs off again.'}
+        </Notice>
+      )}
+      {current.id !== opened.id && (
+        <Notice tone="warning">
+          {`${current.writtenByName} saved another edit while you were typing. Saving yours replaces it.`}
+        </Notice>
+      )}
+    </DocumentEditor>
+  );
+}

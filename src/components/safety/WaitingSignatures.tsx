@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { isWaitingFor } from '@domain/safety/summary';
+import { Column, SectionLabel, Text } from '@/components/ui';
+import { useRecords } from '@/hooks/records';
+import { useSafetyClock, useSafetySummaries } from '@/hooks/safety';
+import { useSession } from '@/hooks/session';
+import { DocumentRow } from './ListRow';
+
+/** More would push the wells off the screen. */
+const MAX_SHOWN = 3;
+
+export const WAITING_LABEL = 'Waiting for your signature';
+
+/** For the Well List: what the signed-in member has yet to sign, on any well. */
+export function WaitingSignatures(): ReactElement | null {
+  const { memberId } = useSession().actor;
+  const now = useSafetyClock();
+  const wells = useRecords('well').data;
+  const summaries = useSafetySummaries({ waitingFor: memberId }).data ?? [];
+  const waiting = summaries.filter((summary) => isWaitingFor(summary, memberId, now));
+  if (waiting.length === 0) return null;
+
+  const more = waiting.length > MAX_SHOWN && (
+    <Text variant="caption">{waiting.length - MAX_SHOWN} more on the Safety tabs</Text>
+  );
+  return (
+    <Column gap="sm">
+      <SectionLabel aside={more}>{WAITING_LABEL}</SectionLabel>
+      {waiting.slice(0, MAX_SHOWN).map((summary) => (
+        <DocumentRow
+          key={summary.id}
+          summary={summary}
+          now={now}
+          wellName={wells?.find(({ id }) => id === summary.wellId)?.name}
+        />
+      ))}
+    </Column>
+  );
+}
