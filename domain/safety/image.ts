@@ -12,11 +12,11 @@ export const IMAGE_HEIGHT = PAD_HEIGHT + CAPTION_HEIGHT;
 export const EMPTY_PAD_MESSAGE = 'The pad is empty. Sign with a finger; a tap or a dot is not a signature.';
 
 const MIN_INK_PIXELS = 100;
-const MAX_INK_SHARE = 0.9;
 const INK_BELOW = 160;
 const CHANNELS = 4;
 const PNG_MAGIC_BYTES = 8;
 const CHUNK_FRAME_BYTES = 12;
+const STORED_PALETTES = ['255,255,255,0,0,0', '0,0,0,255,255,255'];
 const STORED_CHUNKS = 'IHDR sRGB PLTE IDAT IEND';
 
 export function captionImage(signatureId: string, bodyHash: string): string {
@@ -33,15 +33,15 @@ export function hashImage(imagePng: string): string {
  */
 export function shrinkCapture(capturePng: string): string | null {
   const pixels = redraw(toByteArray(capturePng));
-  if (!hasInk(pixels)) return null;
-  return fromByteArray(new Uint8Array(UPNG.encode([pixels.buffer], IMAGE_WIDTH, IMAGE_HEIGHT, 0)));
+  const imagePng = fromByteArray(new Uint8Array(UPNG.encode([pixels.buffer], IMAGE_WIDTH, IMAGE_HEIGHT, 0)));
+  return isSignedImage(imagePng) ? imagePng : null;
 }
 
 /** True for a picture that `shrinkCapture` could have made. */
 export function isSignedImage(imagePng: string): boolean {
   try {
-    const bytes = toByteArray(imagePng);
-    return fromByteArray(bytes) === imagePng && hasStoredLayout(bytes) && hasInk(redraw(bytes));
+    const png = toByteArray(imagePng);
+    return fromByteArray(png) === imagePng && hasStoredLayout(png) && hasInk(UPNG.decode(png.slice().buffer));
   } catch {
     return false;
   }
@@ -63,12 +63,15 @@ function redraw(png: Uint8Array): Uint8Array<ArrayBuffer> {
   return pixels;
 }
 
-/** A failed capture is all white, all clear or all black. The caption does not count. */
-function hasInk(pixels: Uint8Array): boolean {
+/** A failed capture is all one colour. The caption does not count. */
+function hasInk({ data, depth, tabs }: UPNG.Image): boolean {
+  if (depth !== 1 || !STORED_PALETTES.includes(String(tabs.PLTE))) return false;
   const padPixels = PAD_WIDTH * PAD_HEIGHT;
-  let inked = 0;
-  for (let pixel = 0; pixel < padPixels; pixel++) if (pixels[pixel * CHANNELS] === 0) inked++;
-  return inked >= MIN_INK_PIXELS && inked <= padPixels * MAX_INK_SHARE;
+  let ones = 0;
+  for (const byte of new Uint8Array(data).subarray(0, padPixels / 8)) {
+    for (let bits = byte; bits > 0; bits >>= 1) ones += bits & 1;
+  }
+  return Math.min(ones, padPixels - ones) >= MIN_INK_PIXELS;
 }
 
 /** The decoder trusts a file's size and text chunks, so only our own size and chunks may reach it. */
