@@ -2,6 +2,8 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { addAlertsCommand } from './alerts';
+import { addBackupCommands } from './backup';
+import { addDemoCommand } from './demo';
 import { addReadingsCommand } from './readings';
 import { addRigCommand } from './rig';
 import { addServeCommands } from './serve';
@@ -13,7 +15,9 @@ const program = new Command('drillops')
   .showHelpAfterError('Add --help to see the options.');
 
 for (const addCommands of [
+  addDemoCommand,
   addServeCommands,
+  addBackupCommands,
   addRigCommand,
   addReadingsCommand,
   addAlertsCommand,

@@ -1,6 +1,11 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+} from 'fastify';
 import { ValidationError, type Schema } from 'yup';
 import type { Context } from './context';
 import { HttpError, isStorageFailure } from './errors';
@@ -41,7 +46,7 @@ const ROUTES: ((app: FastifyInstance, ctx: Context) => unknown)[] = [
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: ctx.config.trustProxy ?? false,
     routerOptions: { maxParamLength: 200 },
     ...(ctx.config.tls && { https: ctx.config.tls }),
