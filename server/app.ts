@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -18,6 +17,8 @@ import { feedRoutes } from './routes/feeds';
 import { guardRoutes } from './routes/guard';
 import { healthRoutes } from './routes/health';
 import { liveRoutes } from './routes/live';
+import { metricsRoutes } from './routes/metrics';
+import { openApiRoutes } from './routes/openapi';
 import { planRoutes } from './routes/plans';
 import { safetyRoutes } from './routes/safety';
 import { syncRoutes } from './routes/sync';
@@ -26,6 +27,8 @@ import { webRoutes } from './routes/web';
 import { socketRoutes } from './socket';
 
 const ROUTES: ((app: FastifyInstance, ctx: Context) => unknown)[] = [
+  openApiRoutes,
+  metricsRoutes,
   healthRoutes,
   authRoutes,
   teamRoutes,
@@ -70,7 +73,6 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     return reply.code(statusCode).send({ code, message });
   });
 
-  await app.register(swagger);
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

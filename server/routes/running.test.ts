@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { useSyncScene } from '../../tests/support/syncing';
+import { operation, wellFields } from '../../tests/support/server';
+import { isPostgres } from '../db/open';
+
+const scene = useSyncScene(() => ({ metricsToken: 'scrape' }));
+const get = (path, token) =>
+  fetch(scene.server.url + path, { headers: { authorization: `Bearer ${token}` } });
+
+test('metrics need their own token, and count what the server did', async () => {
+  expect((await get('/metrics', scene.office.tokens.accessToken)).status).toBe(401);
+  const metrics = await (await get('/metrics', 'scrape')).text();
+  expect(metrics).toContain('drillops_record_changes_total{entity="well"} 1');
+  expect(metrics).toContain(
+    'drillops_request_seconds_count{method="POST",route="/sync/push",status="200"} 1',
+  );
+});
+
+test('the API document holds the routes, their bodies and the records', async () => {
+  const { paths, components } = await (await get('/api/openapi.json')).json();
+  const login = paths['/auth/login'].post.requestBody.content['application/json'].schema;
+
+  expect(login.required).toEqual(expect.arrayContaining(['email', 'password']));
+  expect(paths['/sync/pull'].get).toMatchObject({
+    parameters: [{ name: 'cursor' }],
+    security: [{ accessToken: [] }],
+  });
+  expect(components.schemas.well.properties.status.enum).toContain('drilling');
+});
+
+test('a full database refuses a write clearly, and still answers reads', async () => {
+  const { db } = scene.server.ctx;
+  if (isPostgres(db)) {
+    await sql`create function full_disk() returns trigger language plpgsql as 'begin raise disk_full; end'`.execute(
+      db,
+    );
+    await sql`create trigger full_disk before insert on records execute function full_disk()`.execute(db);
+  } else await sql`pragma max_page_count = 1`.execute(db);
+
+  const operations = Array.from({ length: 200 }, () => operation('well', wellFields()));
+  const { status, data } = await scene.office.http.post('/sync/push', { operations });
+  expect([status, data.message]).toEqual([503, expect.stringContaining('full or out of reach')]);
+  expect(await scene.office.pull('well')).toHaveLength(1);
+  expect((await get('/ready')).status).toBe(200);
+});
