@@ -1,35 +1,17 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { migrate, PRAGMAS } from './migrations';
 import { queueStatements, type LocalDatabase } from './queue';
 import { reserveFiles } from './reserveFiles';
-import { ALERT_TABLES } from './tables/alerts';
-import { COST_TABLES } from './tables/costs';
-import { READING_TABLES } from './tables/readings';
-import { RECORD_TABLES } from './tables/records';
-import { SAFETY_TABLES } from './tables/safety';
-
-/** `user_version` counts those that have run. A released migration never changes: append the next. */
-const MIGRATIONS = [RECORD_TABLES, READING_TABLES, ALERT_TABLES, SAFETY_TABLES, COST_TABLES];
 
 export async function openLocalDatabase(name: string): Promise<LocalDatabase> {
   await reserveFiles();
   const connection = await openDatabaseAsync(`${name}.db`);
   try {
-    await connection.execAsync(
-      'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000',
-    );
+    await connection.execAsync(PRAGMAS);
     await migrate(connection);
   } catch (error) {
     await connection.closeAsync();
     throw error;
   }
   return queueStatements(connection);
-}
-
-async function migrate(connection: SQLiteDatabase): Promise<void> {
-  const row = await connection.getFirstAsync<{ user_version: number }>('pragma user_version');
-  const done = row?.user_version ?? 0;
-  if (done > MIGRATIONS.length) throw new Error('This data was saved by a newer drillops. Update the app.');
-  if (done === MIGRATIONS.length) return;
-  const steps = MIGRATIONS.slice(done).join(';');
-  await connection.execAsync(`begin; ${steps}; pragma user_version = ${MIGRATIONS.length}; commit`);
 }

@@ -62,7 +62,7 @@ async function takePage(run: Run, { rows, cursor, reset, epoch }: PullReply): Pr
       if (reset === 'restored') await sql.run('update records set is_doubted = 1 where version > 0');
     },
     take: (merge) => rows.forEach((row) => merge.takeRow(row, epoch)),
-    after: (sql) => sql.run('update sync_cursor set cursor = ?1 where cursor != ?1', cursor),
+    after: (sql) => sql.run('update sync_cursor set cursor = ? where cursor != ?', cursor, cursor),
   });
   if (reset) run.records.announce({ subjects: new Set(ENTITIES), isLocal: false });
 }
