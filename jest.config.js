@@ -72,6 +72,7 @@ module.exports = {
   projects: [
     underNode('node', ['domain', 'server', 'rig', 'cli', 'src', 'tests/faults', 'tests/release']),
     underNode('field', ['tests/field']),
+    underNode('fleet', ['tests/fleet']),
     underPreset('ios'),
     underPreset('android'),
   ],
