@@ -61,7 +61,7 @@ async function startFleet() {
       commandId: randomUUID(),
       setpointPsi,
       previousPsi,
-      confirmations: ['values'],
+      confirmations: ['reviewed'],
       stamp: status.stamp,
     };
   }
@@ -88,7 +88,7 @@ async function startFleet() {
     );
   }
 
-  const listWrites = () => rig.plc.listWrites().map(({ psi }) => psi);
+  const listWrites = () => rig.plc.listWrites().map(({ setpointPsi }) => setpointPsi);
   return {
     postgres,
     rig,
