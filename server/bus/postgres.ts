@@ -23,6 +23,7 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
   let outgoing: Envelope[] = [];
   let incoming = '';
   let retry: NodeJS.Timeout | undefined;
+  let isFlushing = false;
   let isClosed = false;
 
   function receive(payload: string): void {
@@ -34,7 +35,13 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
     for (const [topic, event] of envelopes) local.publish(topic, event);
   }
 
-  function flush(): void {
+  async function flush(): Promise<void> {
+    await new Promise(setImmediate);
+    while (outgoing.length > 0) await sendOutgoing();
+    isFlushing = false;
+  }
+
+  async function sendOutgoing(): Promise<void> {
     const text = Buffer.from(JSON.stringify(outgoing)).toString('base64');
     outgoing = [];
     const pieces: string[] = [];
@@ -43,7 +50,7 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
       pieces.push(`${sender}${end < text.length ? '+' : '.'}${text.slice(end - PIECE_CHARS, end)} ${end}`);
     }
     const link = client;
-    link
+    await link
       ?.query('select pg_notify($1, piece) from unnest($2::text[]) as piece', [CHANNEL, pieces])
       .catch((error: unknown) => drop(link, error));
   }
@@ -84,7 +91,9 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
   return {
     subscribe: local.subscribe,
     publish(topic, event) {
-      if (outgoing.push([topic, event]) === 1) setImmediate(flush);
+      outgoing.push([topic, event]);
+      if (!isFlushing) void flush();
+      isFlushing = true;
       local.publish(topic, event);
     },
     async close() {
