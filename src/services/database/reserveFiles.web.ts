@@ -13,7 +13,5 @@ export function reserveFiles(): Promise<void> {
     const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
     const names = Array.from({ length: POOL_FILES }, (_, index) => `pool-${index}`);
     await Promise.all(names.map((name) => folder.getFileHandle(name, { create: true })));
-    // Unsent work must not be evicted when the disk runs low.
-    void navigator.storage.persist();
   })());
 }

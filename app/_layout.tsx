@@ -1,0 +1,56 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { SessionGate } from '@/components/account/SessionGate';
+import { AppearanceProvider } from '@/components/frame/Appearance';
+import { FrameContext } from '@/components/frame/FrameContext';
+import { PassTheTabletGate } from '@/components/safety/PassTheTabletGate';
+import { SyncDot } from '@/components/sync/SyncDot';
+import { useSocket } from '@/hooks/socket';
+import { useSyncRunner } from '@/hooks/sync';
+import { prepareOfflineStart } from '@/services/offlineStart';
+import { store } from '@/store';
+
+/** An online-only call fails at once when there is no link, and its screen offers the retry. */
+function createQueryClient(): QueryClient {
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+}
+
+export default function RootLayout(): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => void prepareOfflineStart(), []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Provider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <AppearanceProvider>
+            <SessionGate>
+              <SignedInApp />
+            </SessionGate>
+          </AppearanceProvider>
+        </QueryClientProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+function SignedInApp(): ReactElement {
+  useSyncRunner();
+  useSocket();
+  const frame = useMemo(() => ({ banner: null, status: <SyncDot />, alarmed: false, signedIn: true }), []);
+
+  return (
+    <FrameContext value={frame}>
+      <PassTheTabletGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </PassTheTabletGate>
+    </FrameContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

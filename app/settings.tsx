@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { AccountSettings } from '@/components/account/AccountSettings';
+import { Screen } from '@/components/frame';
+import { AppearanceSettings } from '@/components/frame/Appearance';
+
+export default function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings" narrow hideSettings>
+      <AccountSettings />
+      <AppearanceSettings />
+    </Screen>
+  );
+}
