@@ -1,0 +1,134 @@
+import type { Reading } from '../readings';
+import { createAnomalyRule } from './anomaly';
+import { createFlowBalance } from './balance';
+import { createPipeModel } from './displacement';
+import { createFlowGainRule } from './flowGain';
+import { createLifecycle, type AlertEvent, type Lifecycle, type StandingAlert } from './lifecycle';
+import { acceptRecentStops, createContextWatch, createMemory, type WellMemory } from './memory';
+import { NO_BIAS } from './meterBias';
+import { createPaddle } from './paddle';
+import { createPits, type Witness } from './pits';
+import { createChokeResponseRule, createLowBackPressureRule, judgeHighBackPressure } from './pressureRules';
+import { createPumps, updatePumps } from './pumps';
+import { GALLONS_PER_BBL, RULE_NAMES, type Finding, type Rule, type Verdict } from './rules';
+import { createSensorWatch, describeDoubt, type SensorDoubt } from './sensors';
+import { NO_ALERT_SETUP, type AlertSetup, type WellView } from './setup';
+import { createSignals, updateSignals } from './signals';
+import { buildStatus, type DetectionStatus } from './status';
+
+export interface AlertEngine {
+  /** Judges one row. A row older than the last is ignored: backlog needs an engine of its own. */
+  push(reading: Reading): AlertEvent[];
+  /** Learns from a row that has been judged before, and raises nothing. */
+  prime(reading: Reading): void;
+  /** The feed has been silent for 30 s. The alert clears once rows flow again. */
+  reportSilence(time: number): AlertEvent[];
+  configure(setup: Partial<AlertSetup>): void;
+  /** Takes up an alert that stood before a restart, so that it is neither repeated nor dropped. */
+  resume(alert: StandingAlert): void;
+  acceptBaseline(): void;
+  getMemory(): WellMemory;
+  getDoubts(): SensorDoubt[];
+  getStatus(): DetectionStatus;
+}
+
+const SILENCE: Finding = { severity: 'critical', describe: () => 'No readings from the rig for 30 s.' };
+
+/** Every alert rule for one well. It has no clock and does no I/O, and its memory does not grow. */
+export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = createMemory()): AlertEngine {
+  const memory = { ...learned };
+  const well: WellView = {
+    signals: createSignals(),
+    pumps: createPumps(),
+    setup: { ...NO_ALERT_SETUP, ...setup },
+  };
+  const watchContext = createContextWatch(memory);
+  const watchSensors = createSensorWatch();
+  const movePipe = createPipeModel();
+  const balance = createFlowBalance(memory);
+  const paddle = createPaddle();
+  const pits = createPits(memory);
+  const judgeFlowGain = createFlowGainRule();
+  const judgeLowBackPressure = createLowBackPressureRule();
+  const judgeChokeResponse = createChokeResponseRule();
+  const judgeAnomaly = createAnomalyRule();
+  const lifecycles = Object.fromEntries(RULE_NAMES.map((rule) => [rule, createLifecycle(rule)])) as Record<
+    Rule,
+    Lifecycle
+  >;
+  let doubts: SensorDoubt[] = [];
+
+  function judge(reading: Reading): Record<Rule, Verdict> {
+    updateSignals(well.signals, reading);
+    updatePumps(well.pumps, well.signals);
+    watchContext(well);
+    const found = (doubts = watchSensors(well));
+    const pipeGal = movePipe(well);
+    const hasMeters = balance.update(well, pipeGal);
+    const hasPits = pits.update(well, pipeGal);
+    const hasPaddle = paddle.update(well, pits.trend, pipeGal);
+
+    // A doubtful meter still raises its alerts, and the paddle and the pits then raise theirs as well.
+    const trustsMeters = hasMeters && !found.some(({ channel }) => channel === 'flowOutGpm');
+    const trustsPaddle = paddle.isSteady && !found.some(({ channel }) => channel === 'flowOutPct');
+    const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
+    const combine = (metered: Finding | null, paddled: Finding | null): Verdict => {
+      const fallback = hasPaddle && !trustsMeters ? paddled : null;
+      if (hasMeters) return metered ?? fallback;
+      // A paddle cannot vouch that a flow which the meters found has stopped.
+      return fallback ?? (hasPaddle && !(metered && well.signals.flowOutGpm.count > 0) ? null : 'unknown');
+    };
+    return {
+      influx: combine(balance.judgeGain(), paddle.gain),
+      flowGain: judgeFlowGain(well, !balance.gain.isTripped),
+      highBackPressure: judgeHighBackPressure(well),
+      lowBackPressure: judgeLowBackPressure(well),
+      pitGain: hasPits ? pits.judge(well, witness) : 'unknown',
+      loss: combine(balance.judgeLoss(), paddle.loss),
+      lostFeed: null,
+      chokeResponse: judgeChokeResponse(well),
+      anomaly: judgeAnomaly(well),
+      sensor:
+        found.length > 0 ? { severity: 'warning', describe: () => found.map(describeDoubt).join(' ') } : null,
+    };
+  }
+
+  return {
+    push(reading) {
+      const events: AlertEvent[] = [];
+      if (reading.time < well.signals.time) return events;
+      const verdicts = judge(reading);
+      for (const rule of RULE_NAMES) {
+        const event = lifecycles[rule].advance(reading.time, verdicts[rule]);
+        if (event) events.push(event);
+      }
+      return events;
+    },
+    prime(reading) {
+      if (reading.time >= well.signals.time) judge(reading);
+    },
+    reportSilence(time) {
+      const event = lifecycles.lostFeed.advance(time, SILENCE);
+      return event ? [event] : [];
+    },
+    configure(change) {
+      const before = well.setup;
+      well.setup = { ...before, ...change };
+      // The operator's figure replaces whatever disagreement had been learned.
+      if (well.setup.meterZeroGpm !== before.meterZeroGpm) memory.bias = NO_BIAS;
+    },
+    resume(alert) {
+      lifecycles[alert.rule].resume(alert);
+      const tallies: Partial<Record<Rule, typeof pits.tally>> = {
+        influx: balance.gain,
+        loss: balance.loss,
+        pitGain: pits.tally,
+      };
+      tallies[alert.rule]?.resume(Math.abs(alert.volumeBbl ?? 0) * GALLONS_PER_BBL);
+    },
+    acceptBaseline: () => acceptRecentStops(memory),
+    getMemory: () => ({ ...memory }),
+    getDoubts: () => doubts,
+    getStatus: () => buildStatus(well, memory, balance, paddle.gain ?? paddle.loss),
+  };
+}

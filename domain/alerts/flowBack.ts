@@ -1,0 +1,139 @@
+// What a well gives back when its pumps slow: the surface lines drain and the hole relaxes.
+import { median } from 'simple-statistics';
+import { SECOND_MS } from '../dates';
+import { clamp } from '../numbers';
+import { lag } from './filters';
+import type { WellView } from './setup';
+
+export const STOPS_FOR_BASELINE = 3;
+const STOPS_KEPT = 5;
+const MIN_STOP_MS = 60 * SECOND_MS;
+const TAIL_SECONDS = 30;
+const MIN_LAG_SECONDS = 3;
+const MAX_LAG_SECONDS = 180;
+const MIN_TOLERANCE = 0.1;
+const MAX_TOLERANCE = 0.35;
+
+/** A stop's flow-back as a first-order lag, which makes stops with different ramps comparable. */
+export interface FlowBack {
+  /** For each gpm that the pumps lost. */
+  galPerGpm: number;
+  lagSeconds: number;
+}
+
+/** Plain JSON, so that it outlives a restart. */
+export interface StopHistory {
+  /** The latest stops whose flow died away, oldest first. */
+  stops: (FlowBack & { time: number })[];
+  /** The first baseline, or the last that an operator accepted. Later stops can only lower it. */
+  accepted: Baseline | null;
+}
+
+export interface Baseline extends FlowBack {
+  /** The share by which a normal stop may exceed it. */
+  tolerance: number;
+}
+
+export const NO_STOPS: StopHistory = { stops: [], accepted: null };
+
+/** What the recent stops say, before any limit on creeping upward. */
+export function summarizeStops({ stops }: StopHistory): Baseline | null {
+  if (stops.length < STOPS_FOR_BASELINE) return null;
+  const galPerGpm = median(stops.map((stop) => stop.galPerGpm));
+  const spread = Math.max(...stops.map((stop) => Math.abs(stop.galPerGpm - galPerGpm)));
+  return {
+    galPerGpm,
+    lagSeconds: median(stops.map((stop) => stop.lagSeconds)),
+    tolerance: clamp((2 * spread) / (galPerGpm || 1), MIN_TOLERANCE, MAX_TOLERANCE),
+  };
+}
+
+export function findBaseline(history: StopHistory): Baseline | null {
+  const recent = summarizeStops(history);
+  const { accepted } = history;
+  if (!recent || !accepted) return null;
+  const galPerGpm = Math.min(recent.galPerGpm, accepted.galPerGpm);
+  // Stops that scatter widen the tolerance, but stops that have grown must not.
+  const isGrown = recent.galPerGpm > accepted.galPerGpm * (1 + MIN_TOLERANCE);
+  return isGrown ? accepted : { ...recent, galPerGpm };
+}
+
+export function addStop(history: StopHistory, stop: StopHistory['stops'][number]): StopHistory {
+  // Readings are replayed after a restart, and a stop must count once.
+  if (history.stops.some(({ time }) => time >= stop.time - MIN_STOP_MS)) return history;
+  const added = { ...history, stops: [...history.stops, stop].slice(-STOPS_KEPT) };
+  return { ...added, accepted: added.accepted ?? summarizeStops(added) };
+}
+
+interface Stop {
+  fromGpm: number;
+  gal: number;
+  /** Time integrals of the volume returned and of the share of the rate lost. Their gap is the lag. */
+  galSeconds: number;
+  shareSeconds: number;
+  tailGpm: number;
+}
+
+/** Follows each slowing of the pumps, and returns its flow-back once that has died away to `quietGpm`. */
+export function createStopRecorder(): (well: WellView, gal: number, quietGpm: number) => FlowBack | null {
+  let stop: Stop | null = null;
+  let wasCirculating = false;
+
+  return ({ pumps, signals }, gal, quietGpm) => {
+    const { seconds, time } = signals;
+    if (pumps.stepGpm < 0 && wasCirculating) {
+      stop = { fromGpm: pumps.gpm - pumps.stepGpm, gal: 0, galSeconds: 0, shareSeconds: 0, tailGpm: 0 };
+    }
+    wasCirculating = pumps.isRunning && pumps.isSettled;
+    if (seconds === 0 || (stop && pumps.gpm >= stop.fromGpm)) stop = null;
+    if (!stop) return null;
+
+    stop.gal += gal;
+    stop.galSeconds += stop.gal * seconds;
+    stop.shareSeconds += (1 - pumps.gpm / stop.fromGpm) * seconds;
+    stop.tailGpm = lag(stop.tailGpm, (gal * 60) / seconds, seconds, TAIL_SECONDS / 2);
+    if (pumps.isRunning || time - pumps.changedAt < MIN_STOP_MS || Math.abs(stop.tailGpm) > quietGpm)
+      return null;
+
+    const lagSeconds = stop.gal > 0 ? stop.shareSeconds - stop.galSeconds / stop.gal : 0;
+    const flowBack = {
+      galPerGpm: Math.max(0, stop.gal) / stop.fromGpm,
+      lagSeconds: clamp(lagSeconds, MIN_LAG_SECONDS, MAX_LAG_SECONDS),
+    };
+    stop = null;
+    return flowBack;
+  };
+}
+
+export interface Expectation {
+  /** What the baseline says came back during this row. */
+  expectedGal: number;
+  /** What this row's slowing of the pumps may yet bring back on top of that. */
+  allowedGal: number;
+  /** What this row's speeding up of the pumps may take to fill the lines again. */
+  refillGal: number;
+}
+
+/** `statedGal` is what a stop from the full rate may return until there is a baseline. */
+export function createFlowBackModel(
+  statedGal: number,
+): (well: WellView, baseline: Baseline | null) => Expectation {
+  let laggedGpm: number | null = null;
+
+  return ({ pumps, signals }, baseline) => {
+    const before = laggedGpm ?? pumps.gpm;
+    laggedGpm = lag(before, pumps.gpm, signals.seconds, baseline?.lagSeconds ?? MIN_LAG_SECONDS);
+    const slowedGpm = Math.max(0, -pumps.stepGpm);
+    const spedGpm = Math.max(0, pumps.stepGpm);
+    if (!baseline) {
+      const galPerGpm = statedGal / Math.max(pumps.fullGpm, 1);
+      return { expectedGal: 0, allowedGal: galPerGpm * slowedGpm, refillGal: galPerGpm * spedGpm };
+    }
+    return {
+      expectedGal: baseline.galPerGpm * Math.max(0, before - laggedGpm),
+      allowedGal: baseline.galPerGpm * baseline.tolerance * slowedGpm,
+      // Lines that stood empty for long take more to fill than a short stop drained.
+      refillGal: baseline.galPerGpm * (1 + MAX_TOLERANCE) * spedGpm,
+    };
+  };
+}

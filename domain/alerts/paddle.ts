@@ -1,0 +1,155 @@
+// Influx and losses from a paddle, which has no units: it is compared with itself at the same pump rate.
+import { MINUTE_MS, SECOND_MS } from '../dates';
+import { formatNumber } from '../numbers';
+import { limitForNoise } from './balance';
+import { createTimer, lag } from './filters';
+import { GALLONS_PER_BBL, type Finding } from './rules';
+import type { WellView } from './setup';
+import type { Signal, Signals } from './signals';
+import { createTally, type Tally } from './tally';
+
+const SETTLE_MS = 90 * SECOND_MS;
+const LEARN_SECONDS = 60;
+const MIN_LEARN_VALUES = 6;
+const MEMORY_SECONDS = 600;
+const SAME_RATE_SHARE = 0.03;
+const MIN_SLACK_SHARE = 0.07;
+const LIMIT_GAL = GALLONS_PER_BBL;
+/** A rise this large is a kick even before the pits show it. */
+const STRONG_SHARE = 0.3;
+/** A shift that the pits have not confirmed by then is the paddle's own, such as caked mud. */
+const UNCONFIRMED_MS = 10 * MINUTE_MS;
+/** With the pumps off, as shares of the circulating level. */
+const REBOUND_SHARE = 0.08;
+const STILL_FLOWING_SHARE = 0.3;
+const DRAINED_MS = 4 * MINUTE_MS;
+const FLOWING_MS = 30 * SECOND_MS;
+
+/** What the pits say about a change in returns; null when there are none. */
+export type PitTrend = 'rising' | 'falling' | 'level' | null;
+
+export interface Paddle {
+  /** Whether it has a normal level to compare with, and reads that level now. */
+  isSteady: boolean;
+  gain: Finding | null;
+  loss: Finding | null;
+  /** False when the rig has no paddle. */
+  update(well: WellView, pits: PitTrend, pipeGal: number): boolean;
+}
+
+interface Level {
+  pumpGpm: number;
+  mean: number;
+  variance: number;
+  seconds: number;
+  count: number;
+}
+
+/** A flow meter with no flow in to set against it serves as a paddle. */
+export function choosePaddle({ flowOutPct, flowOutGpm, flowInGpm }: Signals): Signal {
+  return flowOutPct.value === null && flowInGpm.value === null ? flowOutGpm : flowOutPct;
+}
+
+function learnLevel(level: Level, value: number, seconds: number): void {
+  level.seconds = Math.min(level.seconds + seconds, MEMORY_SECONDS);
+  level.count++;
+  const weight = level.count === 1 ? 1 : seconds / level.seconds;
+  const gap = value - level.mean;
+  level.mean += weight * gap;
+  level.variance = (1 - weight) * (level.variance + weight * gap * gap);
+}
+
+/** Returns whether the well flows with its pumps off: returns come back, or never fall away. */
+function createFlowCheck(): (well: WellView, value: number, level: number, pipeGal: number) => boolean {
+  const flowingFor = createTimer();
+  let smoothed = 0;
+  let lowest = Infinity;
+  let pipeMovedAt = -Infinity;
+
+  return ({ pumps, signals: { time, seconds } }, value, level, pipeGal) => {
+    smoothed = lag(smoothed, value, seconds, 15);
+    if (pipeGal !== 0) pipeMovedAt = time;
+    const isStill = !pumps.isRunning && time - pipeMovedAt > MINUTE_MS;
+    lowest = isStill ? Math.min(lowest, smoothed) : Infinity;
+    const hasRebounded = smoothed - lowest > REBOUND_SHARE * level;
+    const neverDrained = time - pumps.changedAt > DRAINED_MS && smoothed > STILL_FLOWING_SHARE * level;
+    return flowingFor(time, isStill && level > 0 && (hasRebounded || neverDrained)) >= FLOWING_MS;
+  };
+}
+
+export function createPaddle(): Paddle {
+  const gain = createTally(1);
+  const loss = createTally(1);
+  const checkFlow = createFlowCheck();
+  const unconfirmedFor = createTimer();
+  let level: Level | null = null;
+
+  function relearn(pumpGpm: number): Level {
+    gain.reset();
+    loss.reset();
+    return { pumpGpm, mean: 0, variance: 0, seconds: 0, count: 0 };
+  }
+
+  function compare({ signals, pumps }: WellView, signal: Signal, pits: PitTrend, pipeGal: number): void {
+    const { time, seconds } = signals;
+    const value = signal.value ?? 0;
+    const isDoubted = (gain.isTripped && pits !== 'rising') || (loss.isTripped && pits !== 'falling');
+    const isShifted = unconfirmedFor(time, pits !== null && isDoubted) > UNCONFIRMED_MS;
+    // The level from before a connection is kept, so that a kick taken during it is not learned.
+    if (!level || isShifted || Math.abs(pumps.gpm - level.pumpGpm) > SAME_RATE_SHARE * level.pumpGpm) {
+      level = relearn(pumps.gpm);
+    }
+    const isLearned = level.seconds >= LEARN_SECONDS && level.count >= MIN_LEARN_VALUES && level.mean > 0;
+    if (isLearned) {
+      const noiseGpm = (Math.max(Math.sqrt(level.variance), signal.noise) / level.mean) * pumps.gpm;
+      // A level taken from few values is itself uncertain.
+      const levelDoubtGpm = (2 * noiseGpm) / Math.sqrt(level.count);
+      const slackGpm = Math.max(MIN_SLACK_SHARE * pumps.gpm, noiseGpm / 2 + levelDoubtGpm);
+      const limitGal = Math.max(LIMIT_GAL, limitForNoise(noiseGpm, slackGpm, signal.periodMs / MINUTE_MS));
+      const gal = ((value / level.mean - 1) * pumps.gpm * seconds) / 60;
+      const step = { time, seconds, slackGpm, limitGal, allowedGal: 0, deferredGal: 0, canRecover: true };
+      gain.add({ ...step, gal: gal - Math.max(0, pipeGal) });
+      loss.add({ ...step, gal: -gal - Math.max(0, -pipeGal) });
+      paddle.isSteady =
+        !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
+    }
+    if (signal.isNew && (!isLearned || paddle.isSteady))
+      learnLevel(level, value, signal.periodMs / SECOND_MS);
+  }
+
+  function report(tally: Tally, sign: 1 | -1, isConfirmed: boolean): Finding | null {
+    if (!tally.isTripped || !level) return null;
+    const share = Math.max(0, tally.rateGpm / level.pumpGpm);
+    const volumeBbl = tally.totalGal / GALLONS_PER_BBL;
+    const [side, verb] = sign > 0 ? ['above', 'gained'] : ['below', 'lost'];
+    return {
+      severity: isConfirmed || share >= STRONG_SHARE ? 'critical' : 'warning',
+      volumeBbl: sign * volumeBbl,
+      describe: () =>
+        `Returns read ${formatNumber(share * 100)}% ${side} their level at this pump rate: ` +
+        `roughly ${formatNumber(volumeBbl, 1)} bbl ${verb}.`,
+    };
+  }
+
+  const paddle: Paddle = {
+    isSteady: false,
+    gain: null,
+    loss: null,
+    update(well, pits, pipeGal) {
+      const { signals, pumps } = well;
+      const signal = choosePaddle(signals);
+      paddle.isSteady = false;
+      if (signal.value === null) return false;
+      if (pumps.isRunning && signals.time - pumps.changedAt >= SETTLE_MS)
+        compare(well, signal, pits, pipeGal);
+
+      paddle.gain = report(gain, 1, pits === null || pits === 'rising');
+      paddle.loss = report(loss, -1, pits === 'falling');
+      if (checkFlow(well, signal.value, level?.mean ?? 0, pipeGal) && (pits === null || pits === 'rising')) {
+        paddle.gain = { severity: 'critical', describe: () => 'The well is flowing with the pumps off.' };
+      }
+      return true;
+    },
+  };
+  return paddle;
+}
