@@ -5,6 +5,7 @@ import { NO_INPUTS, type LiveLimits, type TypedInputs } from '../hydraulics';
 import { CHANNELS, createReading, type Reading } from '../readings';
 import * as field from '../records/fields';
 import type { MonitoringPause } from '../records/monitoring';
+import type { AlertMessage } from './alerts';
 import type { ChokeClientMessage, ChokeServerMessage } from './choke';
 import type { SyncRow } from './sync';
 
@@ -105,7 +106,7 @@ export type LiveMessage =
   | { type: 'summaries'; wells: WellSummary[] }
   | { type: 'refused'; request: string; wellId: string | null; message: string };
 
-export type ServerMessage = LiveMessage | ChokeServerMessage;
+export type ServerMessage = LiveMessage | ChokeServerMessage | AlertMessage;
 export type MessageOf<T extends ServerMessage['type']> = ServerMessage & { type: T };
 
 export function slotOf(time: number): number {

@@ -4,7 +4,7 @@ import type { Actor } from '../permissions';
 import { isWellOperator, operatorListId, type OperatorList } from './choke';
 import { forbidden, invalid, type Lookup, type RecordDefinition } from './definition';
 import * as field from './fields';
-import type { Member } from './team';
+import { ACTIVE_OPERATORS, type Member } from './team';
 
 export const ALERT_STATES = ['open', 'acknowledged', 'cleared'] as const;
 export type AlertState = (typeof ALERT_STATES)[number];
@@ -90,8 +90,6 @@ export function mayAcknowledge(
   const isStaffed = activeOperators.some(({ id }) => operators?.memberIds.includes(id));
   return isWellOperator(isStaffed ? operators : null, actor);
 }
-
-export const ACTIVE_OPERATORS = 'activeOperators';
 
 export async function findAckRefusal(actor: Actor, wellId: string, lookup: Lookup): Promise<string | null> {
   const operators = await lookup.get('operatorList', operatorListId(wellId));

@@ -38,12 +38,16 @@ const organization: RecordDefinition<Organization> = {
   write: 'serverOnly',
 };
 
+/** The group that holds every active MPD operator. */
+export const ACTIVE_OPERATORS = 'activeOperators';
+
 const member: RecordDefinition<Member> = {
   label: 'Member',
   schema: memberSchema,
   title: ({ displayName }) => displayName,
   read: 'viewWells',
   write: 'serverOnly',
+  group: ({ role, isActive }) => (isActive && role === 'mpdOperator' ? ACTIVE_OPERATORS : 'others'),
 };
 
 export const teamRecords = { organization, member };

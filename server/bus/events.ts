@@ -1,6 +1,7 @@
 import type { SyncRow } from '@domain/protocol/sync';
 import type { Entity } from '@domain/records/registry';
 import type { AccessEvents } from './accessEvents';
+import type { AlertEvents } from './alertEvents';
 import type { ChokeEvents } from './chokeEvents';
 import type { FeedEvents } from './feedEvents';
 
@@ -12,7 +13,7 @@ export interface RecordsEvent {
 }
 
 /** Everything that server nodes tell each other. Events are plain JSON. */
-export interface BusEvents extends AccessEvents, FeedEvents, ChokeEvents {
+export interface BusEvents extends AccessEvents, AlertEvents, FeedEvents, ChokeEvents {
   records: RecordsEvent;
   /** A well's feed or PLC settings were saved or removed. */
   rigSettings: { wellId: string; part: 'feed' | 'plc' };

@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
+import { attachAlerts } from './alerts';
 import { createAudience } from './audience';
 import { attachChoke } from './choke';
 import { serveSocket } from './connection';
@@ -26,6 +27,7 @@ export async function socketRoutes(app: FastifyInstance, ctx: Context): Promise<
     ),
     attachSummaries(ctx, feeds),
     attachChoke(ctx, audience),
+    attachAlerts(ctx, audience),
   ];
   const hub = { audience, parts, dispatch: createDispatcher(ctx, parts) };
 
