@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { advanceFeed, EMPTY_FEED } from '../freshness';
 import { createReading } from '../readings';
 import { findNearest, measureChange } from './series';
-import { addReadings, createTrace, pruneTrace, readLine, readPumpStops } from './trace';
+import { addReadings, createTrace, pruneTrace, readBand, readLine, readPumpStops } from './trace';
 import { centerViewport, findLiveEnd, FIRST_VIEWPORT, panViewport, rangeOf, zoomViewport } from './viewport';
 
 const T = Date.UTC(2027, 0, 6);
@@ -94,6 +94,27 @@ test('pumps are off where flow in reads nothing, not where it is missing', () =>
   expect(readPumpStops(trace, { from: T, to: T + 30 * MINUTE }, WIDTH)).toEqual([
     { from: T + 5 * MINUTE, to: T + 8 * MINUTE },
   ]);
+});
+
+test('the band is three deviations about the mean, and starts afresh after a connection', () => {
+  const cellsAt = (time) =>
+    time >= 12 * MINUTE && time < 16 * MINUTE
+      ? { flowInGpm: 0, sbpPsi: 600 }
+      : { flowInGpm: 500, sbpPsi: time % 2_000 ? 310 : 290 };
+  const all = rows(0, 30 * MINUTE, 1_000, cellsAt);
+  const bandOf = (trace) => readBand(trace, 'sbpPsi', { from: T, to: T + 30 * MINUTE }, WIDTH);
+  const trace = traceOf(all.slice(900));
+  bandOf(trace);
+  addReadings(trace, all.slice(0, 900));
+  expect(bandOf(trace)).toEqual(bandOf(traceOf(all)));
+
+  const pointsIn = (from, to) =>
+    bandOf(trace).filter((point) => point?.time >= T + from && point?.time < T + to);
+  expect(pointsIn(16 * MINUTE, 17 * MINUTE)).toEqual([]);
+  for (const start of [11 * MINUTE, 19 * MINUTE]) {
+    const [{ low, high }] = pointsIn(start, start + MINUTE);
+    expect([Math.round(low), Math.round(high)]).toEqual([270, 330]);
+  }
 });
 
 test('a change needs a sample from the start of its period', () => {

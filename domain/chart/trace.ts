@@ -1,4 +1,5 @@
 import type { Channel, Reading } from '../readings';
+import { BAND_MEMORY_MS, measureBand, type BandPoint } from './band';
 import {
   chooseBucketMs,
   createBucketCache,
@@ -30,10 +31,14 @@ const TRACE_CHANNELS = [
 ] as const satisfies readonly Channel[];
 export type TraceChannel = (typeof TRACE_CHANNELS)[number];
 
+/** The band changes slowly, so it is measured only this many pixels apart. */
+const BAND_STEP_PX = 4;
+
 /** A well's readings as the chart needs them: by channel, with what was last drawn remembered. */
 export interface Trace {
   series: Record<TraceChannel, Series>;
   lineCaches: Record<TraceChannel, BucketCache<Bucket>>;
+  bandCaches: Record<TraceChannel, BucketCache<BandPoint>>;
 }
 
 function forEachChannel<T>(create: () => T): Record<TraceChannel, T> {
@@ -41,7 +46,11 @@ function forEachChannel<T>(create: () => T): Record<TraceChannel, T> {
 }
 
 export function createTrace(): Trace {
-  return { series: forEachChannel(createSeries), lineCaches: forEachChannel(createBucketCache<Bucket>) };
+  return {
+    series: forEachChannel(createSeries),
+    lineCaches: forEachChannel(createBucketCache<Bucket>),
+    bandCaches: forEachChannel(createBucketCache<BandPoint>),
+  };
 }
 
 /** Takes rows in time order, from any part of the history. Rows already held do no harm. */
@@ -69,6 +78,9 @@ export function pruneTrace(trace: Trace, before: number): void {
 
 function forget(trace: Trace, channel: TraceChannel, changed: TimeRange): void {
   forgetBuckets(trace.lineCaches[channel], changed);
+  // Every band depends on the pumps.
+  const bands = channel === 'flowInGpm' ? Object.values(trace.bandCaches) : [trace.bandCaches[channel]];
+  for (const cache of bands) forgetBuckets(cache, { from: changed.from, to: changed.to + BAND_MEMORY_MS });
 }
 
 export function hasChannel(trace: Trace, channel: TraceChannel): boolean {
@@ -103,4 +115,21 @@ export function readLine(trace: Trace, channel: TraceChannel, range: TimeRange, 
 export function readPumpStops(trace: Trace, range: TimeRange, widthPx: number): TimeRange[] {
   const stops = findPumpStops(...readBuckets(trace, 'flowInGpm', range, widthPx));
   return stops.filter(({ from, to }) => to >= range.from && from <= range.to);
+}
+
+/** A null breaks the band, where there is a gap or the pumps have just changed. */
+export function readBand(
+  trace: Trace,
+  channel: TraceChannel,
+  range: TimeRange,
+  widthPx: number,
+): (BandPoint | null)[] {
+  const series = trace.series[channel];
+  // Each bucket must be wide enough to hold a sample, or the band would break between them.
+  const leastMs = 2 ** Math.ceil(Math.log2(measureGapMs(series, range) / 2));
+  const bucketMs = Math.max(leastMs, chooseBucketMs(range, widthPx / BAND_STEP_PX));
+  const widened = { from: range.from - bucketMs, to: range.to + bucketMs };
+  return readCached(trace.bandCaches[channel], widened, bucketMs, (bucket) =>
+    measureBand(series, trace.series.flowInGpm, bucket),
+  );
 }

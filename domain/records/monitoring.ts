@@ -13,7 +13,7 @@ export const inputsIdOf = (wellId: string): string => `inputs:${wellId}`;
 
 // ─── Pause ───
 
-const pauseSchema = field.shape({
+export const pauseSchema = field.shape({
   id: field.id(),
   wellId: field.id(),
   reason: field.name('Reason'),

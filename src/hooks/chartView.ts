@@ -20,9 +20,22 @@ export interface ChartView {
   returnToLive(): void;
 }
 
-export function useChartView(liveEnd: number): ChartView {
+/** Opens at `moment`, and goes to each new one. */
+export function useChartView(liveEnd: number, moment: number | null): ChartView {
   const [viewport, setViewport] = useState(FIRST_VIEWPORT);
   const [cursor, setCursor] = useState<number | null>(null);
+  const [shownMoment, setShownMoment] = useState<number | null>(null);
+
+  function showMoment(time: number): void {
+    setCursor(Math.min(time, liveEnd));
+    setViewport((before) => centerViewport(before, time, liveEnd));
+  }
+
+  if (moment !== null && moment !== shownMoment) {
+    setShownMoment(moment);
+    showMoment(moment);
+  }
+
   const range = rangeOf(viewport, liveEnd);
   const cursorTime = cursor !== null && cursor >= range.from && cursor <= range.to ? cursor : null;
 
@@ -43,10 +56,7 @@ export function useChartView(liveEnd: number): ChartView {
     panBy: (widths) => setViewport((before) => panViewport(before, widths * before.spanMs, liveEnd)),
     zoomBy: (factor, pivot) =>
       setViewport((before) => zoomViewport(before, before.spanMs * factor, pivot, liveEnd)),
-    showMoment(time) {
-      setCursor(Math.min(time, liveEnd));
-      setViewport((before) => centerViewport(before, time, liveEnd));
-    },
+    showMoment,
     returnToLive() {
       setCursor(null);
       setViewport(({ spanMs }) => ({ spanMs, end: null }));

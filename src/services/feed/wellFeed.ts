@@ -8,8 +8,8 @@ import { sendNow } from '../socket';
 import { fetchMissingHistory, readStoredHistory } from './history';
 import { loadSetup, saveReadings, saveSetup } from './stored';
 
-/** The server fills a gap page by page, and stores each page a moment after announcing it. */
-const BACKLOG_SETTLE_MS = 2 * SECOND_MS;
+/** The server announces a gap's filling page by page, and one fetch can serve many pages. */
+const BACKLOG_SETTLE_MS = SECOND_MS;
 const FOLLOW_RETRY_MS = 3 * SECOND_MS;
 const RESTORED_ROWS = 100;
 
@@ -108,8 +108,10 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
   }
 
   function catchUpSoon(): void {
-    clearTimeout(backlogTimer);
-    backlogTimer = setTimeout(catchUp, BACKLOG_SETTLE_MS);
+    backlogTimer ??= setTimeout(() => {
+      backlogTimer = undefined;
+      catchUp();
+    }, BACKLOG_SETTLE_MS);
   }
 
   function follow(): void {

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Well } from '@domain/records/wells';
+import { Screen } from '@/components/frame';
+import { LiveBoard } from '@/components/live/LiveBoard';
+import { formatSpan } from '@/components/live/wording';
+import { ErrorState, LoadingState } from '@/components/ui';
+import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
+import { useRecord } from '@/hooks/records';
+import { useCan } from '@/hooks/session';
+
+export default function LiveScreen(): ReactElement {
+  const { wellId, at } = useLocalSearchParams<{ wellId: string; at?: string }>();
+  const { data: well, error, refetch } = useRecord('well', wellId);
+  const live = useFeed(wellId);
+  useKeepWatching(wellId, useCan('sendSetpoints'));
+
+  if (!well) {
+    return (
+      <Screen title="Live">
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState step="Opening the well" />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={well.name} subtitle={describeWell(well, live)} scroll={false} padded={false}>
+      <LiveBoard key={well.id} well={well} live={live} moment={Number(at) > 0 ? Number(at) : null} />
+    </Screen>
+  );
+}
+
+function describeWell({ rig, status }: Well, { feed: { rowTime }, now }: LiveFeed): string {
+  const age = rowTime !== null && `newest reading ${formatSpan(now - rowTime)} ago`;
+  return [rig, status, age].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPANS } from '@domain/chart/viewport';
+import { readFreshValue } from '@domain/freshness';
+import { formatNumber } from '@domain/numbers';
+import { Button, Card, Chips, IconButton, Row, Text } from '@/components/ui';
+import type { ChartView } from '@/hooks/chartView';
+import { useTrace, type LiveFeed } from '@/hooks/feed';
+import { space } from '@/theme';
+import { StreamChart } from './StreamChart';
+import { useChartMarks } from './useChartMarks';
+
+/** A mark this share of the chart's width from the cursor counts as pointed at. */
+const MARK_REACH = 0.015;
+const MOST_MARKS_NAMED = 3;
+
+interface ChartCardProps {
+  wellId: string;
+  live: LiveFeed;
+  view: ChartView;
+}
+
+export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement {
+  const trace = useTrace(wellId);
+  const marks = useChartMarks(wellId);
+  const { feed, now, freshness, setup } = live;
+  const { cursorTime, spanMs, isLive } = view;
+  const depthFt = feed.latest.depthFt?.value ?? null;
+  const isDepthStale = depthFt !== null && readFreshValue(feed, 'depthFt', now) === null;
+  const pointedAt =
+    cursorTime === null ? [] : marks.filter(({ time }) => Math.abs(time - cursorTime) <= spanMs * MARK_REACH);
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap="xs" justify="space-between">
+        <Chips label="Time shown" options={SPANS} value={spanMs} onChange={view.setSpan} />
+        <Row gap="none" style={styles.steering}>
+          <IconButton
+            icon="chevron-left"
+            label="Earlier"
+            disabled={view.isAtOldest}
+            onPress={() => view.panBy(-0.5)}
+          />
+          <IconButton icon="chevron-right" label="Later" disabled={isLive} onPress={() => view.panBy(0.5)} />
+          <Row grow justify="flex-end">
+            {isLive && cursorTime === null ? (
+              <Text testID="hole-depth" variant="caption" align="right">
+                {isDepthStale ? 'Last hole depth ' : 'Hole depth '}
+                <Text variant="heading" color={isDepthStale ? 'secondary' : 'text'}>
+                  {depthFt === null ? formatNumber(null) : `${formatNumber(depthFt)} ft`}
+                </Text>
+              </Text>
+            ) : (
+              <Button icon="skip-next" label="Back to live" onPress={view.returnToLive} />
+            )}
+          </Row>
+        </Row>
+      </Row>
+      <StreamChart
+        trace={trace}
+        view={view}
+        maxSbpPsi={setup.limits?.maxSurfacePsi ?? null}
+        marks={marks}
+        isStale={freshness.status === 'stale' && isLive}
+      />
+      {pointedAt.slice(0, MOST_MARKS_NAMED).map(({ id, describe }) => (
+        <Text key={id} testID="chart-mark" variant="caption" color="text">
+          {describe()}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: space.md, paddingVertical: space.sm, gap: space.xs },
+  steering: { flexGrow: 1, flexBasis: 290 },
+});

@@ -1,0 +1,153 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line, Path, Rect } from 'react-native-svg';
+import { Text } from '@/components/ui';
+import { TONES, useTheme, type Tone } from '@/theme';
+import { TIME_AXIS_HEIGHT, TITLE_HEIGHT, type ChartLayout, type TrackLayout } from './chartLayout';
+
+const TIME_LABEL_WIDTH = 48;
+const PUMP_LABEL_WIDTH = 70;
+const MARK_SIZE = 6;
+
+/** An alert, or with a setpoint, a choke command. */
+export interface ChartMark {
+  id: string;
+  time: number;
+  describe: () => string;
+  tone: Tone;
+  setpointPsi?: number;
+  /** A command that the PLC did not ack. */
+  isHollow?: boolean;
+}
+
+interface ChartPlotProps {
+  layout: ChartLayout;
+  marks: readonly ChartMark[];
+}
+
+/** Everything that moves with time. */
+export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotProps): ReactElement {
+  const { colors } = useTheme();
+  const { width, height, toX, tracks, timeTicks, pumpStops } = layout;
+  const bottom = height - TIME_AXIS_HEIGHT;
+  const backPressure = tracks[0]!;
+
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        {tracks.map((track) => (
+          <G key={track.spec.title}>
+            {pumpStops.map((stop, index) => (
+              <Rect key={index} {...stop} y={track.top} height={track.height} fill={colors.muted} />
+            ))}
+            <Track track={track} width={width} />
+          </G>
+        ))}
+        {marks.map(({ id, time, tone, setpointPsi, isHollow }) => {
+          const x = toX(time);
+          const color = colors[tone === 'warning' ? 'warningText' : TONES[tone].line];
+          return setpointPsi === undefined ? (
+            <G key={id} testID="chart-alert">
+              <Line x1={x} x2={x} y1={TITLE_HEIGHT} y2={bottom} stroke={color} strokeWidth={1.5} />
+              <Path d={drawFlag(x, TITLE_HEIGHT, tone)} fill={color} />
+            </G>
+          ) : (
+            <Path
+              key={id}
+              testID="chart-command"
+              d={drawDiamond(x, backPressure.toY(setpointPsi))}
+              fill={isHollow ? colors.card : color}
+              stroke={color}
+              strokeWidth={1.5}
+            />
+          );
+        })}
+      </Svg>
+      {pumpStops.map(
+        (stop, index) =>
+          stop.width >= PUMP_LABEL_WIDTH && (
+            <Text
+              key={index}
+              variant="caption"
+              align="center"
+              style={[
+                styles.label,
+                { left: stop.x, width: stop.width, top: backPressure.top + backPressure.height - 20 },
+              ]}
+            >
+              Pumps off
+            </Text>
+          ),
+      )}
+      {timeTicks.map(
+        ({ at, label }) =>
+          at > TIME_LABEL_WIDTH / 3 &&
+          at < width - TIME_LABEL_WIDTH / 3 && (
+            <Text
+              key={at}
+              variant="caption"
+              align="center"
+              style={[
+                styles.label,
+                { left: at - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH, top: bottom + 4 },
+              ]}
+            >
+              {label}
+            </Text>
+          ),
+      )}
+    </View>
+  );
+});
+
+function Track({ track, width }: { track: TrackLayout; width: number }): ReactElement {
+  const { colors } = useTheme();
+  const { top, height, ticks, bandPath, lines, limitY } = track;
+  const rules = [...ticks.map(({ at }) => at), top + height].map((y) => `M0,${y}H${width}`).join('');
+  return (
+    <>
+      {bandPath !== '' && <Path testID="chart-band" d={bandPath} fill={colors.band} opacity={0.8} />}
+      <Path d={rules} stroke={colors.divider} />
+      {limitY !== null && (
+        <Line
+          testID="chart-limit"
+          x1={0}
+          x2={width}
+          y1={limitY}
+          y2={limitY}
+          stroke={colors.secondary}
+          strokeDasharray="6 4"
+        />
+      )}
+      {lines.map(
+        ({ channel, path, color, isDashed }) =>
+          path !== '' && (
+            <Path
+              key={channel}
+              testID={`chart-line-${channel}`}
+              d={path}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={2}
+              strokeLinejoin="round"
+              strokeLinecap="round"
+              strokeDasharray={isDashed ? '4 5' : undefined}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+/** A square for a critical alert and a triangle for a warning, so that colour is not the only sign. */
+function drawFlag(x: number, y: number, tone: Tone): string {
+  return tone === 'critical'
+    ? `M${x - 5},${y}h10v10h-10z`
+    : `M${x - MARK_SIZE},${y}h${2 * MARK_SIZE}l${-MARK_SIZE},10z`;
+}
+
+function drawDiamond(x: number, y: number): string {
+  return `M${x},${y - MARK_SIZE}L${x + MARK_SIZE},${y}L${x},${y + MARK_SIZE}L${x - MARK_SIZE},${y}z`;
+}
+
+const styles = StyleSheet.create({ label: { position: 'absolute', fontSize: 13 } });

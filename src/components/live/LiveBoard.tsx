@@ -1,0 +1,90 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { findLiveEnd } from '@domain/chart/viewport';
+import type { Well } from '@domain/records/wells';
+import { Column, Panes, useLayout } from '@/components/ui';
+import { useChartView } from '@/hooks/chartView';
+import type { LiveFeed } from '@/hooks/feed';
+import { useCan, useReadOnly } from '@/hooks/session';
+import { space } from '@/theme';
+import { ChartCard } from './ChartCard';
+import { FeedNotices } from './FeedNotices';
+import { LiveTiles } from './LiveTiles';
+import { PressureWindowCard } from './PressureWindowCard';
+import { WellTools } from './WellTools';
+
+const SIDE_WIDTH = 344;
+
+interface LiveBoardProps {
+  well: Well;
+  live: LiveFeed;
+  /** A moment to open the chart at, such as an alert's. */
+  moment: number | null;
+}
+
+/** The tiles, the chart, the choke and the alerts fill the first screen. The rest is a scroll away. */
+export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement {
+  const { twoPane, compact } = useLayout();
+  const canAdjust = useCan('adjustMonitoring');
+  const isReadOnly = useReadOnly();
+  const view = useChartView(findLiveEnd(live.feed, live.now), moment);
+  const scroller = useRef<ScrollView>(null);
+  const firstScreenHeight = useRef(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+
+  function showMoment(time: number): void {
+    view.showMoment(time);
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
+  const showWindow = (): void => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md });
+
+  const monitor = (
+    <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
+      <FeedNotices well={well} live={live} />
+      <LiveTiles wellId={well.id} live={live} onShowWindow={showWindow} />
+      {/* SEAM alerts: <FlowBalanceNote wellId={well.id} /> */}
+      <ChartCard wellId={well.id} live={live} view={view} />
+    </Column>
+  );
+  const isSideInRow = !twoPane && !compact;
+  const controls = (
+    <Column style={isSideInRow && styles.row}>
+      <Column grow={isSideInRow}>{/* SEAM choke: <ChokePanel wellId={well.id} /> */}</Column>
+      <Column grow={isSideInRow}>
+        {/* SEAM alerts: <AlertList wellId={well.id} onShowMoment={showMoment} /> */}
+      </Column>
+    </Column>
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+    >
+      <View onLayout={({ nativeEvent }) => (firstScreenHeight.current = nativeEvent.layout.height)}>
+        <Panes main={monitor} side={controls} sideWidth={SIDE_WIDTH} />
+      </View>
+      <Panes
+        main={
+          <PressureWindowCard
+            wellId={well.id}
+            downhole={live.downhole}
+            setup={live.setup}
+            canEdit={canAdjust && !isReadOnly}
+          />
+        }
+        side={<WellTools well={well} isPaused={live.isPaused} range={view.range} />}
+        sideWidth={SIDE_WIDTH}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import { HOUR_MS, MINUTE_MS } from '@domain/dates';
+import { pauseSchema } from '@domain/records/monitoring';
+import { Button, ChipsField, Dialog, Form, Notice, SubmitButton, TextField } from '@/components/ui';
+import { usePauseWriter } from '@/hooks/monitoring';
+
+const LENGTHS = [
+  { value: 15 * MINUTE_MS, label: '15 min' },
+  { value: HOUR_MS, label: '1 h' },
+  { value: 4 * HOUR_MS, label: '4 h' },
+  { value: 12 * HOUR_MS, label: '12 h' },
+];
+
+const formSchema = yup.object({ reason: pauseSchema.fields.reason });
+
+export function PauseDialog({ wellId, onClose }: { wellId: string; onClose: () => void }): ReactElement {
+  const pauseFor = usePauseWriter(wellId);
+
+  async function pause({ lengthMs, reason }: { lengthMs: number; reason: string }): Promise<void> {
+    await pauseFor(lengthMs, reason.trim());
+    onClose();
+  }
+
+  const actions = (
+    <>
+      <Button kind="tint" label="Cancel" onPress={onClose} />
+      <SubmitButton label="Pause" />
+    </>
+  );
+  return (
+    <Form
+      initialValues={{ lengthMs: 15 * MINUTE_MS, reason: '' }}
+      validationSchema={formSchema}
+      onSubmit={pause}
+    >
+      <Dialog visible title="Pause monitoring" onDismiss={onClose} actions={actions}>
+        <Notice tone="warning">
+          While paused, this well raises no alerts on any tablet and its choke panel is disabled. The pause is
+          logged.
+        </Notice>
+        <ChipsField name="lengthMs" label="For" options={LENGTHS} />
+        <TextField name="reason" label="Reason" />
+      </Dialog>
+    </Form>
+  );
+}

@@ -1,0 +1,163 @@
+import moment from 'moment';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { TimeRange } from '@domain/chart/series';
+import type { Trace } from '@domain/chart/trace';
+import { clamp } from '@domain/numbers';
+import { Text, useLayout } from '@/components/ui';
+import type { ChartView } from '@/hooks/chartView';
+import { makeStyles, radius } from '@/theme';
+import { chooseTracks, layOutChart, TIME_AXIS_HEIGHT, TITLE_HEIGHT } from './chartLayout';
+import { ChartPlot, type ChartMark } from './ChartPlot';
+import { GUTTER_WIDTH, TrackLabels } from './TrackLabels';
+
+const LEAST_TRACK_HEIGHT = 88;
+const DRAG_START_PX = 10;
+const HOLD_MS = 250;
+const GLIDE_MS = 250;
+const CURSOR_LABEL_WIDTH = 76;
+
+interface StreamChartProps {
+  /** A new object whenever its readings have changed. */
+  trace: Trace;
+  view: ChartView;
+  maxSbpPsi: number | null;
+  marks: readonly ChartMark[];
+  isStale: boolean;
+}
+
+/** Stacked tracks on one time axis. Drag to pan, pinch to zoom, and tap or hold for values. */
+export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamChartProps): ReactElement {
+  const styles = useStyles();
+  const { compact } = useLayout();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [isDragging, setIsDragging] = useState(false);
+  const { range, cursorTime } = view;
+  const { from, to } = range;
+  const width = Math.max(0, size.width - GUTTER_WIDTH);
+  const { height } = size;
+
+  const layout = useMemo(
+    () => (width > 0 ? layOutChart(trace, { range: { from, to }, width, height, maxSbpPsi }) : null),
+    [trace, from, to, width, height, maxSbpPsi],
+  );
+  const marksInView = useMemo(
+    () => marks.filter(({ time }) => time >= from && time <= to),
+    [marks, from, to],
+  );
+  const glide = useGlide(range, width, isDragging);
+
+  const fractionAt = (x: number): number => clamp((x - GUTTER_WIDTH) / width, 0, 1);
+  const pointAt = ({ x }: { x: number }): void => view.setCursor(from + fractionAt(x) * (to - from));
+  const gesture = Gesture.Race(
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange, focalX }) => view.zoomBy(1 / scaleChange, fractionAt(focalX))),
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .activateAfterLongPress(HOLD_MS)
+      .onStart(pointAt)
+      .onUpdate(pointAt),
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .activeOffsetX([-DRAG_START_PX, DRAG_START_PX])
+      .failOffsetY([-DRAG_START_PX, DRAG_START_PX])
+      .onStart(() => setIsDragging(true))
+      .onChange(({ changeX }) => view.panBy(-changeX / width))
+      .onFinalize(() => setIsDragging(false)),
+    Gesture.Tap().runOnJS(true).onStart(pointAt),
+  );
+
+  const cursorX = layout && cursorTime !== null ? layout.toX(cursorTime) : null;
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        testID="live-chart"
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={[
+          styles.chart,
+          { minHeight: chooseTracks(trace).length * LEAST_TRACK_HEIGHT + TIME_AXIS_HEIGHT },
+        ]}
+      >
+        <View style={styles.plot}>
+          <Animated.View style={[glide, isStale && styles.frozen]}>
+            {layout && <ChartPlot layout={layout} marks={marksInView} />}
+          </Animated.View>
+          {cursorX !== null && (
+            <>
+              <View style={[styles.cursor, { left: cursorX - 1 }]} />
+              <Text
+                testID="chart-cursor"
+                variant="caption"
+                color="onSlate"
+                align="center"
+                allowFontScaling={false}
+                style={[
+                  styles.cursorTime,
+                  { left: clamp(cursorX - CURSOR_LABEL_WIDTH / 2, 0, width - CURSOR_LABEL_WIDTH) },
+                ]}
+              >
+                {moment(cursorTime).format('HH:mm:ss')}
+              </Text>
+            </>
+          )}
+        </View>
+        {layout?.tracks.map((track, index) => (
+          <TrackLabels
+            key={track.spec.title}
+            track={track}
+            trace={trace}
+            cursorTime={cursorTime}
+            legend={track.bandPath !== '' && !compact ? 'shaded: normal band' : null}
+            limitPsi={index === 0 ? maxSbpPsi : null}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Each step through time is drawn in its new place, then slid there from the old on the UI thread. */
+function useGlide({ from, to }: TimeRange, width: number, isDragging: boolean): object {
+  const offset = useSharedValue(0);
+  const drawn = useRef({ from, to });
+
+  useLayoutEffect(() => {
+    const before = drawn.current;
+    drawn.current = { from, to };
+    const shiftPx = ((to - before.to) / (to - from)) * width;
+    const isSameSpan = Math.abs(to - from - (before.to - before.from)) < 1;
+    if (isDragging || !isSameSpan || Math.abs(shiftPx) < 1 || Math.abs(shiftPx) > width) return;
+    offset.set(shiftPx);
+    offset.set(withTiming(0, { duration: GLIDE_MS }));
+  }, [from, to, width, isDragging, offset]);
+
+  return useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+}
+
+const useStyles = makeStyles((colors) => ({
+  chart: { flexGrow: 1 },
+  plot: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0, overflow: 'hidden' },
+  frozen: { filter: 'grayscale(1)' },
+  cursor: {
+    position: 'absolute',
+    top: TITLE_HEIGHT,
+    bottom: TIME_AXIS_HEIGHT,
+    width: 2,
+    backgroundColor: colors.accent,
+  },
+  cursorTime: {
+    position: 'absolute',
+    bottom: 0,
+    width: CURSOR_LABEL_WIDTH,
+    lineHeight: TIME_AXIS_HEIGHT,
+    borderRadius: radius.badge,
+    overflow: 'hidden',
+    backgroundColor: colors.slate,
+  },
+}));
