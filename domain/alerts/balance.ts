@@ -80,7 +80,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     if (meanGpm === null) return false;
 
     const minutes = seconds / 60;
-    const rawGal = seconds > 0 ? meanGpm * minutes + storedGal : 0;
+    const rawGal = signals.isAfterGap ? 0 : meanGpm * minutes + storedGal;
     const pumpedGal = pumps.gpm * minutes;
     if (seconds > 0 && isStatic(well)) memory.bias = learnBias(memory.bias, rawGal / pumpedGal, seconds);
     const [lowBias, highBias] = boundBias(memory.bias);

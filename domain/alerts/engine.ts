@@ -13,11 +13,11 @@ import { createPumps, updatePumps } from './pumps';
 import { GALLONS_PER_BBL, RULE_NAMES, type Finding, type Rule, type Verdict } from './rules';
 import { createSensorWatch, describeDoubt, type SensorDoubt } from './sensors';
 import { NO_ALERT_SETUP, type AlertSetup, type WellView } from './setup';
-import { createSignals, updateSignals } from './signals';
+import { createSignals, HOLD_MS, updateSignals } from './signals';
 import { buildStatus, type DetectionStatus } from './status';
 
 export interface AlertEngine {
-  /** Judges one row. A row older than the last is ignored: backlog needs an engine of its own. */
+  /** Judges one row. A row over a minute older than the last is ignored: backlog needs an engine of its own. */
   push(reading: Reading): AlertEvent[];
   /** Learns from a row that has been judged before, and raises nothing. */
   prime(reading: Reading): void;
@@ -58,6 +58,8 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
   >;
   let doubts: SensorDoubt[] = [];
 
+  const isTooOld = ({ time }: Reading): boolean => time < well.signals.time - HOLD_MS;
+
   function judge(reading: Reading): Record<Rule, Verdict> {
     updateSignals(well.signals, reading);
     updatePumps(well.pumps, well.signals);
@@ -96,16 +98,16 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
   return {
     push(reading) {
       const events: AlertEvent[] = [];
-      if (reading.time < well.signals.time) return events;
+      if (isTooOld(reading)) return events;
       const verdicts = judge(reading);
       for (const rule of RULE_NAMES) {
-        const event = lifecycles[rule].advance(reading.time, verdicts[rule]);
+        const event = lifecycles[rule].advance(well.signals.time, verdicts[rule]);
         if (event) events.push(event);
       }
       return events;
     },
     prime(reading) {
-      if (reading.time >= well.signals.time) judge(reading);
+      if (!isTooOld(reading)) judge(reading);
     },
     reportSilence(time) {
       const event = lifecycles.lostFeed.advance(time, SILENCE);

@@ -80,18 +80,18 @@ export function createStopRecorder(): (well: WellView, gal: number, quietGpm: nu
   let wasCirculating = false;
 
   return ({ pumps, signals }, gal, quietGpm) => {
-    const { seconds, time } = signals;
+    const { seconds, time, isAfterGap } = signals;
     if (pumps.stepGpm < 0 && wasCirculating) {
       stop = { fromGpm: pumps.gpm - pumps.stepGpm, gal: 0, galSeconds: 0, shareSeconds: 0, tailGpm: 0 };
     }
     wasCirculating = pumps.isRunning && pumps.isSettled;
-    if (seconds === 0 || (stop && pumps.gpm >= stop.fromGpm)) stop = null;
+    if (isAfterGap || (stop && pumps.gpm >= stop.fromGpm)) stop = null;
     if (!stop) return null;
 
     stop.gal += gal;
     stop.galSeconds += stop.gal * seconds;
     stop.shareSeconds += (1 - pumps.gpm / stop.fromGpm) * seconds;
-    stop.tailGpm = lag(stop.tailGpm, (gal * 60) / seconds, seconds, TAIL_SECONDS / 2);
+    if (seconds > 0) stop.tailGpm = lag(stop.tailGpm, (gal * 60) / seconds, seconds, TAIL_SECONDS / 2);
     if (pumps.isRunning || time - pumps.changedAt < MIN_STOP_MS || Math.abs(stop.tailGpm) > quietGpm)
       return null;
 

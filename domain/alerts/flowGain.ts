@@ -38,14 +38,14 @@ export function createFlowGainRule(): (well: WellView, isWithinBaseline: boolean
   const watchDecay = createDecayWatch(FALL_MS, PEAK_MS);
 
   return (well, isWithinBaseline) => {
-    const { time, seconds, flowOutGpm } = well.signals;
+    const { time, isAfterGap, flowOutGpm } = well.signals;
     const netGpm = measureNetGpm(well, 'raw');
-    if (seconds === 0) aboveFor(time, false);
+    if (isAfterGap) aboveFor(time, false);
     const heldMs = aboveFor(time, netGpm !== null && netGpm > FLOW_GAIN_GPM);
     if (netGpm === null) return 'unknown';
     const isDying = watchDecay(well, measureNetGpm(well, 'value') ?? netGpm);
     // A value that is only being held proves nothing about the time since it was measured.
-    if (heldMs - (time - flowOutGpm.time) < FLOW_GAIN_MS) return null;
+    if (heldMs < FLOW_GAIN_MS + (time - flowOutGpm.time)) return null;
 
     const isFlowBack = isDying && isWithinBaseline;
     const above = (): string => `Flow out is ${formatNumber(netGpm)} gpm above flow in`;

@@ -29,6 +29,7 @@ export interface Signals extends Record<Channel, Signal> {
   time: number;
   /** Since the previous row; 0 after a gap, across which nothing is added up. */
   seconds: number;
+  isAfterGap: boolean;
 }
 
 export function createSignals(): Signals {
@@ -43,7 +44,7 @@ export function createSignals(): Signals {
     previous: 0,
   };
   const channels = Object.fromEntries(CHANNELS.map((channel) => [channel, { ...blank }]));
-  return { ...(channels as Record<Channel, Signal>), time: -Infinity, seconds: 0 };
+  return { ...(channels as Record<Channel, Signal>), time: -Infinity, seconds: 0, isAfterGap: true };
 }
 
 function takeValue(signal: Signal, time: number, value: number): void {
@@ -72,8 +73,11 @@ function takeValue(signal: Signal, time: number, value: number): void {
 
 export function updateSignals(signals: Signals, reading: Reading): void {
   const { time } = reading;
-  signals.seconds = time - signals.time > HOLD_MS ? 0 : (time - signals.time) / SECOND_MS;
-  signals.time = time;
+  // A store may fill in a row's cells after later rows have come. They count, but the clock stays.
+  const stepMs = Math.max(0, time - signals.time);
+  signals.isAfterGap = stepMs > HOLD_MS;
+  signals.seconds = signals.isAfterGap ? 0 : stepMs / SECOND_MS;
+  signals.time = Math.max(time, signals.time);
   for (const channel of CHANNELS) {
     const signal = signals[channel];
     const value = reading[channel];

@@ -1,0 +1,109 @@
+// What moved around an alert, as a doctor would note it before thinking of causes.
+import { median } from 'simple-statistics';
+import { MINUTE_MS, SECOND_MS } from '../dates';
+import { formatNumber } from '../numbers';
+import type { Channel, Reading } from '../readings';
+import { createAlertEngine } from './engine';
+import { describeDoubt } from './sensors';
+
+export const LOOK_BACK_MS = 15 * MINUTE_MS;
+export const LOOK_AHEAD_MS = MINUTE_MS;
+/** What leads up to an alert is already abnormal, so it is left out of "before". */
+const ONSET_MS = 2 * MINUTE_MS;
+const LATEST_MS = 20 * SECOND_MS;
+
+export type Move = 'up' | 'down' | 'level';
+export type Symptom =
+  | 'pumps'
+  /** Flow out less flow in, or else the paddle. */
+  | 'returns'
+  | 'pits'
+  | 'backPressure'
+  /** Standpipe less back pressure, at one pump rate. */
+  | 'friction'
+  /** How far the choke must open to pass one flow at one pressure. */
+  | 'chokeDrag'
+  | 'sensorDoubt';
+
+export interface Symptoms {
+  /** A symptom that the rig's channels cannot show is absent. */
+  moves: Partial<Record<Symptom, Move>>;
+  sentences: string[];
+}
+
+type Levels = (channel: Channel) => number | null;
+
+function measureLevels(readings: readonly Reading[], from: number, to: number): Levels {
+  const rows = readings.filter(({ time }) => time >= from && time <= to);
+  return (channel) => {
+    const values = rows.flatMap((row) => row[channel] ?? []);
+    return values.length > 0 ? median(values) : null;
+  };
+}
+
+function judgeMove(change: number, least: number): Move {
+  if (Math.abs(change) <= least) return 'level';
+  return change > 0 ? 'up' : 'down';
+}
+
+function measureFriction(level: Levels): number | null {
+  const sppPsi = level('sppPsi');
+  return sppPsi === null ? null : sppPsi - (level('sbpPsi') ?? 0);
+}
+
+function measureChokeDrag(level: Levels): number | null {
+  const [openPct, psi, gpm] = [level('chokePct'), level('sbpPsi'), level('flowOutGpm') ?? level('flowInGpm')];
+  if (openPct === null || psi === null || gpm === null || psi < 20 || gpm < 50) return null;
+  return (openPct * Math.sqrt(psi)) / gpm;
+}
+
+/** `readings` run from LOOK_BACK_MS before the alert to at most LOOK_AHEAD_MS after it. */
+export function findSymptoms(readings: readonly Reading[], alertTime: number, auxFlowGpm = 0): Symptoms {
+  const { moves, sentences }: Symptoms = { moves: {}, sentences: [] };
+  const first = readings[0]?.time ?? alertTime;
+  const last = readings[readings.length - 1]?.time ?? alertTime;
+  const before = measureLevels(readings, first, Math.max(alertTime - ONSET_MS, (first + alertTime) / 2));
+  const after = measureLevels(readings, last - LATEST_MS, last);
+
+  /** Notes a change of more than `least`, and of more than `share` of the earlier level. */
+  function compare(
+    symptom: Symptom | null,
+    measure: (level: Levels) => number | null,
+    least: number,
+    share: number,
+    label?: string,
+    unit = '',
+  ): void {
+    const [from, to] = [measure(before), measure(after)];
+    if (from === null || to === null) return;
+    const move = judgeMove(to - from, Math.max(least, share * from));
+    if (symptom) moves[symptom] = move;
+    if (move === 'level' || !label) return;
+    const write = (value: number): string => formatNumber(value, unit === ' bbl' ? 1 : 0);
+    sentences.push(`${label} ${move === 'up' ? 'rose' : 'fell'} from ${write(from)} to ${write(to)}${unit}.`);
+  }
+
+  compare('pumps', (level) => level('flowInGpm'), 10, 0.03, 'The pump rate', ' gpm');
+  const isSteady = (moves.pumps ?? 'level') === 'level';
+  const [outGpm, inGpm] = [after('flowOutGpm'), after('flowInGpm')];
+  if (outGpm !== null && inGpm !== null) {
+    const netGpm = outGpm - inGpm - (after('auxFlowGpm') ?? 0) - auxFlowGpm;
+    moves.returns = judgeMove(netGpm, Math.max(3, 0.007 * inGpm));
+    const gap = `${formatNumber(Math.abs(netGpm))} gpm ${netGpm > 0 ? 'above' : 'below'}`;
+    sentences.push(`Flow out ${moves.returns === 'level' ? 'matches' : `is ${gap}`} flow in.`);
+  } else if (isSteady) {
+    compare('returns', (level) => level('flowOutPct'), 1, 0.07, 'The paddle', '%');
+  }
+  compare('pits', (level) => level('pitBbl'), 0.5, 0, 'The pit volume', ' bbl');
+  compare(isSteady ? 'backPressure' : null, (level) => level('sbpPsi'), 15, 0.04, 'Back pressure', ' psi');
+  compare(null, (level) => level('sppPsi'), 40, 0.02, 'Standpipe pressure', ' psi');
+  compare(null, (level) => level('chokePct'), 2, 0, 'The choke opening', '%');
+  if (isSteady) compare('friction', measureFriction, 40, 0.03);
+  if (isSteady) compare('chokeDrag', measureChokeDrag, 0, 0.15);
+
+  const engine = createAlertEngine();
+  for (const reading of readings) engine.prime(reading);
+  const doubts = engine.getDoubts();
+  moves.sensorDoubt = doubts.length > 0 ? 'up' : 'level';
+  return { moves, sentences: [...sentences, ...doubts.map(describeDoubt)] };
+}
