@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
 import { AppearanceProvider } from '@/components/frame/Appearance';
 import { FrameContext } from '@/components/frame/FrameContext';
+import { LimitChangeNotice } from '@/components/plan/LimitChangeNotice';
 import { PassTheTabletGate } from '@/components/safety/PassTheTabletGate';
 import { SyncDot } from '@/components/sync/SyncDot';
 import { useSocket } from '@/hooks/socket';
@@ -42,7 +43,10 @@ export default function RootLayout(): ReactElement {
 function SignedInApp(): ReactElement {
   useSyncRunner();
   useSocket();
-  const frame = useMemo(() => ({ banner: null, status: <SyncDot />, alarmed: false, signedIn: true }), []);
+  const frame = useMemo(
+    () => ({ banner: <LimitChangeNotice />, status: <SyncDot />, alarmed: false, signedIn: true }),
+    [],
+  );
 
   return (
     <FrameContext value={frame}>

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { formatInstant } from '@domain/dates';
+import { PART_COLUMNS, type Part } from '@domain/drafts/plans';
+import { listRisks } from '@domain/plans/risks';
+import type { WellPlan } from '@domain/records/plans';
+import type { Well } from '@domain/records/wells';
+import { Card, Column, Panes, Table, Text } from '@/components/ui';
+import { useRecords } from '@/hooks/records';
+import { useMemberName } from '@/hooks/session';
+import { EstimateCard, RisksCard } from './EstimateCard';
+import { PART_WORDS } from './PartEditor';
+import { WindowChart } from './WindowChart';
+
+const PARTS = Object.keys(PART_COLUMNS) as Part[];
+const AS_ENTERED = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
+
+interface PlanReviewProps {
+  well: Well;
+  plan: WellPlan;
+  /** The card with the plan's state and what can be done with it. */
+  action: ReactNode;
+}
+
+export function PlanReview({ well, plan, action }: PlanReviewProps): ReactElement {
+  const side = (
+    <>
+      {action}
+      <RisksCard risks={listRisks(plan, well.plannedTdFt)} />
+      {plan.aiEstimate && <EstimateCard well={well} estimate={plan.aiEstimate} />}
+      <Decisions wellId={well.id} />
+    </>
+  );
+  const main = (
+    <>
+      {plan.formations.length > 0 && (
+        <Card title="Pressure window">
+          <WindowChart design={plan} />
+        </Card>
+      )}
+      {PARTS.map((part) => (
+        <PartTable key={part} part={part} rows={plan[part]} />
+      ))}
+    </>
+  );
+  return <Panes sideFirst sideWidth={420} side={side} main={main} />;
+}
+
+function PartTable({ part, rows }: { part: Part; rows: Record<string, string | number>[] }): ReactElement {
+  const { title } = PART_WORDS[part];
+  const columns = PART_COLUMNS[part].map(({ key, label, unit }) => ({
+    title: unit ? `${label}, ${unit}` : label,
+    numeric: unit !== undefined,
+    cell: (row: (typeof rows)[number]) => (unit ? AS_ENTERED.format(Number(row[key])) : row[key]),
+  }));
+  return (
+    <Card title={title}>
+      {rows.length === 0 ? (
+        <Text color="secondary">Nothing entered yet.</Text>
+      ) : (
+        <Table label={title} columns={columns} rows={rows} rowKey={(_, index) => index} />
+      )}
+    </Card>
+  );
+}
+
+function Decisions({ wellId }: { wellId: string }): ReactElement | null {
+  const nameOf = useMemberName();
+  const decisions = [...(useRecords('planDecision', { wellId }).data ?? [])].sort(
+    (a, b) => b.decidedAt - a.decidedAt,
+  );
+  if (decisions.length === 0) return null;
+
+  return (
+    <Card title="Decisions">
+      {decisions.map(({ id, revision, decision, decidedBy, decidedAt, comment }) => (
+        <Column key={id} gap="none">
+          <Text variant="strong">{`Revision ${revision} ${decision}`}</Text>
+          <Text variant="caption">{`${nameOf(decidedBy)} · ${formatInstant(decidedAt)}`}</Text>
+          {comment !== '' && <Text>{comment}</Text>}
+        </Column>
+      ))}
+    </Card>
+  );
+}
