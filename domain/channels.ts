@@ -53,6 +53,7 @@ const RANKS = new Map(
     new Map([channel.toUpperCase(), ...NAMES[channel].split(' ')].map((name, rank) => [name, rank])),
   ]),
 );
+const ALL_NAMES = new Set([...RANKS.values()].flatMap((ranks) => [...ranks.keys()]));
 /** Puts every match of a looser kind behind every match of a stricter one. */
 const LOOSER = 100;
 
@@ -66,6 +67,8 @@ function rankCurve(channel: Channel, curve: Curve): number | null {
   const words = splitWords(curve.mnemonic);
   const exact = ranks?.get(words.join(''));
   if (exact !== undefined) return exact;
+  // A standard name outweighs a description that says otherwise.
+  if (ALL_NAMES.has(words.join(''))) return null;
 
   const core = words.filter((word) => !HARMLESS_WORD.test(word));
   const [prefix = '', ...rest] = core;

@@ -1,7 +1,6 @@
 export type WitsmlFault =
-  /** The host is not among the server's rig hosts. */
-  | 'unlisted'
   | 'unreachable'
+  | 'timeout'
   | 'certificate'
   | 'credentials'
   /** The store understood the call and said no. */

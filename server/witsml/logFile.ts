@@ -105,7 +105,7 @@ function chooseMapping({ tables, curves }: Source, asked: Mapping, warnings: str
     warnings.push(`${channel} is refused: ${reason}${fix}`);
   }
   const merged = listMapped({ ...mapping, ...asked }).filter(([, { mnemonic }]) => mnemonic !== '');
-  if (merged.length === 0) {
+  if (merged.length === 0 && tables.length > 0) {
     const advice = `No curve could be mapped to a channel. Name one with --map sppPsi=NAME. The curves are: ${listNames(curves)}.`;
     refuse([...warnings, advice].join('\n'));
   }

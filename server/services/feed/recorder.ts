@@ -1,0 +1,139 @@
+import { SECOND_MS } from '@domain/dates';
+import type { Reading } from '@domain/readings';
+import type { Context } from '../../context';
+import { pageReadings } from '../../db/readings';
+import type { Mark } from '../../witsml/logReader';
+import { writeInBatch } from './batches';
+import { pause } from './pause';
+import type { WellOfOrg } from './stores';
+
+const RETRY_MS = SECOND_MS;
+/** An hour at one row a second. Beyond it the store is the buffer: the rows become a gap to read again. */
+const MAX_UNSAVED_ROWS = 3600;
+
+export interface Gap {
+  from: Mark;
+  to: Mark;
+}
+
+/** Everything before `cursor` is stored, or lies in a gap. It is saved with the rows that make it true. */
+export interface Progress {
+  cursor: Mark | null;
+  /** Oldest first. */
+  gaps: Gap[];
+}
+
+export interface Recorder {
+  /** Change it only together with recording the rows that it speaks of. */
+  progress: Progress;
+  /** Publishes at once and stores soon, however long the database refuses. */
+  recordLive(readings: Reading[]): void;
+  /** Stores, then publishes, so that whoever hears of backlog can read it. */
+  recordHistory(readings: Reading[]): void;
+  /** Resolves once all that was recorded is stored, or after one last try when the feed stops. */
+  flush(): Promise<void>;
+  listStored(from: number, to: number): Promise<Reading[]>;
+}
+
+async function loadProgress({ db, now }: Context, wellId: string, source: string): Promise<Progress> {
+  const saved = await db
+    .selectFrom('feedProgress')
+    .selectAll()
+    .where('wellId', '=', wellId)
+    .executeTakeFirst();
+  if (saved?.source === source) return JSON.parse(saved.progress) as Progress;
+  // Another log, or another clock, takes over from the present, so that the two are not mixed.
+  const { newest } = await db
+    .selectFrom('readings')
+    .select(({ fn }) => fn.max('time').as('newest'))
+    .where('wellId', '=', wellId)
+    .executeTakeFirstOrThrow();
+  return { cursor: newest === null ? null : { time: Math.min(newest + 1, now()) }, gaps: [] };
+}
+
+/** `source` names the log and clock that the progress is counted in. */
+export async function openRecorder(
+  ctx: Context,
+  { orgId, wellId }: WellOfOrg,
+  source: string,
+  stopped: AbortSignal,
+): Promise<Recorder> {
+  const progress = await loadProgress(ctx, wellId, source);
+  let unsaved = new Map<number, Reading>();
+  let unpublished: Reading[] = [];
+  let isDirty = false;
+  let saving: Promise<void> | null = null;
+
+  function publish(readings: Reading[], isHistory: boolean): void {
+    if (readings.length > 0)
+      ctx.bus.publish('readings', { orgId, wellId, readings, isHistory, receivedAt: ctx.now() });
+  }
+
+  function shedExcess(): void {
+    if (unsaved.size <= MAX_UNSAVED_ROWS) return;
+    const times = [...unsaved.keys()].sort((a, b) => a - b);
+    progress.gaps.push({ from: { time: times[0] ?? 0 }, to: { time: (times.at(-1) ?? 0) + 1 } });
+    [unsaved, unpublished] = [new Map(), []];
+  }
+
+  async function saveOnce(): Promise<void> {
+    const [rows, history] = [unsaved, unpublished];
+    [unsaved, unpublished, isDirty] = [new Map(), [], false];
+    try {
+      await writeInBatch(ctx.db, {
+        readings: [...rows.values()],
+        progress: { wellId, source, progress: JSON.stringify(progress) },
+      });
+    } catch (error) {
+      [unsaved, unpublished, isDirty] = [new Map([...rows, ...unsaved]), [...history, ...unpublished], true];
+      shedExcess();
+      throw error;
+    }
+    publish(
+      history.sort((a, b) => a.time - b.time),
+      true,
+    );
+  }
+
+  async function saveAll(): Promise<void> {
+    let hasFailed = false;
+    while (isDirty) {
+      try {
+        await saveOnce();
+      } catch (err) {
+        if (!hasFailed)
+          ctx.log.warn({ err, wellId }, 'Could not store readings; keeping them and trying again');
+        hasFailed = true;
+        // The saved progress does not cover them, so the next owner reads them from the store.
+        if (stopped.aborted) break;
+        await pause(RETRY_MS, stopped);
+      }
+    }
+    saving = null;
+  }
+
+  function keep(readings: Reading[]): void {
+    for (const reading of readings) unsaved.set(reading.time, reading);
+    isDirty = true;
+    // Starting after this tick lets everything that one poll records share a write.
+    saving ??= Promise.resolve().then(saveAll);
+  }
+
+  return {
+    progress,
+    recordLive(readings) {
+      publish(readings, false);
+      keep(readings);
+    },
+    recordHistory(readings) {
+      unpublished = unpublished.concat(readings);
+      keep(readings);
+    },
+    flush: async () => void (await saving),
+    async listStored(from, to) {
+      const stored: Reading[] = [];
+      for await (const page of pageReadings(ctx.db, wellId, { from, to })) stored.push(...page);
+      return stored;
+    },
+  };
+}
