@@ -1,6 +1,6 @@
 // Which anomaly scores become alerts: those that persist, clear the noise and have no ordinary cause.
 import { MINUTE_MS, SECOND_MS } from '../dates';
-import { formatNumber } from '../numbers';
+import { clamp, formatNumber } from '../numbers';
 import { CHANNEL_INFO } from '../readings';
 import { createTimer, lag } from './filters';
 import type { Finding, Verdict } from './rules';
@@ -8,7 +8,9 @@ import type { WellView } from './setup';
 import { createRollingWindow, SCORE_LIMIT, scoreValue, type Band } from './zScore';
 
 const NOISE_FLOOR_PSI = { sppPsi: 15, sbpPsi: 5 } as const;
-const NOISE_FLOOR_SHARE = 0.01;
+/** Weight on the bit moves a mud motor's pressure by a few per cent all day. */
+const NOISE_FLOOR_SHARE = 0.02;
+const MAX_NOISE_FLOOR_PSI = 30;
 const PERSIST_MS = 15 * SECOND_MS;
 /** A window shorter than this has not seen the channel's ordinary swings. */
 const WARM_UP_MS = 30 * SECOND_MS;
@@ -48,7 +50,8 @@ function createChannelWatch(channel: Scored): (well: WellView, isExplained: bool
       window.add(time, value);
       return null;
     }
-    const deviation = Math.max(band.deviation, NOISE_FLOOR_PSI[channel], NOISE_FLOOR_SHARE * band.mean);
+    const floorPsi = clamp(NOISE_FLOOR_SHARE * band.mean, NOISE_FLOOR_PSI[channel], MAX_NOISE_FLOOR_PSI);
+    const deviation = Math.max(band.deviation, floorPsi);
     const score = scoreValue(value, { mean: band.mean, deviation });
     const side = Math.sign(value - band.mean);
     // A score soon forgets a step, so an alert stands until the pressure is back at its old level.

@@ -34,6 +34,16 @@ export interface AlertEngine {
 
 const SILENCE: Finding = { severity: 'critical', describe: () => 'No readings from the rig for 30 s.' };
 
+type Sources = Record<'hasMeters' | 'hadMeters' | 'trustsMeters' | 'hasPaddle', boolean>;
+
+/** The paddle speaks only when the meters cannot. */
+function combineReturns(sources: Sources, metered: Finding | null, paddled: Finding | null): Verdict {
+  const fallback = sources.hasPaddle && !sources.trustsMeters ? paddled : null;
+  if (sources.hasMeters) return metered ?? fallback;
+  // A paddle cannot vouch that a flow which the meters found has stopped.
+  return fallback ?? (sources.hasPaddle && !(metered && sources.hadMeters) ? null : 'unknown');
+}
+
 /** Every alert rule for one well. It has no clock and does no I/O, and its memory does not grow. */
 export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = createMemory()): AlertEngine {
   const memory = { ...learned };
@@ -74,19 +84,14 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
     const trustsMeters = hasMeters && !found.some(({ channel }) => channel === 'flowOutGpm');
     const trustsPaddle = paddle.isSteady && !found.some(({ channel }) => channel === 'flowOutPct');
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
-    const combine = (metered: Finding | null, paddled: Finding | null): Verdict => {
-      const fallback = hasPaddle && !trustsMeters ? paddled : null;
-      if (hasMeters) return metered ?? fallback;
-      // A paddle cannot vouch that a flow which the meters found has stopped.
-      return fallback ?? (hasPaddle && !(metered && well.signals.flowOutGpm.count > 0) ? null : 'unknown');
-    };
+    const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
     return {
-      influx: combine(balance.judgeGain(), paddle.gain),
+      influx: combineReturns(sources, balance.judgeGain(), paddle.gain),
       flowGain: judgeFlowGain(well, !balance.gain.isTripped),
       highBackPressure: judgeHighBackPressure(well),
       lowBackPressure: judgeLowBackPressure(well),
       pitGain: hasPits ? pits.judge(well, witness) : 'unknown',
-      loss: combine(balance.judgeLoss(), paddle.loss),
+      loss: combineReturns(sources, balance.judgeLoss(), paddle.loss),
       lostFeed: null,
       chokeResponse: judgeChokeResponse(well),
       anomaly: judgeAnomaly(well),

@@ -75,6 +75,7 @@ export const CAUSES = {
 } satisfies Record<string, Cause>;
 
 const RULE_WEIGHT = 2;
+const DOUBT_WEIGHT = 0.5;
 const LEAST_MATCH = 0.5;
 const MAX_CAUSES = 3;
 
@@ -111,10 +112,13 @@ function matchCause(cause: Cause, alert: Subject, { moves }: Symptoms): number {
 export function explainAlert(alert: Subject, readings: readonly Reading[], auxFlowGpm = 0): Explanation {
   if (alert.rule === 'lostFeed') return FEED_EXPLANATION;
   const symptoms = findSymptoms(readings, alert.time, auxFlowGpm);
+  // A sensor is seldom the first answer to another rule's alert.
+  const weigh = (cause: Cause): number =>
+    cause === CAUSES.sensor && alert.rule !== 'sensor' ? DOUBT_WEIGHT : 1;
   const ranked = Object.values<Cause>(CAUSES)
     .map((cause): LikelyCause => ({
       title: cause.title,
-      match: matchCause(cause, alert, symptoms),
+      match: weigh(cause) * matchCause(cause, alert, symptoms),
       check: cause.check,
     }))
     .sort((a, b) => b.match - a.match);

@@ -33,7 +33,7 @@ export interface Paddle {
   isSteady: boolean;
   gain: Finding | null;
   loss: Finding | null;
-  /** False when the rig has no paddle. */
+  /** False when the rig has no paddle, or nothing else to tell the pump rate by. */
   update(well: WellView, pits: PitTrend, pipeGal: number): boolean;
 }
 
@@ -139,7 +139,7 @@ export function createPaddle(): Paddle {
       const { signals, pumps } = well;
       const signal = choosePaddle(signals);
       paddle.isSteady = false;
-      if (signal.value === null) return false;
+      if (signal.value === null || pumps.source === 'paddle') return false;
       if (pumps.isRunning && signals.time - pumps.changedAt >= SETTLE_MS)
         compare(well, signal, pits, pipeGal);
 

@@ -4,7 +4,7 @@ import { formatNumber } from '../numbers';
 import { createTimer } from './filters';
 import type { Verdict } from './rules';
 import type { WellView } from './setup';
-import { readSlow } from './signals';
+import { readSlow, type Signal } from './signals';
 
 const BELOW_WINDOW_MS = 15 * SECOND_MS;
 const OFF_SETPOINT_MS = 45 * SECOND_MS;
@@ -36,16 +36,17 @@ function findFrictionPsi({ pumps, setup: { inputs } }: WellView): number | null 
   return computeFrictionPsi({ psi: inputs.frictionPsi, atFlowGpm: inputs.frictionFlowGpm }, pumps.gpm);
 }
 
+/** The feed's last value serves, unless it has gone stale and someone has typed one. */
+function chooseInput(signal: Signal, typed: number | null): number | null {
+  return (signal.value === null ? typed : null) ?? readSlow(signal) ?? typed;
+}
+
 /** The back pressure that balances the pore pressure, or null if an input is unknown. */
 export function findNeededPsi(well: WellView): number | null {
   const { signals, setup } = well;
   if (!setup.limits) return null;
-  const choose = (channel: 'tvdFt' | 'mudWeightPpg'): number | null =>
-    (signals[channel].value === null ? setup.inputs[channel] : null) ??
-    readSlow(signals[channel]) ??
-    setup.inputs[channel];
-  const tvdFt = choose('tvdFt');
-  const mudPpg = choose('mudWeightPpg');
+  const tvdFt = chooseInput(signals.tvdFt, setup.inputs.tvdFt);
+  const mudPpg = chooseInput(signals.mudWeightPpg, setup.inputs.mudWeightPpg);
   const frictionPsi = findFrictionPsi(well);
   if (tvdFt === null || mudPpg === null || frictionPsi === null) return null;
   const window = findWindow(setup.limits, tvdFt);

@@ -12,10 +12,13 @@ const PRESSURE_CHANGE_SHARE = 0.05;
 const STOPPED_BELOW_PSI = 100;
 /** A typical string: 2,500 psi at 500 gpm. Volumes that rest on it are rough. */
 const GPM_PER_ROOT_PSI = 10;
+/** With neither, the paddle still tells when the pumps stop, which the pits need to know. */
+const GPM_PER_PADDLE_PCT = 10;
+const PADDLE_CHANGE_SHARE = 0.3;
 const FULL_RATE_MEMORY_SECONDS = 3 * 3600;
 
 export interface Pumps {
-  source: 'flow' | 'pressure' | null;
+  source: 'flow' | 'pressure' | 'paddle' | null;
   /** The rate, held still between real changes. */
   gpm: number;
   /** The change that this row brought, or 0. */
@@ -47,25 +50,33 @@ export function createPumps(): Pumps {
   };
 }
 
-function findSource({ flowInGpm, sppPsi }: Signals): Pumps['source'] {
+function findSource({ flowInGpm, sppPsi, flowOutPct }: Signals): Pumps['source'] {
   if (flowInGpm.value !== null) return 'flow';
-  return sppPsi.value === null ? null : 'pressure';
+  if (sppPsi.value !== null) return 'pressure';
+  return flowOutPct.value === null ? null : 'paddle';
 }
 
-function measureGpm({ flowInGpm, sppPsi, sbpPsi }: Signals): number {
-  if (flowInGpm.value !== null) return flowInGpm.value < STOPPED_BELOW_GPM ? 0 : flowInGpm.value;
-  const frictionPsi = (sppPsi.value ?? 0) - (sbpPsi.value ?? 0);
-  return frictionPsi < STOPPED_BELOW_PSI ? 0 : GPM_PER_ROOT_PSI * Math.sqrt(frictionPsi);
+function measureGpm({ flowInGpm, sppPsi, sbpPsi, flowOutPct }: Signals, source: Pumps['source']): number {
+  if (source === 'pressure') {
+    const frictionPsi = (sppPsi.value ?? 0) - (sbpPsi.value ?? 0);
+    return frictionPsi < STOPPED_BELOW_PSI ? 0 : GPM_PER_ROOT_PSI * Math.sqrt(frictionPsi);
+  }
+  const gpm = flowInGpm.value ?? GPM_PER_PADDLE_PCT * (flowOutPct.value ?? 0);
+  return gpm < STOPPED_BELOW_GPM ? 0 : gpm;
+}
+
+/** The least change that is not noise. */
+function findPlayGpm({ flowInGpm, flowOutPct }: Signals, { source, gpm }: Pumps): number {
+  if (source === 'flow') return Math.max(MIN_CHANGE_GPM, MIN_CHANGE_SHARE * gpm, 4 * flowInGpm.noise);
+  if (source === 'pressure') return PRESSURE_CHANGE_SHARE * gpm;
+  return Math.max(PADDLE_CHANGE_SHARE * gpm, 3 * GPM_PER_PADDLE_PCT * flowOutPct.noise);
 }
 
 export function updatePumps(pumps: Pumps, signals: Signals): void {
   const { time, seconds } = signals;
   const source = findSource(signals);
-  const gpm = measureGpm(signals);
-  const playGpm =
-    source === 'flow'
-      ? Math.max(MIN_CHANGE_GPM, MIN_CHANGE_SHARE * pumps.gpm, 4 * signals.flowInGpm.noise)
-      : PRESSURE_CHANGE_SHARE * pumps.gpm;
+  const gpm = measureGpm(signals, source);
+  const playGpm = findPlayGpm(signals, pumps);
 
   pumps.stepGpm = 0;
   if (source !== pumps.source || pumps.changedAt === -Infinity) {

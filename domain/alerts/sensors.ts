@@ -52,8 +52,9 @@ function createChannelWatch(channel: Channel): (well: WellView) => SensorDoubt |
       repeats += Number(isNew);
       stillMs += stepMs;
     }
-    // An open choke really does read zero.
-    if (stillMs < FROZEN_MS || repeats < MIN_VALUES || (channel === 'sbpPsi' && raw === 0)) return null;
+    // An open choke really does read zero, and so do returns when trapped pressure passes for pumping.
+    const isTrueZero = raw === 0 && (channel === 'sbpPsi' || pumps.source !== 'flow');
+    if (stillMs < FROZEN_MS || repeats < MIN_VALUES || isTrueZero) return null;
     const ignoredPumps =
       channel !== 'sbpPsi' && Math.abs(pumps.gpm - movedAtGpm) > LARGE_PUMP_CHANGE * pumps.fullGpm;
     return ignoredPumps || (runs >= MIN_VALUES && liveliness > LIVELY_SHARE) ? frozen : null;

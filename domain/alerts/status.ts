@@ -38,10 +38,10 @@ function listDetections(well: WellView): Detection[] {
   const { signals, setup, pumps } = well;
   const hasSbp = signals.sbpPsi.value !== null;
   const hasMeters = measureNetGpm(well, 'raw') !== null;
-  const hasPaddle = choosePaddle(signals).value !== null && pumps.source !== null;
+  const hasPaddle = choosePaddle(signals).value !== null && pumps.source !== 'paddle';
   const noSbp = !hasSbp && 'Needs back pressure';
   const noPlan = !setup.limits && 'Needs an approved plan';
-  const noReturns = !hasMeters && !hasPaddle && 'Needs flow out or a paddle';
+  const noReturns = !hasMeters && !hasPaddle && 'Needs flow out or a paddle, and the pump rate';
   const returns = hasMeters ? 'From the flow meters' : 'From the paddle';
   const hasSetpoint = setup.setpointPsi !== null;
   const rows: [Rule, note: string, lack: string | false][] = [

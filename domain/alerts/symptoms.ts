@@ -83,10 +83,17 @@ export function findSymptoms(readings: readonly Reading[], alertTime: number, au
     sentences.push(`${label} ${move === 'up' ? 'rose' : 'fell'} from ${write(from)} to ${write(to)}${unit}.`);
   }
 
+  const engine = createAlertEngine();
+  for (const reading of readings) engine.prime(reading);
+  const doubts = engine.getDoubts();
+  moves.sensorDoubt = doubts.length > 0 ? 'up' : 'level';
+  // A doubtful meter must not argue against an influx.
+  const trustsMeter = !doubts.some(({ channel }) => channel === 'flowOutGpm');
+
   compare('pumps', (level) => level('flowInGpm'), 10, 0.03, 'The pump rate', ' gpm');
   const isSteady = (moves.pumps ?? 'level') === 'level';
   const [outGpm, inGpm] = [after('flowOutGpm'), after('flowInGpm')];
-  if (outGpm !== null && inGpm !== null) {
+  if (outGpm !== null && inGpm !== null && trustsMeter) {
     const netGpm = outGpm - inGpm - (after('auxFlowGpm') ?? 0) - auxFlowGpm;
     moves.returns = judgeMove(netGpm, Math.max(3, 0.007 * inGpm));
     const gap = `${formatNumber(Math.abs(netGpm))} gpm ${netGpm > 0 ? 'above' : 'below'}`;
@@ -99,11 +106,7 @@ export function findSymptoms(readings: readonly Reading[], alertTime: number, au
   compare(null, (level) => level('sppPsi'), 40, 0.02, 'Standpipe pressure', ' psi');
   compare(null, (level) => level('chokePct'), 2, 0, 'The choke opening', '%');
   if (isSteady) compare('friction', measureFriction, 40, 0.03);
-  if (isSteady) compare('chokeDrag', measureChokeDrag, 0, 0.15);
+  if (isSteady && trustsMeter) compare('chokeDrag', measureChokeDrag, 0, 0.15);
 
-  const engine = createAlertEngine();
-  for (const reading of readings) engine.prime(reading);
-  const doubts = engine.getDoubts();
-  moves.sensorDoubt = doubts.length > 0 ? 'up' : 'level';
   return { moves, sentences: [...sentences, ...doubts.map(describeDoubt)] };
 }
