@@ -4,7 +4,7 @@ import type { Well } from '@domain/records/wells';
 import { Screen } from '@/components/frame';
 import { LiveBoard } from '@/components/live/LiveBoard';
 import { formatSpan } from '@/components/live/wording';
-import { ErrorState, LoadingState } from '@/components/ui';
+import { ErrorState, LoadingState, useLayout } from '@/components/ui';
 import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
 import { useCan } from '@/hooks/session';
@@ -12,6 +12,7 @@ import { useCan } from '@/hooks/session';
 export default function LiveScreen(): ReactElement {
   const { wellId, at } = useLocalSearchParams<{ wellId: string; at?: string }>();
   const { data: well, error, refetch } = useRecord('well', wellId);
+  const { compact } = useLayout();
   const live = useFeed(wellId);
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
@@ -23,13 +24,13 @@ export default function LiveScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={well.name} subtitle={describeWell(well, live)} scroll={false} padded={false}>
+    <Screen title={well.name} subtitle={describeWell(well, live, compact)} scroll={false} padded={false}>
       <LiveBoard key={well.id} well={well} live={live} moment={Number(at) > 0 ? Number(at) : null} />
     </Screen>
   );
 }
 
-function describeWell({ rig, status }: Well, { feed: { rowTime }, now }: LiveFeed): string {
+function describeWell({ rig, status }: Well, { feed: { rowTime }, now }: LiveFeed, isBrief: boolean): string {
   const age = rowTime !== null && `newest reading ${formatSpan(now - rowTime)} ago`;
-  return [rig, status, age].filter(Boolean).join(' · ');
+  return (isBrief && age) || [rig, status, age].filter(Boolean).join(' · ');
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPANS } from '@domain/chart/viewport';
+import { HOUR_MS } from '@domain/dates';
 import { readFreshValue } from '@domain/freshness';
 import { formatNumber } from '@domain/numbers';
-import { Button, Card, Chips, IconButton, Row, Text } from '@/components/ui';
+import { Button, Card, Chips, IconButton, Row, Text, useLayout } from '@/components/ui';
 import type { ChartView } from '@/hooks/chartView';
 import { useTrace, type LiveFeed } from '@/hooks/feed';
 import { space } from '@/theme';
@@ -13,6 +14,8 @@ import { useChartMarks } from './useChartMarks';
 /** A mark this share of the chart's width from the cursor counts as pointed at. */
 const MARK_REACH = 0.015;
 const MOST_MARKS_NAMED = 3;
+/** As many as fit on one line. */
+const PHONE_SPANS = SPANS.filter(({ value }) => value !== 12 * HOUR_MS);
 
 interface ChartCardProps {
   wellId: string;
@@ -21,6 +24,7 @@ interface ChartCardProps {
 }
 
 export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement {
+  const { compact } = useLayout();
   const trace = useTrace(wellId);
   const marks = useChartMarks(wellId);
   const { feed, now, freshness, setup } = live;
@@ -33,7 +37,12 @@ export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement 
   return (
     <Card style={styles.card}>
       <Row wrap gap="xs" justify="space-between">
-        <Chips label="Time shown" options={SPANS} value={spanMs} onChange={view.setSpan} />
+        <Chips
+          label="Time shown"
+          options={compact ? PHONE_SPANS : SPANS}
+          value={spanMs}
+          onChange={view.setSpan}
+        />
         <Row gap="none" style={styles.steering}>
           <IconButton
             icon="chevron-left"

@@ -6,7 +6,8 @@ import { TONES, useTheme, type Tone } from '@/theme';
 import { TIME_AXIS_HEIGHT, TITLE_HEIGHT, type ChartLayout, type TrackLayout } from './chartLayout';
 
 const TIME_LABEL_WIDTH = 48;
-const PUMP_LABEL_WIDTH = 70;
+/** A steady channel's band is narrower than its line, and shows only by this edge. */
+const BAND_EDGE_WIDTH = 6;
 const MARK_SIZE = 6;
 
 /** An alert, or with a setpoint, a choke command. */
@@ -63,22 +64,6 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
           );
         })}
       </Svg>
-      {pumpStops.map(
-        (stop, index) =>
-          stop.width >= PUMP_LABEL_WIDTH && (
-            <Text
-              key={index}
-              variant="caption"
-              align="center"
-              style={[
-                styles.label,
-                { left: stop.x, width: stop.width, top: backPressure.top + backPressure.height - 20 },
-              ]}
-            >
-              Pumps off
-            </Text>
-          ),
-      )}
       {timeTicks.map(
         ({ at, label }) =>
           at > TIME_LABEL_WIDTH / 3 &&
@@ -106,7 +91,16 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
   const rules = [...ticks.map(({ at }) => at), top + height].map((y) => `M0,${y}H${width}`).join('');
   return (
     <>
-      {bandPath !== '' && <Path testID="chart-band" d={bandPath} fill={colors.band} opacity={0.8} />}
+      {bandPath !== '' && (
+        <Path
+          testID="chart-band"
+          d={bandPath}
+          fill={colors.band}
+          stroke={colors.band}
+          strokeWidth={BAND_EDGE_WIDTH}
+          strokeLinejoin="round"
+        />
+      )}
       <Path d={rules} stroke={colors.divider} />
       {limitY !== null && (
         <Line
@@ -119,22 +113,25 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
           strokeDasharray="6 4"
         />
       )}
-      {lines.map(
-        ({ channel, path, color, isDashed }) =>
-          path !== '' && (
-            <Path
-              key={channel}
-              testID={`chart-line-${channel}`}
-              d={path}
-              fill="none"
-              stroke={colors[color]}
-              strokeWidth={2}
-              strokeLinejoin="round"
-              strokeLinecap="round"
-              strokeDasharray={isDashed ? '4 5' : undefined}
-            />
-          ),
-      )}
+      {/* The dashed line goes on top, where the solid one cannot hide it. */}
+      {[...lines]
+        .reverse()
+        .map(
+          ({ channel, path, color, isDashed }) =>
+            path !== '' && (
+              <Path
+                key={channel}
+                testID={`chart-line-${channel}`}
+                d={path}
+                fill="none"
+                stroke={colors[color]}
+                strokeWidth={2}
+                strokeLinejoin="round"
+                strokeLinecap="round"
+                strokeDasharray={isDashed ? '4 5' : undefined}
+              />
+            ),
+        )}
     </>
   );
 }

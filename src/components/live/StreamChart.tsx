@@ -9,7 +9,14 @@ import { clamp } from '@domain/numbers';
 import { Text, useLayout } from '@/components/ui';
 import type { ChartView } from '@/hooks/chartView';
 import { makeStyles, radius } from '@/theme';
-import { chooseTracks, layOutChart, TIME_AXIS_HEIGHT, TITLE_HEIGHT } from './chartLayout';
+import {
+  chooseTracks,
+  layOutChart,
+  TIME_AXIS_HEIGHT,
+  TITLE_HEIGHT,
+  type ChartLayout,
+  type TrackLayout,
+} from './chartLayout';
 import { ChartPlot, type ChartMark } from './ChartPlot';
 import { GUTTER_WIDTH, TrackLabels } from './TrackLabels';
 
@@ -113,13 +120,18 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
             track={track}
             trace={trace}
             cursorTime={cursorTime}
-            legend={track.bandPath !== '' && !compact ? 'shaded: normal band' : null}
+            legend={compact ? null : explainShading(track, layout)}
             limitPsi={index === 0 ? maxSbpPsi : null}
           />
         ))}
       </View>
     </GestureDetector>
   );
+}
+
+function explainShading({ spec, bandPath }: TrackLayout, { pumpStops }: ChartLayout): string | null {
+  if (bandPath !== '') return 'blue: normal band';
+  return spec.lines[0]?.channel === 'flowInGpm' && pumpStops.length > 0 ? 'grey: pumps off' : null;
 }
 
 /** Each step through time is drawn in its new place, then slid there from the old on the UI thread. */

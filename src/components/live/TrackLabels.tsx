@@ -24,7 +24,7 @@ interface TrackLabelsProps {
 /** A track's title and scale, and its values at the cursor or else its range in view. */
 export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: TrackLabelsProps): ReactElement {
   const { spec, top, ticks, extent, limitY } = track;
-  const [{ channel }] = spec.lines as [TrackLayout['spec']['lines'][number]];
+  const channel = spec.lines[0]?.channel;
 
   function describeValues(): string {
     if (cursorTime === null) {
