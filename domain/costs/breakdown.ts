@@ -25,7 +25,7 @@ export interface CategorySpend extends Spend {
 }
 
 export interface SectionSpend extends Spend {
-  /** Null on the "Unassigned" row. */
+  /** Null on the "Unassigned" and "Whole well" rows. */
   section: HoleSection | null;
   name: string;
   days: number;
@@ -78,6 +78,11 @@ export function sumBySection({ sections, reports }: Ledger): SectionSpend[] {
   );
   const unassigned = reports.filter((report) => !sections.some(({ id }) => id === report.sectionId));
   return unassigned.length > 0 ? [...rows, sumSection(null, unassigned)] : rows;
+}
+
+export function sumWholeWell({ well, reports }: Ledger): SectionSpend {
+  const row = sumSection(null, reports);
+  return { ...row, name: 'Whole well', ...compareSpend(row.actual, well.afeTotal) };
 }
 
 export function sumNptByCategory({ nptEvents }: Ledger): NptByCategory[] {

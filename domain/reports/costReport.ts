@@ -1,4 +1,4 @@
-import { sumByCategory, sumBySection, sumNptByCategory, type Spend } from '../costs/breakdown';
+import { sumByCategory, sumBySection, sumNptByCategory, sumWholeWell, type Spend } from '../costs/breakdown';
 import { describePlannedBasis, listCostDays, type CostDay } from '../costs/curve';
 import { hasSampleRows, type Ledger } from '../costs/ledger';
 import { summarizeCosts, type CostSummary } from '../costs/totals';
@@ -40,8 +40,8 @@ function buildWellSummary({ ledger: { well }, summary, money }: Source): ReportS
   };
 }
 
-function buildAfeComparison({ ledger, summary, money }: Source): ReportSection {
-  const toRow = (name: string, { actual, budget }: Pick<Spend, 'actual' | 'budget'>): Cell[] => [
+function buildAfeComparison({ ledger, money }: Source): ReportSection {
+  const toRow = (name: string, { actual, budget }: Spend): Cell[] => [
     name,
     money(budget),
     money(actual),
@@ -53,7 +53,7 @@ function buildAfeComparison({ ledger, summary, money }: Source): ReportSection {
     columns: ['Category', 'Budget', 'Actual', 'Remaining', 'Used %'],
     rows: [
       ...sumByCategory(ledger).map((spend) => toRow(COST_CATEGORY_LABELS[spend.category], spend)),
-      toRow('Well AFE', { actual: summary.totalCost, budget: ledger.well.afeTotal }),
+      toRow('Well AFE', sumWholeWell(ledger)),
     ],
   };
 }
@@ -81,18 +81,19 @@ function buildDailyBreakdown({ ledger, days, money }: Source): ReportSection {
   };
 }
 
-function buildCostPerFoot({ ledger, summary, money }: Source): ReportSection {
-  const wholeWell = { ...summary, name: 'Whole well', days: summary.reportDays, actual: summary.totalCost };
+function buildCostPerFoot({ ledger, money }: Source): ReportSection {
   return {
     title: 'Cost per foot by section',
     columns: ['Section', 'Days', 'Footage (ft)', 'Cost', 'Cost per foot'],
-    rows: [...sumBySection(ledger), wholeWell].map(({ name, days, footageFt, actual, costPerFt }) => [
-      name,
-      toFigure(days),
-      toFigure(footageFt, 1),
-      money(actual),
-      money(costPerFt),
-    ]),
+    rows: [...sumBySection(ledger), sumWholeWell(ledger)].map(
+      ({ name, days, footageFt, actual, costPerFt }) => [
+        name,
+        toFigure(days),
+        toFigure(footageFt, 1),
+        money(actual),
+        money(costPerFt),
+      ],
+    ),
   };
 }
 
@@ -140,7 +141,7 @@ function buildCumulativeCurves({ ledger, days, money }: Source): ReportSection {
   };
 }
 
-function buildVarianceAnalysis({ ledger, summary, money }: Source): ReportSection {
+function buildVarianceAnalysis({ ledger, money }: Source): ReportSection {
   const toRow = (scope: string, name: string, spend: Spend): Cell[] => [
     scope,
     name,
@@ -154,11 +155,7 @@ function buildVarianceAnalysis({ ledger, summary, money }: Source): ReportSectio
     title: 'Variance analysis',
     columns: ['Scope', 'Name', 'Budget', 'Actual', 'Variance', 'Variance %'],
     rows: [
-      toRow('Well', ledger.well.name, {
-        ...summary,
-        actual: summary.totalCost,
-        budget: ledger.well.afeTotal,
-      }),
+      toRow('Well', ledger.well.name, sumWholeWell(ledger)),
       ...sumBySection(ledger)
         .filter(hasBudget)
         .map((spend) => toRow('Section', spend.name, spend)),

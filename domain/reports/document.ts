@@ -1,5 +1,5 @@
 import { writeCsv } from '../csv';
-import { formatNumber, NO_VALUE } from '../numbers';
+import { countOf, formatNumber, NO_VALUE } from '../numbers';
 
 export type ReportFormat = 'csv' | 'text';
 
@@ -48,6 +48,21 @@ export function formatCell(cell: Cell): string {
   return isFigure(cell) ? formatNumber(cell.value, cell.decimals) : (cell ?? NO_VALUE);
 }
 
+export function isNumericColumn({ rows }: ReportSection, index: number): boolean {
+  return rows.some((row) => isFigure(row[index]));
+}
+
+/** For a preview: cuts each section to its first rows, and says how many more the file has. */
+export function shortenReport(document: ReportDocument, maxRows: number): ReportDocument {
+  const sections = document.sections.map((section) => {
+    const more = section.rows.length - maxRows;
+    if (more <= 0) return section;
+    const note = `The file has ${countOf(more, 'more row')}. ${section.note ?? ''}`.trim();
+    return { ...section, rows: section.rows.slice(0, maxRows), note };
+  });
+  return { ...document, sections };
+}
+
 // ─── CSV ───
 
 function toCsvValue(cell: Cell): string | number | null {
@@ -73,11 +88,12 @@ function renderCsv({ title, notes, sections }: ReportDocument): string {
 
 // ─── Formatted text ───
 
-function alignTable({ columns, rows }: ReportSection): string[] {
+function alignTable(section: ReportSection): string[] {
+  const { columns, rows } = section;
   const lines = [columns, ...rows.map((row) => row.map(formatCell))];
   const layout = columns.map((_, index) => ({
     width: lines.reduce((widest, line) => Math.max(widest, line[index]?.length ?? 0), 0),
-    isNumeric: rows.every((row) => typeof row[index] !== 'string'),
+    isNumeric: isNumericColumn(section, index),
   }));
   return lines.map((line) =>
     layout

@@ -11,7 +11,7 @@ beforeAll(async () => {
   server = await startTestServer();
   engineer = await server.as('engineer');
 });
-afterAll(() => server.stop());
+afterAll(() => server.close());
 beforeEach(async () => {
   wellId = randomUUID();
   well = await engineer.save('well', makeWell({ id: wellId }));

@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Restricted } from '@/components/account/Restricted';
+import { COST_TABS, CostTabContent, findCostTab } from '@/components/cost/CostTabs';
+import { Screen } from '@/components/frame';
+import { TabStrip } from '@/components/ui';
+import { RecordMissing } from '@/components/wells/RecordMissing';
+import { useCanWrite, useLedger } from '@/hooks/costs';
+import { useWorkspace } from '@/hooks/records';
+
+export default function CostScreen(): ReactElement {
+  const params = useLocalSearchParams<{ wellId: string; tab?: string }>();
+  const { sync } = useWorkspace();
+  const query = useLedger(params.wellId);
+  const canEditWell = useCanWrite('editWells');
+  const tab = findCostTab(params.tab);
+  const ledger = query.data;
+
+  return (
+    <Restricted permission="viewMoney">
+      <Screen
+        title={ledger?.well.name ?? 'Cost'}
+        subtitle="Cost"
+        actions={[
+          canEditWell && {
+            icon: 'pencil-outline',
+            label: 'Edit well',
+            onPress: () => router.push(`/wells/${params.wellId}/edit`),
+          },
+        ]}
+        toolbar={
+          <TabStrip
+            label="Cost dashboard"
+            options={COST_TABS}
+            value={tab.value}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+        }
+        onRefresh={() => sync.run('full')}
+      >
+        {ledger ? <CostTabContent ledger={ledger} tab={tab} /> : <RecordMissing query={query} noun="well" />}
+      </Screen>
+    </Restricted>
+  );
+}

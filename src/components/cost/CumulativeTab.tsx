@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { describePlannedBasis, listCostDays } from '@domain/costs/curve';
+import { formatNumber } from '@domain/numbers';
+import { LineChart } from '@/components/charts/LineChart';
+import { Card, Text } from '@/components/ui';
+import { NoReports } from './NoReports';
+import { PagedTable } from './PagedTable';
+import { DAY_AXIS, formatRowDate, formatsFor, type TabProps } from './wording';
+
+export function CumulativeTab({ ledger }: TabProps): ReactElement {
+  const { money, shortMoney, signedMoney } = formatsFor(ledger);
+  const days = listCostDays(ledger);
+  const latest = days.at(-1);
+  if (!latest) return <NoReports />;
+
+  return (
+    <>
+      <Card title="Actual against planned">
+        <LineChart
+          label={`Cumulative cost is ${money(latest.cumulative)} against ${money(latest.planned)} planned`}
+          xTitle={DAY_AXIS}
+          formatY={shortMoney}
+          series={[
+            {
+              key: 'actual',
+              label: `Actual ${money(latest.cumulative)}`,
+              color: 'traceBlue',
+              look: 'solid',
+              points: days.map(({ day, cumulative }) => ({ x: day, y: cumulative })),
+            },
+            {
+              key: 'planned',
+              label: `Planned ${money(latest.planned)}`,
+              color: 'tracePurple',
+              look: 'dashed',
+              points: days.map(({ day, planned }) => ({ x: day, y: planned })),
+            },
+          ]}
+        />
+        <Text variant="caption">{describePlannedBasis(ledger)}</Text>
+      </Card>
+      <Card title="By day">
+        <PagedTable
+          label="Cumulative cost"
+          rows={days}
+          rowKey={({ report }) => report.id}
+          columns={[
+            { title: 'Date', width: 170, cell: ({ report }) => formatRowDate(report) },
+            { title: 'Depth, ft', numeric: true, cell: ({ report }) => formatNumber(report.depthEndFt) },
+            { title: 'Actual', numeric: true, width: 124, cell: (day) => money(day.cumulative) },
+            { title: 'Planned', numeric: true, width: 124, cell: (day) => money(day.planned) },
+            {
+              title: 'Difference',
+              numeric: true,
+              width: 124,
+              cell: (day) => signedMoney(day.cumulative - day.planned),
+            },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatClock } from '@domain/dates';
+import { clamp } from '@domain/numbers';
+import { UNSETTLED } from '@domain/records/alerts';
+import { isPaused } from '@domain/records/monitoring';
+import type { Well } from '@domain/records/wells';
+import { useLayout } from '@/components/ui';
+import { useWellSummaries } from '@/hooks/feed';
+import { useRecords, useWorkspace } from '@/hooks/records';
+import { useServerTime } from '@/hooks/socket';
+import { space } from '@/theme';
+import { WellCard } from './WellCard';
+
+const LEAST_CARD_WIDTH = 400;
+const MOST_COLUMNS = 3;
+
+interface WellGridProps {
+  wells: readonly Well[];
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement {
+  const { width } = useLayout();
+  const { sync } = useWorkspace();
+  const now = useServerTime();
+  const glances = useWellSummaries();
+  const { data: alerts = [] } = useRecords('alert', { group: UNSETTLED });
+  const { data: pauses = [] } = useRecords('monitoringPause');
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    const finish = (): void => setRefreshing(false);
+    setRefreshing(true);
+    sync.run('full').then(finish, finish);
+  }
+
+  function renderCard({ item: well }: { item: Well }): ReactElement {
+    const open = alerts.filter(({ wellId }) => wellId === well.id);
+    const pause = pauses.find((candidate) => candidate.wellId === well.id && isPaused(candidate, now));
+    const glance = glances[well.id];
+    return (
+      <WellCard
+        // A recycled card would slide its bar over from another well's value.
+        key={well.id}
+        well={well}
+        openAlerts={open.length}
+        hasCriticalAlert={open.some(({ severity }) => severity === 'critical')}
+        pauseNote={pause ? `Monitoring paused until ${formatClock(pause.until)}: ${pause.reason}` : null}
+        freshness={glance?.freshness ?? null}
+        liveDepthFt={glance?.depthFt ?? null}
+        sbpPsi={glance?.sbpPsi ?? null}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={wells}
+      numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refreshing}
+      onRefresh={refresh}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.md / 2 } });

@@ -1,0 +1,54 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Forecast } from '@domain/costs/forecast';
+import type { Ledger } from '@domain/costs/ledger';
+import type { Permission } from '@domain/permissions';
+import { api } from '@/services/api';
+import { loadLedger } from '@/services/costs/ledger';
+import { selectWellTotals, type WellTotals } from '@/services/costs/totals';
+import { useLocalQuery } from './records';
+import { useCan, useReadOnly } from './session';
+
+const LEDGER_ENTITIES = ['well', 'holeSection', 'categoryBudget', 'dailyCost', 'nptEvent'] as const;
+
+export function useLedger(wellId: string): UseQueryResult<Ledger | null> {
+  return useLocalQuery(['ledger', wellId], LEDGER_ENTITIES, ({ records }) => loadLedger(records, wellId));
+}
+
+export function useLedgers(wellIds: readonly string[]): UseQueryResult<Ledger[]> {
+  return useLocalQuery(['ledgers', wellIds], LEDGER_ENTITIES, async ({ records }) => {
+    const ledgers = await Promise.all(wellIds.map((wellId) => loadLedger(records, wellId)));
+    return ledgers.filter((ledger) => ledger !== null);
+  });
+}
+
+export function useWellTotals(wellId: string): UseQueryResult<WellTotals> {
+  return useLocalQuery(['wellTotals', wellId], ['dailyCost', 'nptEvent'], ({ database }) =>
+    selectWellTotals(database, wellId),
+  );
+}
+
+/** The role allows it, and the subscription has not lapsed. */
+export function useCanWrite(permission: Permission): boolean {
+  const isReadOnly = useReadOnly();
+  return useCan(permission) && !isReadOnly;
+}
+
+/** Asked again whenever the server is known to hold newer records of the well. */
+export function useForecast({ well, sections, reports, nptEvents }: Ledger): UseQueryResult<Forecast> {
+  const versions = [well, ...sections, ...reports, ...nptEvents].map((record) =>
+    'version' in record ? record.version : 0,
+  );
+  return useQuery({
+    queryKey: ['forecast', well.id, versions.join()],
+    async queryFn() {
+      const { data } = await api.get<Partial<Forecast> | null>(`/api/wells/${well.id}/forecast`);
+      // A Wi-Fi login page answers 200 too.
+      if (typeof data?.reason !== 'string')
+        throw new Error('Something other than the server answered. Check the Wi-Fi login.');
+      return data as Forecast;
+    },
+    networkMode: 'always',
+    retry: false,
+    gcTime: 0,
+  });
+}
