@@ -7,7 +7,9 @@ import type { SocketPart } from './peer';
 export function attachAlerts({ bus }: Context, audience: Audience): SocketPart {
   const statuses = new Map<string, DetectionStatus>();
   const unsubscribes = [
-    bus.subscribe('alert', ({ orgId, alert }) => broadcast(audience.byOrg.get(orgId), { type: 'alert', alert })),
+    bus.subscribe('alert', ({ orgId, alert }) =>
+      broadcast(audience.byOrg.get(orgId), { type: 'alert', alert }),
+    ),
     bus.subscribe('detection', ({ wellId, status }) => {
       statuses.set(wellId, status);
       audience.toWell(wellId, { type: 'detection', wellId, status });

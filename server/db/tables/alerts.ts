@@ -1,6 +1,19 @@
 import type { Kysely } from 'kysely';
 
-// SEAM
-export interface AlertTables {}
+export interface AlertMemoryRow {
+  wellId: string;
+  /** `WellMemory` as JSON: the meters' bias and the flow-back baseline. */
+  memory: string;
+}
 
-export async function createAlertTables({ schema }: Kysely<unknown>): Promise<void> {}
+export interface AlertTables {
+  alertMemories: AlertMemoryRow;
+}
+
+export async function createAlertTables({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('alertMemories')
+    .addColumn('wellId', 'text', (column) => column.primaryKey())
+    .addColumn('memory', 'text', (column) => column.notNull())
+    .execute();
+}
