@@ -17,13 +17,23 @@ export const CHANNEL_QUANTITY: Record<Channel, Quantity> = {
   auxFlowGpm: 'flow',
 };
 
+/** Offered when a log gives a curve no unit. */
+export const COMMON_UNITS: Record<Quantity, string[]> = {
+  length: ['ft', 'm'],
+  pressure: ['psi', 'kPa', 'bar', 'MPa', 'Pa'],
+  flow: ['gpm', 'L/min', 'm3/min', 'm3/s', 'bbl/min'],
+  volume: ['bbl', 'm3', 'L'],
+  density: ['ppg', 'kg/m3', 'sg'],
+  percent: ['%', 'fraction'],
+};
+
 const PA_PER_PSI = 6894.757293168;
 const M_PER_FT = 0.3048;
 const M3_PER_GAL = 0.003785411784;
 const KG_PER_LB = 0.45359237;
 export const GAL_PER_BBL = 42;
 
-/** How many field units make one of the units spelled so. The first spelling is the one shown. */
+/** How many field units make one of the units spelled so. */
 type Scale = [factor: number, ...spellings: [string, ...string[]]];
 
 const GALLONS: Scale[] = [

@@ -100,6 +100,11 @@ const mapping = field
 
 export const feedSchemas = {
   login: field.shape(login),
+  /** A form hands over an empty field as undefined, and text as it was pasted. */
+  loginForm: yup.object({
+    url: login.url.trim().required('Address is required.'),
+    username: login.username.optional(),
+  }),
   well: field.shape({ ...login, wellUid: address.wellUid }),
   wellbore: field.shape({ ...login, wellUid: address.wellUid, wellboreUid: address.wellboreUid }),
   log: field.shape({ ...login, ...address }),
