@@ -1,4 +1,4 @@
-import { Redirect, Slot, usePathname } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorState, LoadingState } from '@/components/ui';
@@ -6,7 +6,7 @@ import { useOrganizationWatcher, useSessionRunner, useSessionState } from '@/hoo
 import { restoreSession } from '@/services/auth';
 import { makeStyles } from '@/theme';
 
-const OPEN_PATHS = ['/sign-in', '/setup', '/invite'];
+const OPEN_ROUTES = ['sign-in', 'setup', 'invite'];
 
 /** Mounts its children, the app's navigator among them, only while a member is signed in, and afresh for each. */
 export function SessionGate({ children }: { children: ReactNode }): ReactElement {
@@ -31,7 +31,14 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
 }
 
 function SignedOut(): ReactElement {
-  return OPEN_PATHS.includes(usePathname()) ? <Slot /> : <Redirect href="/sign-in" />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        OPEN_ROUTES.includes(route.name) ? children : <Redirect href="/sign-in" />
+      }
+    />
+  );
 }
 
 function SignedIn({ children }: { children: ReactNode }): ReactNode {
