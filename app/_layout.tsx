@@ -5,15 +5,24 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
+import { AlertBanner } from '@/components/alerts/AlertBanner';
 import { AppearanceProvider } from '@/components/frame/Appearance';
 import { FrameContext } from '@/components/frame/FrameContext';
 import { LimitChangeNotice } from '@/components/plan/LimitChangeNotice';
 import { PassTheTabletGate } from '@/components/safety/PassTheTabletGate';
 import { SyncDot } from '@/components/sync/SyncDot';
+import { useAlarm } from '@/hooks/alarm';
 import { useSocket } from '@/hooks/socket';
 import { useSyncRunner } from '@/hooks/sync';
 import { prepareOfflineStart } from '@/services/offlineStart';
 import { store } from '@/store';
+
+const BANNERS = (
+  <>
+    <AlertBanner />
+    <LimitChangeNotice />
+  </>
+);
 
 /** An online-only call fails at once when there is no link, and its screen offers the retry. */
 function createQueryClient(): QueryClient {
@@ -43,10 +52,8 @@ export default function RootLayout(): ReactElement {
 function SignedInApp(): ReactElement {
   useSyncRunner();
   useSocket();
-  const frame = useMemo(
-    () => ({ banner: <LimitChangeNotice />, status: <SyncDot />, alarmed: false, signedIn: true }),
-    [],
-  );
+  const alarmed = useAlarm();
+  const frame = useMemo(() => ({ banner: BANNERS, status: <SyncDot />, alarmed, signedIn: true }), [alarmed]);
 
   return (
     <FrameContext value={frame}>

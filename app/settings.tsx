@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountSettings } from '@/components/account/AccountSettings';
+import { AlarmSettings } from '@/components/alerts/AlarmSettings';
 import { Screen } from '@/components/frame';
 import { AppearanceSettings } from '@/components/frame/Appearance';
 
@@ -8,6 +9,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen title="Settings" narrow hideSettings>
       <AccountSettings />
       <AppearanceSettings />
+      <AlarmSettings />
     </Screen>
   );
 }
