@@ -1,11 +1,10 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { COST_TABLES } from './tables/costs';
 import { READING_TABLES } from './tables/readings';
 import { RECORD_TABLES } from './tables/records';
 import { SAFETY_TABLES } from './tables/safety';
 
 /** `user_version` counts those that have run. A released migration never changes: append the next. */
-const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES, COST_TABLES];
+const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES];
 
 export const PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000';
 

@@ -1,2 +1,0 @@
-// SEAM
-export const COST_TABLES = '';
