@@ -52,6 +52,13 @@ test('a value from early in a long batch is already old when it arrives', () => 
   expect(readFreshValue(feed, 'sbpPsi', T)).toBeNull();
 });
 
+test('a value added late to an older row is as old as that row', () => {
+  const feed = advanceFeed(EMPTY_FEED, [row(T)], T);
+  const merged = advanceFeed(feed, [row(T - 25_000, { sppPsi: 2_900 })], T + 1_000);
+  expect(readFreshValue(merged, 'sppPsi', T + 4_000)).toBe(2_900);
+  expect(readFreshValue(merged, 'sppPsi', T + 5_000)).toBeNull();
+});
+
 test('stored rows give last values but never a fresh feed', () => {
   const feed = restoreFeed([row(T)]);
   expect(feed.latest.sbpPsi.value).toBe(300);

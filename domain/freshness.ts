@@ -42,18 +42,21 @@ export function advanceFeed(feed: FeedState, readings: readonly Reading[], recei
   const isNewer = (time: number, known: number | null | undefined): boolean =>
     known == null || time > known || (known > receivedAt + MAX_LAG_MS && time !== known);
 
+  const hasNewRow = isNewer(newest.time, feed.rowTime);
+  // An older row comes again when it gains a value, and that value is as old as its row.
+  const rowTime = hasNewRow ? newest.time : (feed.rowTime ?? newest.time);
+  const arrivedAt = hasNewRow ? receivedAt : feed.arrivedAt;
   const latest = { ...feed.latest };
   for (const reading of readings) {
+    const seenAt = (arrivedAt ?? rowTime) - (rowTime - reading.time);
     for (const channel of CHANNELS) {
       const value = reading[channel];
       // Many stores send channels on different rows, so a null cell leaves the last value standing.
       if (value == null || !isNewer(reading.time, latest[channel]?.time)) continue;
-      latest[channel] = { value, time: reading.time, seenAt: receivedAt - (newest.time - reading.time) };
+      latest[channel] = { value, time: reading.time, seenAt };
     }
   }
-  return isNewer(newest.time, feed.rowTime)
-    ? { arrivedAt: receivedAt, rowTime: newest.time, latest }
-    : { ...feed, latest };
+  return { arrivedAt, rowTime, latest };
 }
 
 /** The last known values of stored rows, oldest first. Such a feed is stale until a live row arrives. */
