@@ -1,5 +1,6 @@
 import { advanceFeed, EMPTY_FEED, restoreFeed, type FeedState } from '@domain/freshness';
 import type { Context } from '../context';
+import { listNewestReadings } from '../db/readings';
 
 /** Enough rows to meet every channel of a store that sends them on separate rows. */
 const RESTORED_ROWS = 100;
@@ -40,7 +41,7 @@ export function createFeedStates(ctx: Context): FeedStates {
     async restore(wellId) {
       const known = find(wellId);
       if (known.isRestored) return;
-      const stored = restoreFeed([]);
+      const stored = restoreFeed(await listNewestReadings(ctx.db, wellId, RESTORED_ROWS));
       const { feed } = known;
       const isLive = feed.arrivedAt !== null;
       known.feed = isLive ? { ...feed, latest: { ...stored.latest, ...feed.latest } } : stored;

@@ -10,6 +10,7 @@ import { serveSocket } from './connection';
 import { createDispatcher } from './dispatch';
 import { createFeedStates } from './feedStates';
 import { attachFollowing } from './following';
+import { attachHistory } from './history';
 import type { SocketPart } from './peer';
 import { attachRecords } from './records';
 import { attachSummaries } from './summaries';
@@ -25,6 +26,7 @@ export async function socketRoutes(app: FastifyInstance, ctx: Context): Promise<
     attachFollowing(ctx, audience, feeds, (peer, wellId) =>
       parts.forEach((part) => part.onFollow?.(peer, wellId)),
     ),
+    attachHistory(ctx),
     attachSummaries(ctx, feeds),
     attachChoke(ctx, audience),
     attachAlerts(ctx, audience),
