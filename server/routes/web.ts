@@ -11,6 +11,8 @@ const NAMED_FILES = ['service-worker.js', 'favicon.ico'];
 const CONTENT_POLICY = [
   "default-src 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",
+  // expo-sqlite starts its worker through a blob.
+  "worker-src 'self' blob:",
   // React Native for the web writes its styles into the page.
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",
