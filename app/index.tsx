@@ -5,6 +5,7 @@ import { WELL_STATUS_LABELS } from '@domain/records/wells';
 import { isInFilter, searchWells, sortWells, STATUS_ORDER, type WellFilter } from '@domain/wellList';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { Screen } from '@/components/frame';
+import { WaitingPlans } from '@/components/plan/WaitingPlans';
 import { WaitingSignatures } from '@/components/safety/WaitingSignatures';
 import {
   Button,
@@ -66,6 +67,7 @@ export default function WellListScreen(): ReactElement {
     <Column style={styles.header}>
       <AccountNotices />
       <WaitingSignatures />
+      <WaitingPlans />
       {wells.length > 0 && (
         <Row>
           <Column grow>

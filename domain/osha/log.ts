@@ -105,12 +105,6 @@ export function computeIncidentRate(cases: number, hoursWorked: number | null): 
 }
 
 /** Whether the incident may have to be reported to OSHA within 8 or 24 hours. */
-export function mayNeedReporting({
-  severity,
-  outcome,
-}: {
-  severity: string;
-  outcome: string | null;
-}): boolean {
-  return severity === 'severe' || severity === 'fatal' || outcome === 'death';
+export function mayNeedReporting({ severity, oshaRecordable, form300 }: Incident): boolean {
+  return severity === 'severe' || severity === 'fatal' || (oshaRecordable && form300.outcome === 'death');
 }

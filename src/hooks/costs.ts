@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Forecast } from '@domain/costs/forecast';
 import type { Ledger } from '@domain/costs/ledger';
 import type { Permission } from '@domain/permissions';
@@ -31,6 +32,13 @@ export function useWellTotals(wellId: string): UseQueryResult<WellTotals> {
 export function useCanWrite(permission: Permission): boolean {
   const isReadOnly = useReadOnly();
   return useCan(permission) && !isReadOnly;
+}
+
+/** A read's first current result. A form keeps it, so that a change from elsewhere is noticed at the save. */
+export function useOpened<T>({ data, isFetching }: UseQueryResult<T | null>): T | null {
+  const [opened, setOpened] = useState<T | null>(null);
+  if (!opened && data && !isFetching) setOpened(data);
+  return opened;
 }
 
 /** Asked again whenever the server is known to hold newer records of the well. */

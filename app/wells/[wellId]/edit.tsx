@@ -10,7 +10,7 @@ import { goBack, Screen, UnsavedGuard } from '@/components/frame';
 import { Button, ConfirmDialog, SubmitButton } from '@/components/ui';
 import { RecordMissing } from '@/components/wells/RecordMissing';
 import { WellFields } from '@/components/wells/WellFields';
-import { useLedger } from '@/hooks/costs';
+import { useLedger, useOpened } from '@/hooks/costs';
 import { useRecordWriter } from '@/hooks/records';
 import { useCan } from '@/hooks/session';
 import { saveWellSetup } from '@/services/costs/ledger';
@@ -19,9 +19,7 @@ export default function EditWellScreen(): ReactElement {
   const { wellId } = useLocalSearchParams<{ wellId: string }>();
   const query = useLedger(wellId);
   const canArchive = useCan('archiveWells');
-  // The form keeps what it opened with, so that a change from elsewhere is noticed at the save.
-  const [opened, setOpened] = useState<WellSetup | null>(null);
-  if (!opened && query.data && !query.isFetching) setOpened(query.data);
+  const opened = useOpened(query);
 
   return (
     <Restricted permission={opened?.well.status === 'archived' ? 'archiveWells' : 'editWells'}>

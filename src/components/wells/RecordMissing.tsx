@@ -13,7 +13,7 @@ interface MissingProps {
 export function RecordMissing({ query, noun }: MissingProps): ReactElement {
   const { hasPulled, phase } = useSyncStatus();
   if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-  if (query.isPending || (!hasPulled && phase !== 'offline'))
+  if (query.isFetching || (!hasPulled && phase !== 'offline'))
     return <LoadingState step={`Opening the ${noun}`} />;
   return (
     <EmptyState

@@ -19,7 +19,7 @@ interface WellCardProps {
   /** Such as "Paused until 14:30: rig move". */
   pauseNote: string | null;
   /** Null for a well that has never had a reading. */
-  freshness: Freshness | null;
+  freshness: Freshness['status'] | null;
   liveDepthFt: number | null;
   sbpPsi: number | null;
 }

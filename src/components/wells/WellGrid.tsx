@@ -49,7 +49,7 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
         openAlerts={open.length}
         hasCriticalAlert={open.some(({ severity }) => severity === 'critical')}
         pauseNote={pause ? `Monitoring paused until ${formatClock(pause.until)}: ${pause.reason}` : null}
-        freshness={glance?.freshness ?? null}
+        freshness={glance?.freshness.status ?? null}
         liveDepthFt={glance?.depthFt ?? null}
         sbpPsi={glance?.sbpPsi ?? null}
       />
