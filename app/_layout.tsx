@@ -6,12 +6,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
 import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { TakeoverNotice } from '@/components/choke/Control';
 import { AppearanceProvider } from '@/components/frame/Appearance';
 import { FrameContext } from '@/components/frame/FrameContext';
 import { LimitChangeNotice } from '@/components/plan/LimitChangeNotice';
 import { PassTheTabletGate } from '@/components/safety/PassTheTabletGate';
 import { SyncDot } from '@/components/sync/SyncDot';
 import { useAlarm } from '@/hooks/alarm';
+import { useChokeLink } from '@/hooks/choke';
 import { useSocket } from '@/hooks/socket';
 import { useSyncRunner } from '@/hooks/sync';
 import { prepareOfflineStart } from '@/services/offlineStart';
@@ -21,6 +23,7 @@ const BANNERS = (
   <>
     <AlertBanner />
     <LimitChangeNotice />
+    <TakeoverNotice />
   </>
 );
 
@@ -52,6 +55,7 @@ export default function RootLayout(): ReactElement {
 function SignedInApp(): ReactElement {
   useSyncRunner();
   useSocket();
+  useChokeLink();
   const alarmed = useAlarm();
   const frame = useMemo(() => ({ banner: BANNERS, status: <SyncDot />, alarmed, signedIn: true }), [alarmed]);
 

@@ -2,7 +2,7 @@ import { SUGGESTED_MAP, type PlcSettings } from '@domain/choke/plcSettings';
 import { isPlainDate, MINUTE_MS } from '@domain/dates';
 import { InvalidArgumentError, type Command } from 'commander';
 import { startRig, type Replay, type Rig } from '../rig';
-import { readLogFile } from '../server/witsml/logFile';
+import { addLogOptions, loadLog, type LogFlags } from './logOptions';
 import { runUntilStopped } from './process';
 
 const DEFAULT_PORTS = { witsml: 8091, plc: 5020, control: 8090 };
@@ -11,7 +11,7 @@ const MAX_HISTORY_MINUTES = 24 * 60;
 const MAX_PORT = 65_535;
 const ZONED_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-export interface ReplayFlags {
+export interface ReplayFlags extends LogFlags {
   replay?: string;
   speed?: number;
   from?: number;
@@ -44,19 +44,23 @@ function parseTime(text: string): number {
 }
 
 export function addReplayOptions(command: Command): Command {
-  return command
+  return addLogOptions(command)
     .option('--replay <file>', 'serve a recorded WITSML log or CSV, moved to the present')
     .option('--speed <n>', 'play the recording n times as fast', parseSpeed)
     .option('--from <time>', "start at this time of the recording's; earlier rows become history", parseTime);
 }
 
-export async function loadReplay({ replay, speed, from }: ReplayFlags): Promise<Replay | undefined> {
+export async function loadReplay({
+  replay,
+  speed,
+  from,
+  ...flags
+}: ReplayFlags): Promise<Replay | undefined> {
   if (replay === undefined) {
     if (speed !== undefined || from !== undefined) throw new Error('--speed and --from need --replay FILE.');
     return undefined;
   }
-  const { readings, warnings } = await readLogFile(replay);
-  for (const warning of warnings) console.error(warning);
+  const { readings } = await loadLog(replay, flags);
   return { recording: readings, speed, fromMs: from, onEnd: () => console.log('The recording has ended.') };
 }
 

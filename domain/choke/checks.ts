@@ -14,14 +14,14 @@ type Sender = Pick<Actor, 'memberId' | 'role'>;
 
 // ─── Whether the panel can be used ───
 
-export const NOT_AN_OPERATOR = 'Only an MPD operator can send setpoints.';
+export const NOT_MONITORED = 'This well is completed or archived, so it is not monitored.';
 export const ANOTHER_PENDING = 'Another command is waiting for the PLC.';
 
 export function findOperatorProblem(
   facts: Pick<ChokeFacts, 'isArmed' | 'operatorIds'>,
   sender: Sender,
 ): string | null {
-  if (!can(sender.role, 'sendSetpoints')) return NOT_AN_OPERATOR;
+  if (!can(sender.role, 'sendSetpoints')) return 'Only an MPD operator can send setpoints.';
   if (!facts.isArmed) return 'Choke control is not armed. An engineer or admin arms it under PLC.';
   if (!facts.operatorIds.includes(sender.memberId)) {
     return "You are not one of this well's named operators. An engineer or admin names them under PLC.";
@@ -37,7 +37,7 @@ export function findFeedProblem({ feed, sbpPsi }: Pick<ChokeFacts, 'feed' | 'sbp
 
 function findWellProblem(facts: ChokeFacts): string | null {
   if (facts.isLapsed) return "The subscription has lapsed. Use the rig's HMI.";
-  if (!facts.isMonitored) return 'This well is completed or archived, so it is not monitored.';
+  if (!facts.isMonitored) return NOT_MONITORED;
   if (facts.maxPsi === null) {
     return "This well has no approved plan, so there is no maximum pressure. Use the rig's HMI.";
   }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../dates';
+import type { ChokeRequest } from '../protocol/choke';
 import type { ChokeCommand } from '../records/choke';
 import { isSamePressure, readPlcAnswer, type PlcReading } from './plcReading';
 import { COMMAND_TIMEOUT_MS } from './status';
@@ -6,6 +7,26 @@ import { COMMAND_TIMEOUT_MS } from './status';
 /** How long a late answer, or the pressure's arrival, is still put down to a command. */
 export const FOLLOW_UP_MS = 15 * MINUTE_MS;
 const REACHED_WITHIN_PSI = 10;
+
+export function draftCommand(request: ChokeRequest, sentBy: string, sentAt: number): ChokeCommand {
+  const { commandId, wellId, setpointPsi, previousPsi, confirmations } = request;
+  return {
+    id: commandId,
+    wellId,
+    setpointPsi,
+    previousPsi,
+    confirmations,
+    sentBy,
+    sentByName: '',
+    sentAt,
+    state: 'pending',
+    reason: null,
+    answeredAt: null,
+    plcPsi: null,
+    lateAnswer: null,
+    reachedAt: null,
+  };
+}
 
 /** A write that has left, or may have. */
 export interface Write {

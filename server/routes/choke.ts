@@ -15,6 +15,8 @@ import {
 const PATH = '/api/wells/:wellId/plc';
 const params = field.shape({ wellId: field.id() });
 const config = { permission: 'connectRig' } as const;
+/** Disarming and removing are left out: making a well safer must work after a lapse too. */
+const editing = { ...config, needsSubscription: true };
 
 interface WellRoute<Body = unknown> {
   Params: { wellId: string };
@@ -32,7 +34,7 @@ export function chokeRoutes(app: FastifyInstance, ctx: Context): void {
   app.put<WellRoute<PlcSettings>>(
     PATH,
     {
-      config,
+      config: editing,
       schema: { summary: 'Save PLC settings; a change disarms it', params, body: plcSettingsSchema },
     },
     async ({ actor, params: { wellId }, body }) => ({ plc: await savePlc(ctx, actor, wellId, body) }),
@@ -55,7 +57,7 @@ export function chokeRoutes(app: FastifyInstance, ctx: Context): void {
   app.post<WellRoute<ArmRequest>>(
     `${PATH}/arm`,
     {
-      config,
+      config: editing,
       schema: { summary: "Arm choke control and name the well's operators", params, body: armRequestSchema },
     },
     async ({ actor, params: { wellId }, body }, reply) =>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { findBlocker, findFeedProblem, type Change } from '@domain/choke/checks';
+import { findBlocker, findFeedProblem, NOT_MONITORED, type Change } from '@domain/choke/checks';
 import { draftCommand } from '@domain/choke/progress';
 import { COMMAND_TIMEOUT_MS, STATUS_LIFE_MS, type ChokeStatus } from '@domain/choke/status';
 import type { ChokeRequest, ControlRequest } from '@domain/protocol/choke';
@@ -30,7 +30,9 @@ export function useChokeLink(): void {
       onSocketMessage('chokeUnconnected', ({ wellId }) => dispatch(chokeActions.plcMissing(wellId))),
       onSocketMessage('controlRefused', (refusal) => dispatch(chokeActions.controlAnswered(refusal))),
       onSocketMessage('controlTaken', (takeover) => dispatch(chokeActions.takeoverNoted(takeover))),
-      ...COMMAND_STATES.map((type) => onSocketMessage(type, (answer) => dispatch(chokeActions.commandAnswered(answer)))),
+      ...COMMAND_STATES.map((type) =>
+        onSocketMessage(type, (answer) => dispatch(chokeActions.commandAnswered(answer))),
+      ),
     ];
     return () => {
       for (const unsubscribe of unsubscribes) unsubscribe();
@@ -60,18 +62,28 @@ export function useChoke(wellId: string): Choke {
 
   function explain(current: ChokeStatus | null): string | null {
     if (!isOnline) return OFFLINE;
-    if (well && !isMonitored(well)) return 'This well is completed or archived, so it is not monitored.';
-    if (choke.isUnconnected) return 'No PLC is connected to this well. An engineer or admin connects one under PLC.';
+    if (well && !isMonitored(well)) return NOT_MONITORED;
+    if (choke.isUnconnected)
+      return 'No PLC is connected to this well. An engineer or admin connects one under PLC.';
     if (!current) return "Waiting for word from the PLC. Use the rig's HMI if this lasts.";
     if (choke.command?.state === 'pending') return 'Waiting for the PLC to answer.';
     // The server's feed can be fresh while what reaches this tablet is not.
-    return findBlocker(current, actor) ?? findFeedProblem({ feed: freshness.status, sbpPsi: downhole.sbpPsi });
+    return (
+      findBlocker(current, actor) ?? findFeedProblem({ feed: freshness.status, sbpPsi: downhole.sbpPsi })
+    );
   }
 
   function send(change: Change, confirmations: Confirmation[]): void {
     // Read from the store, since a second tap can come before the next render.
     if (!status || store.getState().choke[wellId]?.command?.state === 'pending') return;
-    const request: ChokeRequest = { type: 'choke', wellId, commandId: createId(), ...change, confirmations, stamp: status.stamp };
+    const request: ChokeRequest = {
+      type: 'choke',
+      wellId,
+      commandId: createId(),
+      ...change,
+      confirmations,
+      stamp: status.stamp,
+    };
     const command = draftCommand(request, actor.memberId, getServerTime());
     const isSent = sendNow(request);
     dispatch(chokeActions.commandSent(isSent ? command : { ...command, state: 'rejected', reason: OFFLINE }));
@@ -79,10 +91,19 @@ export function useChoke(wellId: string): Choke {
   }
 
   function requestControl(action: ControlRequest['action'], fromMemberId: string | null = null): void {
-    const isSent = status !== null && sendNow({ type: 'chokeControl', wellId, action, fromMemberId, stamp: status.stamp });
+    const isSent =
+      status !== null && sendNow({ type: 'chokeControl', wellId, action, fromMemberId, stamp: status.stamp });
     dispatch(chokeActions.controlAnswered({ wellId, reason: isSent ? null : OFFLINE }));
     dispatch(chokeActions.takeoverNoted({ wellId, by: null }));
   }
 
-  return { ...choke, status, wellName: well?.name ?? '', blocker: explain(status), sbpPsi: downhole.sbpPsi, send, requestControl };
+  return {
+    ...choke,
+    status,
+    wellName: well?.name ?? '',
+    blocker: explain(status),
+    sbpPsi: downhole.sbpPsi,
+    send,
+    requestControl,
+  };
 }

@@ -1,6 +1,7 @@
 import { ANOTHER_PENDING, findRefusal } from '@domain/choke/checks';
 import { describeChange } from '@domain/choke/log';
 import { isSamePressure } from '@domain/choke/plcReading';
+import { draftCommand } from '@domain/choke/progress';
 import type { ChokeFacts, Control } from '@domain/choke/status';
 import type { Actor } from '@domain/permissions';
 import { toAnswer, type ChokeRequest } from '@domain/protocol/choke';
@@ -135,28 +136,13 @@ async function dispatch(desk: Desk, submission: Submission): Promise<void> {
 }
 
 export async function submitCommand(desk: Desk, actor: Actor, request: ChokeRequest): Promise<void> {
-  const { commandId, wellId, setpointPsi, previousPsi, confirmations } = request;
+  const { commandId } = request;
   followLastCommand(desk);
   const known = desk.ledger.find(commandId);
   if (known) return tell(desk, actor.memberId, toAnswer(known));
   if (desk.arrivingIds.has(commandId)) return;
 
-  const draft: ChokeCommand = {
-    id: commandId,
-    wellId,
-    setpointPsi,
-    previousPsi,
-    confirmations,
-    sentBy: actor.memberId,
-    sentByName: '',
-    sentAt: desk.ctx.now(),
-    state: 'pending',
-    reason: null,
-    answeredAt: null,
-    plcPsi: null,
-    lateAnswer: null,
-    reachedAt: null,
-  };
+  const draft = draftCommand(request, actor.memberId, desk.ctx.now());
   const isRacing = desk.arrivingIds.size > 0 || desk.last?.command.state === 'pending';
   const send = (): Promise<void> => dispatch(desk, { actor, request, draft, isRacing });
   desk.arrivingIds.add(commandId);

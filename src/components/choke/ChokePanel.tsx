@@ -17,7 +17,10 @@ const LINK_STYLE = { paddingHorizontal: space.sm };
 
 function findWithdrawal({ blocker, status }: Choke, change: Change): string | null {
   if (blocker || !status) return blocker;
-  return findOldValueProblem(status.plc?.activePsi ?? null, change.previousPsi) ?? findRangeProblem(status, change.setpointPsi);
+  return (
+    findOldValueProblem(status.plc?.activePsi ?? null, change.previousPsi) ??
+    findRangeProblem(status, change.setpointPsi)
+  );
 }
 
 export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
@@ -54,7 +57,12 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
   }
 
   const renderLink = (label: string, page: 'commands' | 'handover' | 'plc'): ReactElement => (
-    <Button kind="plain" label={label} onPress={() => router.push(`/wells/${wellId}/${page}`)} style={LINK_STYLE} />
+    <Button
+      kind="plain"
+      label={label}
+      onPress={() => router.push(`/wells/${wellId}/${page}`)}
+      style={LINK_STYLE}
+    />
   );
 
   return (
@@ -71,7 +79,9 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
         sbpPsi={choke.sbpPsi}
         maxPsi={status?.maxPsi ?? null}
       />
-      {isOperator && <SetpointEntry status={blocker ? null : status} text={text} onChangeText={edit} onReview={open} />}
+      {isOperator && (
+        <SetpointEntry status={blocker ? null : status} text={text} onChangeText={edit} onReview={open} />
+      )}
       {withdrawal !== null && (
         <Notice tone="warning">{`Nothing was sent.${withdrawal === blocker ? '' : ` ${withdrawal}`}`}</Notice>
       )}

@@ -8,10 +8,17 @@ import { useSession } from '@/hooks/session';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { chokeActions } from '@/store/choke';
 
-export function ControlBadge({ status, memberId }: { status: ChokeStatus | null; memberId: string }): ReactElement | null {
+export function ControlBadge({
+  status,
+  memberId,
+}: {
+  status: ChokeStatus | null;
+  memberId: string;
+}): ReactElement | null {
   if (!status) return null;
   if (!status.isArmed) return <Badge label="Not armed" />;
-  if (status.plc?.isRemote === false) return <Badge tone="warning" icon="hand-back-right" label="Local mode" />;
+  if (status.plc?.isRemote === false)
+    return <Badge tone="warning" icon="hand-back-right" label="Local mode" />;
   if (!status.control) return <Badge label="Control is free" />;
   return status.control.memberId === memberId ? (
     <Badge tone="info" label="You have control" />
@@ -30,7 +37,14 @@ export function ControlButton({ choke }: { choke: Choke }): ReactElement | null 
   const { control } = status;
   if (!control) return <Button kind="tint" label="Take control" onPress={() => requestControl('take')} />;
   if (control.memberId === actor.memberId) {
-    return <Button kind="tint" label="Release" accessibilityLabel="Release control" onPress={() => requestControl('release')} />;
+    return (
+      <Button
+        kind="tint"
+        label="Release"
+        accessibilityLabel="Release control"
+        onPress={() => requestControl('release')}
+      />
+    );
   }
   return (
     <>

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findLiveEnd } from '@domain/chart/viewport';
 import type { Well } from '@domain/records/wells';
+import { ChokePanel } from '@/components/choke/ChokePanel';
 import { Column, Panes, useLayout } from '@/components/ui';
 import { useChartView } from '@/hooks/chartView';
 import type { LiveFeed } from '@/hooks/feed';
@@ -50,7 +51,9 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
   const isSideInRow = !twoPane && !compact;
   const controls = (
     <Column style={isSideInRow && styles.row}>
-      <Column grow={isSideInRow}>{/* SEAM choke: <ChokePanel wellId={well.id} /> */}</Column>
+      <Column grow={isSideInRow}>
+        <ChokePanel wellId={well.id} />
+      </Column>
       <Column grow={isSideInRow}>
         {/* SEAM alerts: <AlertList wellId={well.id} onShowMoment={showMoment} /> */}
       </Column>
