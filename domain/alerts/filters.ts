@@ -5,7 +5,9 @@ export function smooth(mean: number, value: number, count: number, limit: number
 
 /** A first-order lag: where `current` is after following `target` for `seconds`. */
 export function lag(current: number, target: number, seconds: number, lagSeconds: number): number {
-  return target + (current - target) * Math.exp(-seconds / lagSeconds);
+  const gap = current - target;
+  // Left to shrink for ever, the gap becomes a denormal number, on which processors are slow.
+  return Math.abs(gap) < 1e-9 ? target : target + gap * Math.exp(-seconds / lagSeconds);
 }
 
 /** Returns how long a condition has held without a break, in ms, or -1 while it does not hold. */

@@ -107,9 +107,20 @@ export function createPaddle(): Paddle {
       const slackGpm = Math.max(MIN_SLACK_SHARE * pumps.gpm, noiseGpm / 2 + levelDoubtGpm);
       const limitGal = Math.max(LIMIT_GAL, limitForNoise(noiseGpm, slackGpm, signal.periodMs / MINUTE_MS));
       const gal = ((value / level.mean - 1) * pumps.gpm * seconds) / 60;
-      const step = { time, seconds, slackGpm, limitGal, allowedGal: 0, deferredGal: 0, canRecover: true };
-      gain.add({ ...step, gal: gal - Math.max(0, pipeGal) });
-      loss.add({ ...step, gal: -gal - Math.max(0, -pipeGal) });
+      const step = {
+        time,
+        seconds,
+        gal,
+        allowedGal: 0,
+        deferredGal: 0,
+        slackGpm,
+        limitGal,
+        canRecover: true,
+      };
+      step.gal = gal - Math.max(0, pipeGal);
+      gain.add(step);
+      step.gal = -gal - Math.max(0, -pipeGal);
+      loss.add(step);
       paddle.isSteady =
         !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
     }

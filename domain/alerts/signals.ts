@@ -71,6 +71,12 @@ function takeValue(signal: Signal, time: number, value: number): void {
   signal.time = time;
 }
 
+function updateSignal(signal: Signal, time: number, value: number | null): void {
+  signal.isNew = value !== null && (time > signal.time || signal.count === 0);
+  if (value !== null && signal.isNew) takeValue(signal, time, value);
+  else if (time - signal.time > HOLD_MS) signal.raw = signal.value = null;
+}
+
 export function updateSignals(signals: Signals, reading: Reading): void {
   const { time } = reading;
   // A store may fill in a row's cells after later rows have come. They count, but the clock stays.
@@ -78,13 +84,19 @@ export function updateSignals(signals: Signals, reading: Reading): void {
   signals.isAfterGap = stepMs > HOLD_MS;
   signals.seconds = signals.isAfterGap ? 0 : stepMs / SECOND_MS;
   signals.time = Math.max(time, signals.time);
-  for (const channel of CHANNELS) {
-    const signal = signals[channel];
-    const value = reading[channel];
-    signal.isNew = value !== null && (time > signal.time || signal.count === 0);
-    if (value !== null && signal.isNew) takeValue(signal, time, value);
-    else if (time - signal.time > HOLD_MS) signal.raw = signal.value = null;
-  }
+  // Spelled out, because a loop over the channels' names takes an eighth of the engine's time.
+  updateSignal(signals.depthFt, time, reading.depthFt);
+  updateSignal(signals.sppPsi, time, reading.sppPsi);
+  updateSignal(signals.sbpPsi, time, reading.sbpPsi);
+  updateSignal(signals.flowInGpm, time, reading.flowInGpm);
+  updateSignal(signals.flowOutGpm, time, reading.flowOutGpm);
+  updateSignal(signals.chokePct, time, reading.chokePct);
+  updateSignal(signals.bitDepthFt, time, reading.bitDepthFt);
+  updateSignal(signals.tvdFt, time, reading.tvdFt);
+  updateSignal(signals.mudWeightPpg, time, reading.mudWeightPpg);
+  updateSignal(signals.pitBbl, time, reading.pitBbl);
+  updateSignal(signals.flowOutPct, time, reading.flowOutPct);
+  updateSignal(signals.auxFlowGpm, time, reading.auxFlowGpm);
 }
 
 /** The last value ever seen of a slow channel, such as depth or mud weight. An unplugged one reads 0. */
