@@ -8,6 +8,7 @@ import { sqliteFileIn } from '../server/db/open';
 import { findWebDir } from './process';
 
 const MAX_PORT = 65_535;
+const MIN_FEED_KEY_LENGTH = 32;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 export interface DataOptions {
@@ -28,6 +29,7 @@ export interface ServerOptions extends DataOptions {
   mailFrom?: string;
   teamSeats: number;
   metricsToken?: string;
+  feedKey?: string;
   logLevel: string;
 }
 
@@ -95,6 +97,7 @@ export function addServerOptions(command: Command): Command {
       .default(teamSeats)
       .argParser(parseWholeNumber(1, MAX_SEATS)),
     createSetting('--metrics-token <token>', 'serve /metrics to whoever sends this bearer token'),
+    createSetting('--feed-key <key>', 'encrypt WITSML passwords with this key, the same on every node'),
     createSetting('--log-level <level>', 'how much to log').choices(LOG_LEVELS).default(logLevel),
   ];
   for (const option of options) command.addOption(option);
@@ -117,6 +120,9 @@ export function readDataConfig(options: DataOptions): Config {
 
 export function readServerConfig(options: ServerOptions): Config {
   const { host, port, tlsCert, tlsKey, trustProxy, rigCa, smtpUrl, mailFrom, teamSeats, logLevel } = options;
+  if (options.feedKey && options.feedKey.length < MIN_FEED_KEY_LENGTH) {
+    throw new Error(`--feed-key needs at least ${MIN_FEED_KEY_LENGTH} characters.`);
+  }
   if (!tlsCert !== !tlsKey) throw new Error('Give --tls-cert and --tls-key together.');
   if (!isLoopback(host) && !tlsCert && !trustProxy) {
     throw new Error(
@@ -142,6 +148,7 @@ export function readServerConfig(options: ServerOptions): Config {
     smtpUrl: smtpUrl || null,
     mailFrom: mailFrom || null,
     teamSeats,
+    feedKey: options.feedKey || null,
     metricsToken: options.metricsToken || null,
     logLevel,
   };

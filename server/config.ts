@@ -22,6 +22,8 @@ export interface Config {
   teamSeats: number;
   /** The bearer token for /metrics, which is off without one. */
   metricsToken: string | null;
+  /** Encrypts WITSML passwords in place of a key in the database. */
+  feedKey: string | null;
   /** True in the demo, whose screens say that the rig is simulated. */
   simulated: boolean;
   logLevel: string;
@@ -42,6 +44,7 @@ export const DEFAULT_CONFIG: Config = {
   mailFrom: null,
   teamSeats: 25,
   metricsToken: null,
+  feedKey: null,
   simulated: false,
   logLevel: 'info',
 };

@@ -1,6 +1,21 @@
 import type { InferType } from 'yup';
 import * as field from '../records/fields';
 
+/** An action is a topic, a dot and a deed. These are the topics that the screen offers as filters. */
+export const AUDIT_TOPICS = {
+  session: 'Sign-ins and passwords',
+  access: 'Denials',
+  team: 'Members and roles',
+  subscription: 'Subscription',
+  plan: 'Plans',
+  alert: 'Alerts',
+  choke: 'Choke commands',
+  plc: 'PLC settings',
+  feed: 'Feed settings',
+  monitoring: 'Monitoring',
+  well: 'Wells',
+};
+
 export const auditQuerySchema = field.shape({
   /** The part of an action before its dot, such as "choke". */
   topic: field.id().optional(),
