@@ -1,7 +1,8 @@
 import { createAlertEngine, type AlertEngine } from '@domain/alerts/engine';
 import type { AlertEvent } from '@domain/alerts/lifecycle';
 import { advanceAlert, openAlert } from '@domain/alerts/record';
-import { MINUTE_MS, SECOND_MS } from '@domain/dates';
+import { SCORE_WINDOW_MS } from '@domain/alerts/zScore';
+import { SECOND_MS } from '@domain/dates';
 import { STALE_AFTER_MS } from '@domain/freshness';
 import type { Reading } from '@domain/readings';
 import type { Alert } from '@domain/records/alerts';
@@ -10,7 +11,6 @@ import { getFeedView, loadRecentReadings, onFeedChange, onReadings } from '../fe
 import { getServerTime, getSocketState, onSocketMessage } from '../socket';
 import { OWN_PREFIX } from './current';
 
-const SCORE_WINDOW_MS = 10 * MINUTE_MS;
 /** While the server is being heard, it gets this long to raise the lost feed for everyone. */
 const SERVER_GRACE_MS = 5 * SECOND_MS;
 
