@@ -16,7 +16,6 @@ import { costRoutes } from './routes/costs';
 import { feedRoutes } from './routes/feeds';
 import { guardRoutes } from './routes/guard';
 import { healthRoutes } from './routes/health';
-import { liveRoutes } from './routes/live';
 import { metricsRoutes } from './routes/metrics';
 import { openApiRoutes } from './routes/openapi';
 import { planRoutes } from './routes/plans';
@@ -35,7 +34,6 @@ const ROUTES: ((app: FastifyInstance, ctx: Context) => unknown)[] = [
   auditRoutes,
   syncRoutes,
   feedRoutes,
-  liveRoutes,
   alertRoutes,
   chokeRoutes,
   safetyRoutes,

@@ -4,7 +4,7 @@ import { formatNumber } from '../numbers';
 import { invalid, type RecordDefinition } from './definition';
 import * as field from './fields';
 
-export const MAX_PAUSE_HOURS = 24;
+const MAX_PAUSE_HOURS = 24;
 /** A pause that is over this soon is a resume: the tablet's idea of the server's time is not exact. */
 const RESUME_SLACK_MS = MINUTE_MS;
 
@@ -13,7 +13,7 @@ export const inputsIdOf = (wellId: string): string => `inputs:${wellId}`;
 
 // ─── Pause ───
 
-export const pauseSchema = field.shape({
+const pauseSchema = field.shape({
   id: field.id(),
   wellId: field.id(),
   reason: field.name('Reason'),
@@ -50,7 +50,7 @@ const monitoringPause: RecordDefinition<MonitoringPause> = {
 
 // ─── Typed inputs ───
 
-export const inputsSchema = field.shape({
+const inputsSchema = field.shape({
   id: field.id(),
   wellId: field.id(),
   mudWeightPpg: field.number('Mud weight', 4, 25).nullable(),

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Well } from '@domain/records/wells';
 import { Screen } from '@/components/frame';
@@ -7,12 +7,14 @@ import { formatSpan } from '@/components/live/wording';
 import { ErrorState, LoadingState, useLayout } from '@/components/ui';
 import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
-import { useCan } from '@/hooks/session';
+import { useCan, useReadOnly } from '@/hooks/session';
 
 export default function LiveScreen(): ReactElement {
   const { wellId, at } = useLocalSearchParams<{ wellId: string; at?: string }>();
   const { data: well, error, refetch } = useRecord('well', wellId);
   const { compact } = useLayout();
+  const canEdit = useCan('editWells');
+  const isReadOnly = useReadOnly();
   const live = useFeed(wellId);
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
@@ -23,8 +25,19 @@ export default function LiveScreen(): ReactElement {
       </Screen>
     );
   }
+  const edit = {
+    icon: 'pencil-outline',
+    label: 'Edit well',
+    onPress: () => router.push(`/wells/${wellId}/edit`),
+  } as const;
   return (
-    <Screen title={well.name} subtitle={describeWell(well, live, compact)} scroll={false} padded={false}>
+    <Screen
+      title={well.name}
+      subtitle={describeWell(well, live, compact)}
+      actions={[canEdit && !isReadOnly && edit]}
+      scroll={false}
+      padded={false}
+    >
       <LiveBoard key={well.id} well={well} live={live} moment={Number(at) > 0 ? Number(at) : null} />
     </Screen>
   );

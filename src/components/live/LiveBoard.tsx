@@ -2,6 +2,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findLiveEnd } from '@domain/chart/viewport';
 import type { Well } from '@domain/records/wells';
+import { AlertList } from '@/components/alerts/AlertList';
+import { FlowBalanceNote } from '@/components/alerts/FlowBalanceNote';
 import { ChokePanel } from '@/components/choke/ChokePanel';
 import { Column, Panes, useLayout } from '@/components/ui';
 import { useChartView } from '@/hooks/chartView';
@@ -44,7 +46,7 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
     <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
       <FeedNotices well={well} live={live} />
       <LiveTiles wellId={well.id} live={live} onShowWindow={showWindow} />
-      {/* SEAM alerts: <FlowBalanceNote wellId={well.id} /> */}
+      <FlowBalanceNote wellId={well.id} />
       <ChartCard wellId={well.id} live={live} view={view} />
     </Column>
   );
@@ -55,7 +57,7 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
         <ChokePanel wellId={well.id} />
       </Column>
       <Column grow={isSideInRow}>
-        {/* SEAM alerts: <AlertList wellId={well.id} onShowMoment={showMoment} /> */}
+        <AlertList wellId={well.id} onShowMoment={showMoment} />
       </Column>
     </Column>
   );

@@ -8,6 +8,7 @@ import { formatNumber, NO_VALUE } from '@domain/numbers';
 import type { Channel } from '@domain/readings';
 import { Row, Tile } from '@/components/ui';
 import { useTrace, type LiveFeed } from '@/hooks/feed';
+import { FlowTile } from './FlowTile';
 import { formatMoment, formatSigned } from './wording';
 
 /** Less than this in a minute is a standpipe gauge's ordinary wander. */
@@ -42,7 +43,7 @@ export function LiveTiles({ wellId, live, onShowWindow }: LiveTilesProps): React
     <Row wrap>
       <Tile testID="tile-sbp" label="Back pressure" style={styles.tile} {...backPressure} />
       <Tile testID="tile-spp" label="Standpipe" style={styles.tile} {...standpipe} />
-      <Tile testID="tile-flow" label="Flow out − in" style={styles.tile} {...showFlow(live)} />
+      <FlowTile wellId={wellId} live={live} style={styles.tile} />
       <Tile
         testID="tile-bhp"
         label="Bottomhole"
@@ -66,24 +67,6 @@ function showPressure(
   return readFreshValue(feed, channel, now) === null
     ? { ...shown, stale: true, note: `stale, from ${formatMoment(latest.time, now)}` }
     : { ...shown, ...describe(latest.value) };
-}
-
-function showFlow({ feed, now }: LiveFeed): Shown {
-  const read = (channel: Channel): number | null => readFreshValue(feed, channel, now);
-  const [flowIn, flowOut, auxFlow, paddlePct] = [
-    read('flowInGpm'),
-    read('flowOutGpm'),
-    read('auxFlowGpm'),
-    read('flowOutPct'),
-  ];
-  const into = `in ${formatNumber(flowIn)}${auxFlow ? ` + ${formatNumber(auxFlow)}` : ''}`;
-  const out =
-    flowOut === null && paddlePct !== null
-      ? `paddle ${formatNumber(paddlePct)}%`
-      : `out ${formatNumber(flowOut)}`;
-  const note = `${into} · ${out}`;
-  if (flowIn === null || flowOut === null) return { value: NO_VALUE, note };
-  return { value: formatSigned(flowOut - flowIn - (auxFlow ?? 0)), unit: 'gpm', note };
 }
 
 function showBottomhole({ downhole: { bhpPsi, window, hydrostaticPsi, friction } }: LiveFeed): Shown {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { HOUR_MS, MINUTE_MS } from '@domain/dates';
-import { pauseSchema } from '@domain/records/monitoring';
+import * as field from '@domain/records/fields';
 import { Button, ChipsField, Dialog, Form, Notice, SubmitButton, TextField } from '@/components/ui';
 import { usePauseWriter } from '@/hooks/monitoring';
 
@@ -12,7 +12,7 @@ const LENGTHS = [
   { value: 12 * HOUR_MS, label: '12 h' },
 ];
 
-const formSchema = yup.object({ reason: pauseSchema.fields.reason });
+const formSchema = yup.object({ reason: field.name('Reason').required('Reason is required.') });
 
 export function PauseDialog({ wellId, onClose }: { wellId: string; onClose: () => void }): ReactElement {
   const pauseFor = usePauseWriter(wellId);
