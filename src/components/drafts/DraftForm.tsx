@@ -38,7 +38,7 @@ export function DraftForm<Draft extends FormikValues, Value>({
       validate={(draft) => toErrors(read(draft).problems)}
       onSubmit={submit}
     >
-      {children}
+      <>{children}</>
     </Form>
   );
 }

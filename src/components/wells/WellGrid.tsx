@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatClock } from '@domain/dates';
 import { clamp } from '@domain/numbers';
-import { UNSETTLED } from '@domain/records/alerts';
 import { isPaused } from '@domain/records/monitoring';
 import type { Well } from '@domain/records/wells';
 import { useLayout } from '@/components/ui';
+import { useStandingAlerts } from '@/hooks/alerts';
 import { useWellSummaries } from '@/hooks/feed';
 import { useRecords, useWorkspace } from '@/hooks/records';
 import { useServerTime } from '@/hooks/socket';
@@ -27,7 +27,7 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
   const { sync } = useWorkspace();
   const now = useServerTime();
   const glances = useWellSummaries();
-  const { data: alerts = [] } = useRecords('alert', { group: UNSETTLED });
+  const alerts = useStandingAlerts();
   const { data: pauses = [] } = useRecords('monitoringPause');
   const [refreshing, setRefreshing] = useState(false);
 
