@@ -1,0 +1,58 @@
+import { expect, openWell, shown, signIn, test } from '../support/browser';
+import { approvePlan, enterPlan, submitPlan } from '../support/planning';
+import { wellFields } from '../support/server';
+
+test('check 11: a rejected plan returns to Draft, and the engineer sees the comment', async ({
+  page,
+  tablet,
+}) => {
+  await signIn(page, 'engineer');
+  await openWell(page, 'Coyote 7-2', 'Plan');
+  await expect(page.getByTestId('plan-status')).toHaveText('submitted');
+
+  const approver = await tablet('approver');
+  await approver.getByRole('button', { name: 'Review plan' }).click();
+  await approver.getByRole('button', { name: 'Reject', exact: true }).click();
+  await approver.getByRole('button', { name: 'Reject plan' }).click();
+  await expect(shown(approver, 'Say why the plan is rejected.')).toBeVisible();
+  await approver.getByLabel('Comment').fill('Set the intermediate string deeper.');
+  await approver.getByRole('button', { name: 'Reject plan' }).click();
+
+  await expect(shown(page, 'Set the intermediate string deeper.')).toBeVisible();
+  await expect(shown(page, 'revision 1 · draft')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Formation' }).first()).toBeEditable();
+});
+
+test.describe('on a new well', () => {
+  test.use({ demoArgs: '--empty' });
+
+  test('a plan is drafted offline, estimated after a retry, approved and revised', async ({
+    page,
+    context,
+    demo,
+    tablet,
+  }) => {
+    const { name } = await (await demo.as('engineer')).save('well', wellFields());
+    await signIn(page, 'engineer');
+    await openWell(page, name, 'Plan');
+    await context.setOffline(true);
+    await enterPlan(page, 650);
+    await page.getByRole('button', { name: 'Get estimate' }).click();
+    await expect(shown(page, 'Estimate unavailable')).toBeVisible();
+
+    await context.setOffline(false);
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(shown(page, 'You have no completed wells in USD')).toBeVisible();
+    await submitPlan(page);
+
+    const operator = await tablet('mpdOperator');
+    await approvePlan(await tablet('approver'));
+    await expect(shown(operator, 'The maximum back pressure is 650 psi')).toBeVisible();
+
+    await page.getByRole('button', { name: 'New revision' }).click();
+    await expect(shown(page, 'Revision 1 stays in force')).toBeVisible();
+    await page.getByRole('textbox', { name: 'Pore gradient' }).fill('0.61');
+    await page.getByRole('button', { name: 'Save and continue' }).click();
+    await expect(shown(page, 'To convert psi/ft')).toBeVisible();
+  });
+});
