@@ -27,7 +27,11 @@ interface FormProps<Values> extends Omit<FormikConfig<Values>, 'onSubmit'> {
 }
 
 /** Formik, with a failed save shown and a good one confirmed. */
-export function Form<Values extends FormikValues>({ onSubmit, ...config }: FormProps<Values>): ReactElement {
+export function Form<Values extends FormikValues>({
+  onSubmit,
+  children,
+  ...config
+}: FormProps<Values>): ReactElement {
   async function submit(values: Values, helpers: FormikHelpers<Values>): Promise<void> {
     helpers.setStatus(undefined);
     try {
@@ -37,7 +41,12 @@ export function Form<Values extends FormikValues>({ onSubmit, ...config }: FormP
       helpers.setStatus({ failure: describeError(error) } satisfies Outcome);
     }
   }
-  return <Formik {...config} onSubmit={submit} />;
+  // Formik throws when it is given more than one child.
+  return (
+    <Formik {...config} onSubmit={submit}>
+      {typeof children === 'function' ? children : <>{children}</>}
+    </Formik>
+  );
 }
 
 export function hasUnsavedInput(form: FormikState<unknown> & { dirty: boolean }): boolean {
