@@ -1,7 +1,7 @@
 import { writeCsv } from '../csv';
-import { formatClock, SECOND_MS, toIso } from '../dates';
+import { formatClock, formatInstant, SECOND_MS, toIso } from '../dates';
 import { formatNumber } from '../numbers';
-import type { ChokeCommand } from '../records/choke';
+import type { ChokeCommand, CommandState, Confirmation } from '../records/choke';
 import { formatPsi } from './setpoint';
 
 export function describeChange({
@@ -11,7 +11,27 @@ export function describeChange({
   return `${formatPsi(previousPsi)} → ${formatPsi(setpointPsi)} psi`;
 }
 
-export const NO_ANSWER = 'No answer within 10 s, so the outcome is unknown.';
+export const STATE_LABELS: Record<CommandState, string> = {
+  pending: 'Pending',
+  acked: 'Acked',
+  rejected: 'Rejected',
+  timedOut: 'Timed out',
+};
+
+const SECOND_CONFIRM_LABELS: Record<Confirmation, string | null> = {
+  reviewed: null,
+  largeChange: 'a large change',
+  rapidChanges: 'rapid changes',
+  outsideWindow: 'leaving the window',
+};
+
+export function describeSending({ sentByName, sentAt, confirmations }: ChokeCommand): string {
+  const reasons = confirmations.flatMap((confirmation) => SECOND_CONFIRM_LABELS[confirmation] ?? []);
+  const second = reasons.length > 0 ? ` Confirmed again for ${reasons.join(' and ')}.` : '';
+  return `Sent by ${sentByName}, ${formatInstant(sentAt)}.${second}`;
+}
+
+const NO_ANSWER = 'No answer within 10 s, so the outcome is unknown.';
 
 function describeTimeout({ sentAt, lateAnswer }: ChokeCommand): string {
   if (!lateAnswer) return NO_ANSWER;

@@ -83,7 +83,7 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
         <SetpointEntry status={blocker ? null : status} text={text} onChangeText={edit} onReview={open} />
       )}
       {withdrawal !== null && (
-        <Notice tone="warning">{`Nothing was sent.${withdrawal === blocker ? '' : ` ${withdrawal}`}`}</Notice>
+        <Notice tone="warning">{`Confirmation withdrawn. Nothing was sent.${withdrawal === blocker ? '' : ` ${withdrawal}`}`}</Notice>
       )}
       {blocker !== null && command?.state !== 'pending' && (
         <Notice icon="lock-outline" testID="choke-blocker">

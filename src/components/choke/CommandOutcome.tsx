@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { describeChange, describeOutcome } from '@domain/choke/log';
+import { describeChange, describeOutcome, STATE_LABELS } from '@domain/choke/log';
 import { formatClock } from '@domain/dates';
 import type { ChokeCommand, CommandState } from '@domain/records/choke';
 import { Badge, Column, Row, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
 
-export const STATE_LOOKS: Record<CommandState, { label: string; tone: Tone; icon: IconName }> = {
-  pending: { label: 'Pending', tone: 'neutral', icon: 'timer-sand' },
-  acked: { label: 'Acked', tone: 'good', icon: 'check' },
-  rejected: { label: 'Rejected', tone: 'critical', icon: 'close' },
-  timedOut: { label: 'Timed out', tone: 'warning', icon: 'help' },
+export const STATE_LOOKS: Record<CommandState, { tone: Tone; icon: IconName }> = {
+  pending: { tone: 'neutral', icon: 'timer-sand' },
+  acked: { tone: 'good', icon: 'check' },
+  rejected: { tone: 'critical', icon: 'close' },
+  timedOut: { tone: 'warning', icon: 'help' },
 };
 
 interface CommandOutcomeProps {
@@ -21,7 +21,7 @@ export function CommandOutcome({ command, children }: CommandOutcomeProps): Reac
   return (
     <Column gap="xs" aria-live="polite" testID="choke-command">
       <Row gap="sm" wrap>
-        <Badge {...STATE_LOOKS[command.state]} />
+        <Badge label={STATE_LABELS[command.state]} {...STATE_LOOKS[command.state]} />
         <Text variant="strong">{describeChange(command)}</Text>
         <Text variant="caption">{formatClock(command.sentAt)}</Text>
       </Row>
