@@ -16,8 +16,10 @@ const INK_BELOW = 160;
 const CHANNELS = 4;
 const PNG_MAGIC_BYTES = 8;
 const CHUNK_FRAME_BYTES = 12;
-const STORED_PALETTES = ['255,255,255,0,0,0', '0,0,0,255,255,255'];
-const STORED_CHUNKS = 'IHDR sRGB PLTE IDAT IEND';
+/** The encoder puts a clear colour first, then black and white in the order that it meets them. */
+const STORED_PALETTES = ['0,0,0,255,255,255,0,0,0', '0,0,0,0,0,0,255,255,255'];
+const STORED_DEPTH = 2;
+const STORED_CHUNKS = 'IHDR sRGB PLTE tRNS IDAT IEND';
 
 export function captionImage(signatureId: string, bodyHash: string): string {
   return `Signature ${signatureId.slice(0, 13)} for text ${bodyHash.slice(0, 16)}`;
@@ -65,13 +67,12 @@ function redraw(png: Uint8Array): Uint8Array<ArrayBuffer> {
 
 /** A failed capture is all one colour. The caption does not count. */
 function hasInk({ data, depth, tabs }: UPNG.Image): boolean {
-  if (depth !== 1 || !STORED_PALETTES.includes(String(tabs.PLTE))) return false;
-  const padPixels = PAD_WIDTH * PAD_HEIGHT;
-  let ones = 0;
-  for (const byte of new Uint8Array(data).subarray(0, padPixels / 8)) {
-    for (let bits = byte; bits > 0; bits >>= 1) ones += bits & 1;
+  if (depth !== STORED_DEPTH || !STORED_PALETTES.includes(String(tabs.PLTE))) return false;
+  const counts = [0, 0, 0, 0];
+  for (const byte of new Uint8Array(data).subarray(0, (PAD_WIDTH * PAD_HEIGHT * STORED_DEPTH) / 8)) {
+    for (let shift = 0; shift < 8; shift += STORED_DEPTH) counts[(byte >> shift) & 3]!++;
   }
-  return Math.min(ones, padPixels - ones) >= MIN_INK_PIXELS;
+  return counts.slice(1, 3).every((count) => count >= MIN_INK_PIXELS);
 }
 
 /** The decoder trusts a file's size and text chunks, so only our own size and chunks may reach it. */

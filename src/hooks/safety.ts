@@ -120,7 +120,7 @@ export function usePassedTablet(): Passing {
   const query = useQuery({
     queryKey: ['passedTablet', memberId],
     queryFn: () => readPassedDocId(database),
-    networkMode: 'always',
+
     staleTime: Infinity,
   });
   const passOn = useCallback(

@@ -17,7 +17,6 @@ function Save({ document }: { document: SafetyDocument }): ReactElement {
   const write = useSafetyWriter();
   const save = useMutation({
     mutationFn: () => write((moment) => concludeDocument(document, 'saved', '', moment)),
-    networkMode: 'always',
   });
   const blocked = explainBlockedSave(document.signers);
   return (

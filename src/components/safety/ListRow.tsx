@@ -16,17 +16,10 @@ export const KIND_ICONS: Record<DocKind | 'incident', IconName> = {
   incident: 'alert-outline',
 };
 
-interface DocumentRowProps {
-  summary: DocSummary;
-  now: number;
-  /** For a list that spans wells. */
-  wellName?: string;
-}
-
-export function DocumentRow({ summary, now, wellName }: DocumentRowProps): ReactElement {
+export function DocumentRow({ summary, now }: { summary: DocSummary; now: number }): ReactElement {
   const { id, wellId, kind, topic, startsAt, endsAt, signedCount, signerCount } = summary;
   const when = endsAt === null ? formatInstant(startsAt) : `until ${formatInstant(endsAt)}`;
-  const facts = [wellName, KINDS[kind].title, when, `${signedCount} of ${signerCount} signed`];
+  const facts = [KINDS[kind].title, when, `${signedCount} of ${signerCount} signed`];
   return (
     <ListRow icon={KIND_ICONS[kind]} title={topic} facts={facts} href={`/wells/${wellId}/safety/${id}`}>
       <StageBadge stage={stageAt(summary, now)} />

@@ -11,7 +11,7 @@ export function PassButton({ docId }: { docId: string }): ReactElement {
   const { hasPin } = useSession();
   const { passOn } = usePassedTablet();
   const [isSettingPin, setSettingPin] = useState(false);
-  const { mutate: pass, error } = useMutation({ mutationFn: () => passOn(docId), networkMode: 'always' });
+  const { mutate: pass, error } = useMutation({ mutationFn: () => passOn(docId) });
 
   useEffect(() => {
     if (isSettingPin && hasPin) pass();

@@ -15,7 +15,6 @@ export function RecordCard({ document }: { document: SafetyDocument }): ReactEle
   const seal = findNewestSeal(useRecords('safetySeal', { group: docId }).data ?? []);
   const share = useMutation({
     mutationFn: (send: typeof shareSheet) => send(document),
-    networkMode: 'always',
   });
   const isSending = (send: typeof shareSheet): boolean => share.isPending && share.variables === send;
 

@@ -26,13 +26,13 @@ export function WaitingSignatures(): ReactElement | null {
   return (
     <Column gap="sm">
       <SectionLabel aside={more}>{WAITING_LABEL}</SectionLabel>
-      {waiting.slice(0, MAX_SHOWN).map((summary) => (
-        <DocumentRow
-          key={summary.id}
-          summary={summary}
-          now={now}
-          wellName={wells?.find(({ id }) => id === summary.wellId)?.name}
-        />
+      {waiting.slice(0, MAX_SHOWN).map((summary, index) => (
+        <Column key={summary.id} gap="xs">
+          {summary.wellId !== waiting[index - 1]?.wellId && (
+            <Text variant="caption">On {wells?.find(({ id }) => id === summary.wellId)?.name}</Text>
+          )}
+          <DocumentRow summary={summary} now={now} />
+        </Column>
       ))}
     </Column>
   );

@@ -63,7 +63,7 @@ function Attendance(): ReactElement {
   const [typePerson] = useState(() => debounce(setPerson, TYPING_PAUSE_MS));
   const query: AttendanceQuery = { ...range, person };
   const { data: rows, error, refetch } = useAttendance(scope === 'well' ? wellId : null, query);
-  const share = useMutation({ mutationFn: () => shareAttendance(rows ?? [], query), networkMode: 'always' });
+  const share = useMutation({ mutationFn: () => shareAttendance(rows ?? [], query) });
 
   const footer = (
     <>
