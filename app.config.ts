@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
+  extra: { crashReports: { ios: Boolean(firebaseFiles.ios), android: Boolean(firebaseFiles.android) } },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',

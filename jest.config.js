@@ -73,6 +73,7 @@ module.exports = {
     underNode('node', ['domain', 'server', 'rig', 'cli', 'src', 'tests/faults', 'tests/release']),
     underNode('field', ['tests/field']),
     underNode('fleet', ['tests/fleet']),
+    underNode('package', ['tests/package']),
     underPreset('ios'),
     underPreset('android'),
   ],

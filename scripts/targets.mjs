@@ -13,7 +13,6 @@ import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { announce, readJson, ROOT, runExpo } from './project.mjs';
 
-const FINGERPRINTS = 'dist/fingerprints.json';
 const COMMON_SOURCES = ['domain', 'package.json', 'scripts/targets.mjs'];
 const COMPRESSIBLE = /\.(js|css|html|ttf|wasm|wav)$/;
 /** Within a few percent of the best ratio, at a twentieth of the time. */
@@ -53,23 +52,28 @@ export async function buildIfStale(names = Object.keys(TARGETS)) {
     const fingerprint = hashFiles(
       [...sources, ...COMMON_SOURCES].flatMap((source) => listFiles(inRoot(source))),
     );
-    if (existsSync(inRoot(output)) && readJson(FINGERPRINTS)?.[name] === fingerprint) continue;
+    const stamp = inRoot(`dist/${name}.fingerprint`);
+    if (existsSync(inRoot(output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint)
+      continue;
 
     announce(`Building ${title}`);
     await build();
-    writeFileSync(inRoot(FINGERPRINTS), JSON.stringify({ ...readJson(FINGERPRINTS), [name]: fingerprint }));
+    writeFileSync(stamp, fingerprint);
   }
 }
 
 async function buildCli() {
+  // Tests build from several processes at once, and none may start a half-written file.
+  const next = inRoot(`dist/cli.${process.pid}.js`);
   await bundle({
     entryPoints: ['cli/main.ts'],
-    outfile: 'dist/cli.js',
+    outfile: next,
     platform: 'node',
     target: 'node20',
     tsconfig: 'tsconfig.server.json',
     external: Object.keys(readJson('package.json').dependencies),
   });
+  renameSync(next, inRoot('dist/cli.js'));
 }
 
 async function buildWeb() {

@@ -1,4 +1,4 @@
-// npm test, npm run test:browser and npm run test:field. Further arguments go to Jest or Playwright.
+// npm test, and npm run test:browser, test:field and test:package. Further arguments go to Jest or Playwright.
 import { existsSync } from 'node:fs';
 import { announce, installIfNeeded, runTool } from './project.mjs';
 import { buildIfStale } from './targets.mjs';
@@ -37,6 +37,7 @@ function testFieldData(args) {
 const SUITES = new Map([
   ['browser', testInBrowser],
   ['field', testFieldData],
+  ['package', (args) => runJest(['package'], args)],
 ]);
 const [first, ...rest] = process.argv.slice(2);
 
