@@ -5,16 +5,16 @@ import { Screen } from '@/components/frame';
 import { LiveBoard } from '@/components/live/LiveBoard';
 import { formatSpan } from '@/components/live/wording';
 import { ErrorState, LoadingState, useLayout } from '@/components/ui';
+import { useCanWrite } from '@/hooks/costs';
 import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
-import { useCan, useReadOnly } from '@/hooks/session';
+import { useCan } from '@/hooks/session';
 
 export default function LiveScreen(): ReactElement {
   const { wellId, at } = useLocalSearchParams<{ wellId: string; at?: string }>();
   const { data: well, error, refetch } = useRecord('well', wellId);
   const { compact } = useLayout();
-  const canEdit = useCan('editWells');
-  const isReadOnly = useReadOnly();
+  const canEdit = useCanWrite('editWells');
   const live = useFeed(wellId);
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
@@ -34,7 +34,7 @@ export default function LiveScreen(): ReactElement {
     <Screen
       title={well.name}
       subtitle={describeWell(well, live, compact)}
-      actions={[canEdit && !isReadOnly && edit]}
+      actions={[canEdit && edit]}
       scroll={false}
       padded={false}
     >

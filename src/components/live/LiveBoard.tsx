@@ -7,8 +7,8 @@ import { FlowBalanceNote } from '@/components/alerts/FlowBalanceNote';
 import { ChokePanel } from '@/components/choke/ChokePanel';
 import { Column, Panes, useLayout } from '@/components/ui';
 import { useChartView } from '@/hooks/chartView';
+import { useCanWrite } from '@/hooks/costs';
 import type { LiveFeed } from '@/hooks/feed';
-import { useCan, useReadOnly } from '@/hooks/session';
 import { space } from '@/theme';
 import { ChartCard } from './ChartCard';
 import { FeedNotices } from './FeedNotices';
@@ -28,8 +28,7 @@ interface LiveBoardProps {
 /** The tiles, the chart, the choke and the alerts fill the first screen. The rest is a scroll away. */
 export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement {
   const { twoPane, compact } = useLayout();
-  const canAdjust = useCan('adjustMonitoring');
-  const isReadOnly = useReadOnly();
+  const canAdjust = useCanWrite('adjustMonitoring');
   const view = useChartView(findLiveEnd(live.feed, live.now), moment);
   const scroller = useRef<ScrollView>(null);
   const firstScreenHeight = useRef(0);
@@ -79,7 +78,7 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
             wellId={well.id}
             downhole={live.downhole}
             setup={live.setup}
-            canEdit={canAdjust && !isReadOnly}
+            canEdit={canAdjust}
           />
         }
         side={<WellTools well={well} isPaused={live.isPaused} range={view.range} />}

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { MonitoringPause } from '@domain/records/monitoring';
 import { ConfirmDialog, Notice } from '@/components/ui';
+import { useCanWrite } from '@/hooks/costs';
 import { usePauseWriter } from '@/hooks/monitoring';
-import { useCan, useMemberName } from '@/hooks/session';
+import { useMemberName } from '@/hooks/session';
 import { formatMoment } from './wording';
 
 interface PauseNoticeProps {
@@ -12,7 +13,7 @@ interface PauseNoticeProps {
 }
 
 export function PauseNotice({ pause, now, isOnline }: PauseNoticeProps): ReactElement {
-  const canResume = useCan('adjustMonitoring');
+  const canResume = useCanWrite('adjustMonitoring');
   const nameOf = useMemberName();
   const pauseFor = usePauseWriter(pause.wellId);
   const [isAsking, setIsAsking] = useState(false);

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { TimeRange } from '@domain/chart/series';
 import { isMonitored, type Well } from '@domain/records/wells';
 import { Button, Column, Row, SectionLabel, type IconName } from '@/components/ui';
-import { useCan, useReadOnly } from '@/hooks/session';
+import { useCanWrite } from '@/hooks/costs';
+import { useCan } from '@/hooks/session';
 import { ExportDialog } from './ExportDialog';
 import { PauseDialog } from './PauseDialog';
 
@@ -17,8 +18,7 @@ interface WellToolsProps {
 
 export function WellTools({ well, isPaused, range }: WellToolsProps): ReactElement {
   const canConnect = useCan('connectRig');
-  const canPause = useCan('adjustMonitoring');
-  const isReadOnly = useReadOnly();
+  const canPause = useCanWrite('adjustMonitoring');
   const [dialog, setDialog] = useState<'pause' | 'export' | null>(null);
 
   const open = (screen: 'alerts' | 'commands' | 'handover' | 'feed' | 'plc') => (): void =>
@@ -36,7 +36,6 @@ export function WellTools({ well, isPaused, range }: WellToolsProps): ReactEleme
         {tool('account-switch-outline', 'Handover', open('handover'))}
         {tool('tray-arrow-down', 'Export readings', () => setDialog('export'))}
         {canPause &&
-          !isReadOnly &&
           !isPaused &&
           isMonitored(well) &&
           tool('pause', 'Pause monitoring', () => setDialog('pause'))}
