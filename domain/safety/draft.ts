@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../dates';
+import { can } from '../permissions';
 import type { Problem } from '../records/definition';
 import { findProblems } from '../records/decide';
+import type { Member } from '../records/team';
 import { BODY_SCHEMAS, type Body, type DocKind, type HazardControl } from './body';
 
 // A body while it is being typed.
@@ -22,6 +24,10 @@ export function blankBody(kind: DocKind, leader: string, now: number): Body {
     approverName: '',
   };
   return (kind === 'permit' ? { ...common, ...permit } : common) as Body;
+}
+
+export function listApprovers(members: readonly Member[]): Member[] {
+  return members.filter(({ isActive, role }) => isActive && can(role, 'signOffPermits'));
 }
 
 /** Without the rows that were left empty. */

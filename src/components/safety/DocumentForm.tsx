@@ -1,8 +1,7 @@
 import { FieldArray, useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
-import { can } from '@domain/permissions';
 import { type Body, KINDS, MAX_ROWS, PERMIT_TYPE_LABELS, PERMIT_TYPES } from '@domain/safety/body';
-import { blankRow } from '@domain/safety/draft';
+import { blankRow, listApprovers } from '@domain/safety/draft';
 import { STARTER_TOPICS, type StarterTopic } from '@domain/safety/topics';
 import {
   Button,
@@ -82,9 +81,10 @@ function StarterTopics(): ReactElement {
 
 function PermitFields(): ReactElement {
   const members = useRecords('member').data;
-  const approvers = (members ?? [])
-    .filter(({ isActive, role }) => isActive && can(role, 'signOffPermits'))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const approvers = listApprovers(members ?? []).map(({ id, displayName }) => ({
+    value: id,
+    label: displayName,
+  }));
   return (
     <>
       <ChipsField name="permitType" label="Permit type" options={PERMIT_TYPE_OPTIONS} />
