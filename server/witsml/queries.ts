@@ -44,18 +44,32 @@ export function writeClientCapabilities(version: WitsmlVersion): string {
   return `<capClients xmlns="${NAMESPACES[version].api}" version="${api}">${client}</capClients>`;
 }
 
+/** WITSML 1.3.1.1 returns the elements that a query leaves empty. 1.4.1.1 has options instead, which keep a query valid. */
+function writeListing(
+  version: WitsmlVersion,
+  type: Query['type'],
+  parentUids: Record<string, string>,
+  [option, emptyElements]: [option: string, emptyElements: string],
+): Query {
+  if (version === '1.4.1.1') return writeQuery(version, type, parentUids, '', `returnElements=${option}`);
+  return writeQuery(version, type, { ...parentUids, uid: '' }, emptyElements);
+}
+
 export function queryWells(version: WitsmlVersion): Query {
-  return writeQuery(version, 'well', { uid: '' }, '<name/>');
+  return writeListing(version, 'well', {}, ['id-only', '<name/>']);
 }
 
 export function queryWellbores(version: WitsmlVersion, wellUid: string): Query {
-  return writeQuery(version, 'wellbore', { uidWell: wellUid, uid: '' }, '<name/>');
+  return writeListing(version, 'wellbore', { uidWell: wellUid }, ['id-only', '<name/>']);
 }
 
 const LOG_FACTS = '<name/><indexType/><startDateTimeIndex/><endDateTimeIndex/><direction/>';
 
 export function queryLogs(version: WitsmlVersion, wellUid: string, wellboreUid: string): Query {
-  return writeQuery(version, 'log', listUids({ wellUid, wellboreUid, logUid: '' }), LOG_FACTS);
+  return writeListing(version, 'log', { uidWell: wellUid, uidWellbore: wellboreUid }, [
+    'header-only',
+    LOG_FACTS,
+  ]);
 }
 
 export function queryHeader(version: WitsmlVersion, log: LogAddress): Query {

@@ -18,7 +18,7 @@ const NO_ATTRIBUTES = {};
 /** `subject` names the document in errors: "The file", "The store's reply". */
 export function parseXml(xml: string, subject: string): XmlElement {
   // Some stores use prefixes such as xsi without declaring them.
-  const parser = new SaxesParser({ xmlns: true, resolvePrefix: (prefix) => prefix || undefined });
+  const parser = new SaxesParser({ xmlns: true, resolvePrefix: (prefix: string) => prefix || undefined });
   const document: XmlElement = { name: '', namespace: '', attributes: {}, children: NO_CHILDREN, text: '' };
   const ancestors: XmlElement[] = [];
   let current = document;
