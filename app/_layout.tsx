@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
@@ -12,12 +12,15 @@ import { FrameContext } from '@/components/frame/FrameContext';
 import { LimitChangeNotice } from '@/components/plan/LimitChangeNotice';
 import { PassTheTabletGate } from '@/components/safety/PassTheTabletGate';
 import { SyncDot } from '@/components/sync/SyncDot';
+import { ErrorState } from '@/components/ui';
 import { useAlarm } from '@/hooks/alarm';
 import { useChokeLink } from '@/hooks/choke';
 import { useSocket } from '@/hooks/socket';
 import { useSyncRunner } from '@/hooks/sync';
+import { startCrashReports } from '@/services/crashReports';
 import { prepareOfflineStart } from '@/services/offlineStart';
 import { store } from '@/store';
+import { DAY } from '@/theme';
 
 const BANNERS = (
   <>
@@ -36,6 +39,7 @@ function createQueryClient(): QueryClient {
 export default function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => void prepareOfflineStart(), []);
+  useEffect(() => void startCrashReports(), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -49,6 +53,14 @@ export default function RootLayout(): ReactElement {
         </QueryClientProvider>
       </Provider>
     </GestureHandlerRootView>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <View style={styles.failure}>
+      <ErrorState title="DrillOps has stopped, and is not showing alerts" error={error} onRetry={retry} />
+    </View>
   );
 }
 
@@ -68,4 +80,7 @@ function SignedInApp(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  failure: { flex: 1, backgroundColor: DAY.colors.page },
+});

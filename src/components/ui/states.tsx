@@ -39,7 +39,7 @@ export function LoadingState({ step }: { step: string }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.state} aria-live="polite">
+    <View testID="loading" style={styles.state} aria-live="polite">
       <Text color="secondary" align="center">
         {step}
       </Text>
