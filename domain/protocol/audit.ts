@@ -14,6 +14,8 @@ export const AUDIT_TOPICS = {
   feed: 'Feed settings',
   monitoring: 'Monitoring',
   well: 'Wells',
+  safety: 'Safety documents',
+  permit: 'Permits',
 };
 
 export const auditQuerySchema = field.shape({
