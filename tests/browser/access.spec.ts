@@ -17,7 +17,13 @@ async function fill(page, values) {
 
 async function addWell(page, name) {
   await press(page, 'Add well');
-  await fill(page, { Name: name, Field: 'Red Mesa', Rig: 'Rig 27', 'AFE total': '5,000,000', 'Planned TD': '17000' });
+  await fill(page, {
+    Name: name,
+    Field: 'Red Mesa',
+    Rig: 'Rig 27',
+    'AFE total': '5,000,000',
+    'Planned TD': '17000',
+  });
   await press(page, 'Save well');
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
@@ -116,7 +122,11 @@ bare('a new server: set up, invite, accept, change role, deactivate, lapse, expo
   }
 });
 
-test('shifts change offline by PIN, and the next member sees no money or unsent work', async ({ page, context, demo }) => {
+test('shifts change offline by PIN, and the next member sees no money or unsent work', async ({
+  page,
+  context,
+  demo,
+}) => {
   async function setPinAndSwitch(pin) {
     await press(page, 'Settings');
     if (pin) {

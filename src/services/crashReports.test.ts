@@ -1,0 +1,39 @@
+import { Platform } from 'react-native';
+import { startCrashReports } from './crashReports';
+
+// Crashlytics needs a device. Like the real module, this stand-in installs a handler that sends what it is given.
+const mockFirebase = { builtFor: {}, sent: [] };
+jest.mock('expo-constants', () => ({
+  get expoConfig() {
+    return { extra: { crashReports: mockFirebase.builtFor } };
+  },
+}));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: () => globalThis.ErrorUtils.setGlobalHandler((error) => mockFirebase.sent.push(error)),
+}));
+
+let handler;
+beforeEach(() => {
+  handler = null;
+  const ErrorUtils = { getGlobalHandler: () => handler, setGlobalHandler: (next) => (handler = next) };
+  Object.assign(globalThis, { ErrorUtils, __DEV__: false });
+});
+
+test("stays off without this platform's service file", async () => {
+  await startCrashReports();
+  expect(handler).toBeNull();
+});
+
+test("reports an error's type and place, and nothing that it quotes", async () => {
+  mockFirebase.builtFor = { [Platform.OS]: true };
+  await startCrashReports();
+  handler(Object.assign(new TypeError('Bad row\n    at secret well'), { token: 'secret token' }), true);
+  handler('a secret string', true);
+
+  const [report] = mockFirebase.sent;
+  expect(report.name).toBe('TypeError');
+  expect(report.stack).toContain('crashReports.test.ts');
+  expect(
+    mockFirebase.sent.map((error) => [error.message, error.stack, JSON.stringify(error)]).join(),
+  ).not.toContain('secret');
+});
