@@ -77,6 +77,8 @@ test('the password is stored encrypted, never sent back, and reused only for its
   expect((await ask('test', { password: undefined })).status).toBe(200);
   expect((await ask('test', { password: undefined, url: `${login.url}2` })).data.code).toBe('passwordNeeded');
 
+  server.ctx.config.feedKey = 'a key that is not the one in the database';
+  expect((await ask('test', { password: undefined })).data.code).toBe('passwordLost');
   expect((await well.engineer.http.delete(well.path)).status).toBe(204);
   expect((await well.engineer.http.get(well.path)).data).toEqual({ feed: null });
 });

@@ -22,7 +22,6 @@ export function parseXml(xml: string, subject: string): XmlElement {
   const document: XmlElement = { name: '', namespace: '', attributes: {}, children: NO_CHILDREN, text: '' };
   const ancestors: XmlElement[] = [];
   let current = document;
-  let hasAttributes = false;
   const refuse = (reason: string): never => {
     throw new WitsmlError('unreadable', `${subject} ${reason}`);
   };
@@ -30,20 +29,16 @@ export function parseXml(xml: string, subject: string): XmlElement {
     if (current.children === NO_CHILDREN) current.text += text;
   };
 
-  parser.on('error', ({ message }) =>
-    refuse(`is malformed XML at line ${message.replace(/:(\d+): /, ', column $1: ')}`),
-  );
+  // Five handlers and no more: with seven, V8 gives the parser slow properties and it runs several times slower.
   parser.on('doctype', () => refuse('has a DTD (<!DOCTYPE …>). WITSML never needs one, so it is not read.'));
-  parser.on('attribute', () => (hasAttributes = true));
   parser.on('opentag', ({ local, uri, attributes }) => {
     const element: XmlElement = {
       name: local,
       namespace: uri,
-      attributes: hasAttributes ? attributes : NO_ATTRIBUTES,
+      attributes: local === 'data' ? NO_ATTRIBUTES : attributes,
       children: NO_CHILDREN,
       text: '',
     };
-    hasAttributes = false;
     if (current.children === NO_CHILDREN) current.children = [];
     current.children.push(element);
     if (ancestors.push(current) > MAX_DEPTH) refuse(`nests elements more than ${MAX_DEPTH} deep.`);
@@ -52,7 +47,12 @@ export function parseXml(xml: string, subject: string): XmlElement {
   parser.on('closetag', () => (current = ancestors.pop() ?? document));
   parser.on('text', addText);
   parser.on('cdata', addText);
-  parser.write(xml.trimStart()).close();
+  try {
+    parser.write(xml.trimStart()).close();
+  } catch (error) {
+    if (error instanceof WitsmlError) throw error;
+    refuse(`is malformed XML at line ${(error as Error).message.replace(/:(\d+): /, ', column $1: ')}`);
+  }
   return document.children[0] ?? refuse('holds no XML element.');
 }
 

@@ -10,7 +10,7 @@ const TAG_BYTES = 16;
 
 /** Each well has a key of its own, so a password that is copied to another well's row does not open. */
 async function deriveKey(ctx: Context, wellId: string): Promise<Buffer> {
-  const secret = await loadSecret(ctx, 'feedPasswords');
+  const secret = ctx.config.feedKey ?? (await loadSecret(ctx, 'feedPasswords'));
   return Buffer.from(hkdfSync('sha256', secret, '', wellId, KEY_BYTES));
 }
 
