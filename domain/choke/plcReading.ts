@@ -1,4 +1,4 @@
-/** One read of the PLC. A value is null when its register is not mapped or does not hold a number. */
+/** One read of the PLC. A value is null when its register is not mapped or does not hold a plausible number. */
 export interface PlcReading {
   /** What the setpoint register holds: the last value asked for. */
   requestedPsi: number | null;

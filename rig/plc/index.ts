@@ -43,6 +43,7 @@ export interface PlcOptions {
   port?: number;
   lateAckMs?: number;
   now?: () => number;
+  onWrite?: (write: PlcWrite) => void;
 }
 
 export interface RigPlc {
@@ -95,6 +96,7 @@ export async function startPlc(options: PlcOptions): Promise<RigPlc> {
       hold(psi);
     };
     if (writes.push(write) > MAX_WRITES_KEPT) writes.shift();
+    options.onWrite?.(write);
     clearTimeout(lateTimer);
     requestedPsi = psi;
     refusalCode = findRefusalCode(psi);

@@ -6,7 +6,8 @@ import { listPoints, POINT_LABELS, type PlcSettings, type PointName } from '@dom
 import type { HmiGateway, WriteResult } from './gateway';
 import { decodePressure, decodeWords, encodePressure, groupIntoBlocks, type Block } from './registers';
 
-export const MODBUS_TIMEOUT_MS = 2_000;
+const MODBUS_TIMEOUT_MS = 2_000;
+const MAX_PLAUSIBLE = 100_000;
 
 /** The exceptions that promise that nothing was done. After any other, a write's outcome is unknown. */
 const REFUSING_EXCEPTIONS: Record<number, string> = {
@@ -32,6 +33,11 @@ export interface ModbusOptions {
   /** Gives the checked IP address for the PLC's host, each time that a connection is made. */
   resolveAddress: (host: string) => Promise<string>;
   timeoutMs?: number;
+}
+
+/** A wrong register map can decode to NaN or to 1e38, which must reach neither a screen nor the log. */
+function keepPlausible(value: number): number | null {
+  return Math.abs(value) <= MAX_PLAUSIBLE ? value : null;
 }
 
 function describeRefusal(error: unknown): string | null {
@@ -117,12 +123,11 @@ export function openModbusGateway(
       for (const point of block.points) words.set(point.name, values.splice(0, point.length));
     }
     const getWords = (name: PointName): number[] => words.get(name) ?? [];
-    const keepFinite = (value: number): number | null => (Number.isFinite(value) ? value : null);
     const position = decodeWords(getWords('position'), map.position.dataType, map.wordOrder);
     return {
-      requestedPsi: keepFinite(decodePressure(getWords('setpoint'), map)),
-      activePsi: keepFinite(decodePressure(getWords('active'), map)),
-      positionPct: keepFinite(position * map.position.scale),
+      requestedPsi: keepPlausible(decodePressure(getWords('setpoint'), map)),
+      activePsi: keepPlausible(decodePressure(getWords('active'), map)),
+      positionPct: keepPlausible(position * map.position.scale),
       isRemote: getWords('remote')[0] === map.remote.remoteValue,
       refusalCode: getWords('refusal')[0] ?? null,
       heartbeat: getWords('heartbeat')[0] ?? null,
