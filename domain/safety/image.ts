@@ -6,10 +6,13 @@ import { PAD_HEIGHT, PAD_WIDTH } from './strokes';
 
 /** A strip under the ink names the signature and its text, so that a copied picture gives itself away. */
 export const CAPTION_HEIGHT = 24;
+export const CAPTION_FONT_SIZE = 15;
 export const IMAGE_WIDTH = PAD_WIDTH;
 export const IMAGE_HEIGHT = PAD_HEIGHT + CAPTION_HEIGHT;
 
 export const EMPTY_PAD_MESSAGE = 'The pad is empty. Sign with a finger; a tap or a dot is not a signature.';
+
+export const BLANK_CAPTURE_MESSAGE = 'The picture of the signature came out blank. Confirm it again.';
 
 const MIN_INK_PIXELS = 100;
 const INK_BELOW = 160;
@@ -20,6 +23,13 @@ const CHUNK_FRAME_BYTES = 12;
 const STORED_PALETTES = ['0,0,0,255,255,255,0,0,0', '0,0,0,0,0,0,255,255,255'];
 const STORED_DEPTH = 2;
 const STORED_CHUNKS = 'IHDR sRGB PLTE tRNS IDAT IEND';
+
+/** Four bytes a pixel: red, green, blue and alpha. */
+interface Bitmap {
+  width: number;
+  height: number;
+  data: ArrayLike<number>;
+}
 
 export function captionImage(signatureId: string, bodyHash: string): string {
   return `Signature ${signatureId.slice(0, 13)} for text ${bodyHash.slice(0, 16)}`;
@@ -34,7 +44,12 @@ export function hashImage(imagePng: string): string {
  * one size in black and white, which takes about 3 kB. Null when the capture came out blank.
  */
 export function shrinkCapture(capturePng: string): string | null {
-  const pixels = redraw(toByteArray(capturePng));
+  const image = UPNG.decode(toByteArray(capturePng).slice().buffer);
+  return shrinkPixels({ ...image, data: new Uint8Array(UPNG.toRGBA8(image)[0] ?? []) });
+}
+
+export function shrinkPixels(capture: Bitmap): string | null {
+  const pixels = redraw(capture);
   const imagePng = fromByteArray(new Uint8Array(UPNG.encode([pixels.buffer], IMAGE_WIDTH, IMAGE_HEIGHT, 0)));
   return isSignedImage(imagePng) ? imagePng : null;
 }
@@ -49,9 +64,8 @@ export function isSignedImage(imagePng: string): boolean {
   }
 }
 
-function redraw(png: Uint8Array): Uint8Array<ArrayBuffer> {
-  const image = UPNG.decode(png.slice().buffer);
-  const source = new Uint8Array(UPNG.toRGBA8(image)[0] ?? []);
+function redraw(image: Bitmap): Uint8Array<ArrayBuffer> {
+  const source = image.data;
   const pixels = new Uint8Array(IMAGE_WIDTH * IMAGE_HEIGHT * CHANNELS).fill(255);
   for (let y = 0; y < IMAGE_HEIGHT; y++) {
     const sourceRow = Math.floor(((y + 0.5) * image.height) / IMAGE_HEIGHT) * image.width;

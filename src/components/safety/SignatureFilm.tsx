@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { CAPTION_HEIGHT, IMAGE_HEIGHT, IMAGE_WIDTH } from '@domain/safety/image';
+import { CAPTION_FONT_SIZE, CAPTION_HEIGHT, IMAGE_HEIGHT, IMAGE_WIDTH } from '@domain/safety/image';
 import { PAD_HEIGHT, PAD_WIDTH, type Stroke, traceStrokes } from '@domain/safety/strokes';
 import { InkPath } from './SignaturePad';
 
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   film: { width: IMAGE_WIDTH, height: IMAGE_HEIGHT, backgroundColor: 'white' },
-  caption: { height: CAPTION_HEIGHT, fontSize: 15, color: 'black', textAlign: 'center' },
+  caption: { height: CAPTION_HEIGHT, fontSize: CAPTION_FONT_SIZE, color: 'black', textAlign: 'center' },
 });

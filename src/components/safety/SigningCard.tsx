@@ -3,7 +3,7 @@ import { StyleSheet, type View } from 'react-native';
 import { signRevision } from '@domain/safety/actions';
 import { statementFor } from '@domain/safety/body';
 import type { Signer } from '@domain/safety/document';
-import { captionImage, EMPTY_PAD_MESSAGE } from '@domain/safety/image';
+import { BLANK_CAPTURE_MESSAGE, captionImage, EMPTY_PAD_MESSAGE } from '@domain/safety/image';
 import type { Revision } from '@domain/safety/parts';
 import { compactStrokes, isPadEmpty, type Stroke } from '@domain/safety/strokes';
 import { Button, Card, Column, describeError, Row, Text, useLayout } from '@/components/ui';
@@ -35,6 +35,7 @@ export function SigningCard(props: SigningCardProps): ReactElement {
   const [isBusy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
 
+  const caption = captionImage(signatureId, revision.bodyHash);
   const begin = useCallback(() => onBegin(signer.personId), [onBegin, signer.personId]);
   const addStroke = useCallback((stroke: Stroke) => {
     setStrokes((earlier) => [...earlier, stroke]);
@@ -46,7 +47,9 @@ export function SigningCard(props: SigningCardProps): ReactElement {
     if (isPadEmpty(stored)) return setFailure(EMPTY_PAD_MESSAGE);
     setBusy(true);
     try {
-      const ink = { signatureId, strokes: stored, imagePng: await captureSignature(film) };
+      const imagePng = await captureSignature({ view: film, strokes, caption });
+      if (imagePng === null) throw new Error(BLANK_CAPTURE_MESSAGE);
+      const ink = { signatureId, strokes: stored, imagePng };
       await write((moment) => signRevision(revision, signer, ink, moment));
       props.onSigned();
     } catch (error) {
@@ -62,7 +65,7 @@ export function SigningCard(props: SigningCardProps): ReactElement {
       : 'Confirm and pass on';
   return (
     <Card style={twoPane && styles.fill}>
-      <SignatureFilm ref={film} strokes={strokes} caption={captionImage(signatureId, revision.bodyHash)} />
+      <SignatureFilm ref={film} strokes={strokes} caption={caption} />
       <Row align="flex-start">
         <Column grow gap="none">
           <Text variant="heading" role="heading" aria-live="polite">
