@@ -33,6 +33,12 @@ export function describeSending({ sentByName, sentAt, confirmations }: ChokeComm
 
 const NO_ANSWER = 'No answer within 10 s, so the outcome is unknown.';
 
+function describeAck({ sentAt, answeredAt }: ChokeCommand): string {
+  if (answeredAt === null) return 'Active at the PLC.';
+  const tenths = Math.max(1, Math.ceil((answeredAt - sentAt) / 100));
+  return `Active at the PLC within ${formatNumber(tenths / 10, 1)} s.`;
+}
+
 function describeTimeout({ sentAt, lateAnswer }: ChokeCommand): string {
   if (!lateAnswer) return NO_ANSWER;
   const seconds = formatNumber((lateAnswer.time - sentAt) / SECOND_MS);
@@ -41,13 +47,13 @@ function describeTimeout({ sentAt, lateAnswer }: ChokeCommand): string {
 
 /** What became of a command, in a sentence or two. */
 export function describeOutcome(command: ChokeCommand): string {
-  const { state, sentAt, answeredAt, reachedAt, reason } = command;
+  const { state, reachedAt, reason } = command;
   const reached = reachedAt === null ? '' : ` Pressure reached at ${formatClock(reachedAt)}.`;
   switch (state) {
     case 'pending':
       return 'Waiting for the PLC.';
     case 'acked':
-      return `Active at the PLC in ${formatNumber(((answeredAt ?? sentAt) - sentAt) / SECOND_MS, 1)} s.${reached}`;
+      return `${describeAck(command)}${reached}`;
     case 'rejected':
       return reason ?? 'Rejected.';
     case 'timedOut':

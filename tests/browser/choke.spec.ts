@@ -144,7 +144,7 @@ test('two operators: takeover, local mode, a refusal and a late answer', async (
   await expect(day.panel).toContainText('Control is free');
   expect(await readRigGauge(demo, 'Writes received')).toBe('3');
 
-  await day.button('Log').click();
+  await day.button('Command log').click();
   await expect(shown(page, /Late answer/)).toBeVisible();
   const download = page.waitForEvent('download');
   await day.button('Export CSV').click();
@@ -163,7 +163,7 @@ test('an engineer changes the register map, and only the right one can be armed'
   await signIn(page, 'engineer');
   const choke = await openChoke(page);
   await expect(choke.blocker).toContainText('Only an MPD operator');
-  await choke.button('PLC').click();
+  await choke.button('PLC settings').click();
 
   async function saveAndArm(wordOrder) {
     await page.getByRole('radio', { name: wordOrder }).click();

@@ -114,7 +114,7 @@ async function dispatch(desk: Desk, submission: Submission): Promise<void> {
   try {
     claimed = await writeRecords(ctx, lease.orgId, (batch) => claim(desk, batch, submission));
   } catch (err) {
-    ctx.log.warn(
+    ctx.log.error(
       { err, wellId: lease.wellId },
       'A choke command could not be claimed, so it was not written',
     );

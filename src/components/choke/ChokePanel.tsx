@@ -56,7 +56,7 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
     setText('');
   }
 
-  const renderLink = (label: string, page: 'commands' | 'handover' | 'plc'): ReactElement => (
+  const renderLink = (label: string, page: 'commands' | 'plc'): ReactElement => (
     <Button
       kind="plain"
       label={label}
@@ -104,9 +104,8 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
       {choke.controlRefusal !== null && <Notice tone="warning">{choke.controlRefusal}</Notice>}
       <Row wrap gap="xs" justify="space-between">
         <ControlButton choke={choke} />
-        {renderLink('Log', 'commands')}
-        {renderLink('Handover', 'handover')}
-        {canConnect && renderLink('PLC', 'plc')}
+        {renderLink('Command log', 'commands')}
+        {canConnect && renderLink('PLC settings', 'plc')}
       </Row>
       {review && status && !reason && (
         <ConfirmSetpoint

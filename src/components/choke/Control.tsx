@@ -37,14 +37,7 @@ export function ControlButton({ choke }: { choke: Choke }): ReactElement | null 
   const { control } = status;
   if (!control) return <Button kind="tint" label="Take control" onPress={() => requestControl('take')} />;
   if (control.memberId === actor.memberId) {
-    return (
-      <Button
-        kind="tint"
-        label="Release"
-        accessibilityLabel="Release control"
-        onPress={() => requestControl('release')}
-      />
-    );
+    return <Button kind="tint" label="Release control" onPress={() => requestControl('release')} />;
   }
   return (
     <>
