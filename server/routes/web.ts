@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
 
-const API_PATH = /^(api|auth|sync)(\/|$)/;
+const API_PATH = /^(api|auth|sync)\//;
 /** These have their content's hash in their names. */
 const UNCHANGING_FILE = /^(_expo|assets)\//;
 const NAMED_FILES = ['service-worker.js', 'favicon.ico'];
