@@ -155,7 +155,6 @@ export function listMapped(mapping: Mapping): [Channel, ChannelSource][] {
 /** Why each wrongly mapped channel is refused. Empty for a sound mapping. */
 export function checkMapping(curves: readonly Curve[], mapping: Mapping): Partial<Record<Channel, string>> {
   const faults: Partial<Record<Channel, string>> = {};
-  const users = new Map<Curve, Channel>();
   for (const [channel, { mnemonic, unit }] of listMapped(mapping)) {
     const curve = findCurve(curves, mnemonic);
     if (!curve) {
@@ -165,8 +164,9 @@ export function checkMapping(curves: readonly Curve[], mapping: Mapping): Partia
     const fault = findUnitFault(channel, curve, unit);
     if (fault) faults[channel] = fault;
     // One curve as both flow in and flow out would hide every kick.
-    if (users.get(curve) === 'flowInGpm') faults[channel] = `${mnemonic} is already flow in.`;
-    else users.set(curve, channel);
+    else if (channel !== 'flowInGpm' && isSameMnemonic(mnemonic, mapping.flowInGpm?.mnemonic ?? '')) {
+      faults[channel] = `${mnemonic} is already flow in.`;
+    }
   }
   return faults;
 }

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { formatNumber } from '@domain/numbers';
 import { CHANNEL_INFO, CHANNELS } from '@domain/readings';
 import { findQuantity } from '@domain/units';
 import { createTimeReader, type TimeOptions } from './csvTimes';
@@ -22,6 +23,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** A title, the well's name and the like may stand above the header. */
 const MAX_HEADER_LINE = 100;
 const MAX_LINE_LENGTH = 200_000;
+const MAX_LINES = 2_000_000;
+/** No name, time or number is longer, so a longer cell is a remark whose end can go. */
+const MAX_CELL_LENGTH = 200;
 const DATE_NAME = /^(date|day|yyyymmdd|ddmmyyyy|mmddyyyy)(utc)?$/;
 const TIME_NAME =
   /^(rig|log|local|utc)?(time|datetime|dateandtime|timestamp|dtim|hhmmss|epoch)(utc|gmt|local|stamp|s|ms)?$/;
@@ -67,7 +71,7 @@ function splitLines(text: string, delimiter: string, toLine?: number): Line[] {
     ltrim: true,
     max_record_size: MAX_LINE_LENGTH,
     on_record: (record: string[], { lines: number }) => {
-      const cells = record.map((cell) => cell.trim());
+      const cells = record.map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH).normalize('NFKC'));
       if (cells.some((cell) => cell !== '')) lines.push({ number, cells });
       return null;
     },
@@ -105,6 +109,12 @@ function findHeader(text: string): { delimiter: string; line: Line } {
 }
 
 function splitAllLines(text: string, delimiter: string): Line[] {
+  if (text.split(/\r\n?|\n/, MAX_LINES + 1).length > MAX_LINES) {
+    throw new WitsmlError(
+      'tooLarge',
+      `The file has more than ${formatNumber(MAX_LINES)} lines. Export a shorter time range.`,
+    );
+  }
   try {
     return splitLines(text, delimiter);
   } catch (error) {
@@ -141,7 +151,7 @@ function findDecimalMark(rows: readonly Line[], measured: readonly number[], del
 function createNumberReader(mark: DecimalMark): (cell: string) => number {
   const grouping = mark === 'point' ? /[,\s'’]/g : /[.\s'’]/g;
   return (cell) => {
-    const text = cell.replace('−', '-').replace(/^\((.+)\)$/, '-$1');
+    const text = cell.replace('−', '-').replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
     return NUMBER_FORMS[mark].test(text) ? parseDecimal(text.replace(grouping, '').replace(',', '.')) : NaN;
   };
 }

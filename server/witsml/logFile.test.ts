@@ -1,7 +1,9 @@
 import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import fc from 'fast-check';
 import { readLogFile, readLogText } from './logFile';
+import { parseDecimal } from './table';
 
 const T0 = Date.UTC(2026, 0, 2, 10);
 const at = (seconds) => new Date(T0 + seconds * 1000).toISOString();
@@ -16,6 +18,17 @@ const read = (text, options) =>
     (time - T0) / 1000,
     Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
   ]);
+
+test('the fast path reads a decimal exactly as Number does', () => {
+  const decimals = fc.stringMatching(/^-?\d{1,10}(\.\d{0,9})?$/);
+  fc.assert(
+    fc.property(decimals, (text) => Object.is(parseDecimal(text), Number(text))),
+    { seed: 1, numRuns: 2000 },
+  );
+  expect(
+    ['', '.', '..', '1.2.3', '1 2', 'Infinity'].map(parseDecimal).filter((value) => !Number.isNaN(value)),
+  ).toEqual([]);
+});
 
 describe('a WITSML log', () => {
   test("a vendor's elements are ignored, whatever they are called", () => {

@@ -9,7 +9,7 @@ import {
   type Curve,
   type Mapping,
 } from '@domain/channels';
-import { countOf } from '@domain/numbers';
+import { countOf, formatNumber } from '@domain/numbers';
 import type { Reading } from '@domain/readings';
 import { readCsvLog, type CsvOptions } from './csvLog';
 import { WitsmlError } from './errors';
@@ -18,7 +18,7 @@ import { decodeTables, isCurveAlive, type Decoded, type Table } from './table';
 import { hasZone } from './timestamps';
 import { findDescendant, listChildren, parseXml, type XmlElement } from './xml';
 
-export const MAX_FILE_MB = 100;
+const MAX_FILE_MB = 100;
 const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 const MAX_NAMES_SHOWN = 60;
 
@@ -116,7 +116,12 @@ function listRowWarnings(decoded: Decoded, rowCount: number): string[] {
   const { rowFaults, faultyRowCount, mergedRowCount, readings } = decoded;
   if (rowCount === 0) return ['The log has no rows.'];
   if (readings.length * 2 < rowCount - mergedRowCount) {
-    refuse([`Most of the file's ${countOf(rowCount, 'row')} cannot be read.`, ...rowFaults].join('\n'));
+    refuse(
+      [
+        `Only ${formatNumber(readings.length)} of the file's ${countOf(rowCount, 'row')} can be read.`,
+        ...rowFaults,
+      ].join('\n'),
+    );
   }
   const untold = faultyRowCount - rowFaults.length;
   return [

@@ -56,19 +56,34 @@ const UNDECLARED_NULLS = new Set([USUAL_NULL, -999, -999.99, -9999, -9999.25, -9
 const NULL_TOLERANCE = 2e-6;
 /** Above any rig measurement in any unit; loggers write the largest float for "bad value". */
 const MAX_MAGNITUDE = 1e12;
-const NO_VALUE_TEXT = /^\s*(|[-+]?nan|[-+]?inf(inity)?|null|nil|none|n\/?a|#[a-z/0]+[!?]?|[-–—]+|\\N)\s*$/i;
+const NO_VALUE_TEXT = /^(|[-+]?nan|[-+]?inf(inity)?|null|nil|none|n\/?a|#[a-z/0]+[!?]?|[-–—]+|\\N)$/i;
 const ROUNDING = 1e4;
 const MAX_ROW_FAULTS = 5;
 
+const DECIMAL = /^\s*[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?\s*$/i;
+const [ZERO, POINT] = ['0'.charCodeAt(0), '.'.charCodeAt(0)];
+/** So many digits, and their power of ten, are exact in a double, so one division rounds as `Number` does. */
+const MAX_EXACT_LENGTH = 15;
+
 /** `Number` alone would take blank text for 0 and "0x10" for 16. */
-export function parseDecimal(cell: string): number {
-  const value = Number(cell);
-  if (value === 0 && cell.trim() === '') return NaN;
-  return Number.isInteger(value) && cell.length > 2 && /[xob]/i.test(cell) ? NaN : value;
+function parseAnyDecimal(cell: string): number {
+  return DECIMAL.test(cell) ? Number(cell) : NaN;
 }
 
-export function isNoValueText(cell: string): boolean {
-  return NO_VALUE_TEXT.test(cell);
+/** NaN for text that is not a number. Plain digits, which most cells are, take a much faster path. */
+export function parseDecimal(cell: string): number {
+  if (cell.length < 2 || cell.length > MAX_EXACT_LENGTH) return parseAnyDecimal(cell);
+  let digits = 0;
+  let scale = 0;
+  for (let index = 0; index < cell.length; index += 1) {
+    const code = cell.charCodeAt(index);
+    if (code >= ZERO && code <= ZERO + 9) {
+      digits = digits * 10 + code - ZERO;
+      scale *= 10;
+    } else if (code === POINT && scale === 0) scale = 1;
+    else return parseAnyDecimal(cell);
+  }
+  return digits / (scale || 1);
 }
 
 function isNullValue(value: number, declaredNull: number): boolean {
@@ -121,7 +136,7 @@ function fillReading(
     const cell = cells[reader.index] ?? '';
     const value = table.readNumber(cell);
     if (!Number.isNaN(value)) reading[reader.channel] = convertValue(value, reader);
-    else if (!isNoValueText(cell) && cell.trim() !== reader.column.nullValue) {
+    else if (!NO_VALUE_TEXT.test(cell.trim()) && cell.trim() !== reader.column.nullValue) {
       fault = `has ${quote(cell)} under ${reader.column.mnemonic}, which is not a number and was left empty`;
     }
   }

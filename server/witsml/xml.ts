@@ -1,4 +1,5 @@
 import { SaxesParser } from 'saxes';
+import { formatNumber } from '@domain/numbers';
 import { WitsmlError } from './errors';
 
 export interface XmlElement {
@@ -11,6 +12,7 @@ export interface XmlElement {
 }
 
 const MAX_DEPTH = 64;
+const MAX_ELEMENTS = 2_000_000;
 /** Shared by all leaves, of which a log has one for each row. */
 const NO_CHILDREN: XmlElement[] = [];
 const NO_ATTRIBUTES = {};
@@ -22,6 +24,7 @@ export function parseXml(xml: string, subject: string): XmlElement {
   const document: XmlElement = { name: '', namespace: '', attributes: {}, children: NO_CHILDREN, text: '' };
   const ancestors: XmlElement[] = [];
   let current = document;
+  let elementCount = 0;
   const refuse = (reason: string): never => {
     throw new WitsmlError('unreadable', `${subject} ${reason}`);
   };
@@ -42,6 +45,7 @@ export function parseXml(xml: string, subject: string): XmlElement {
     if (current.children === NO_CHILDREN) current.children = [];
     current.children.push(element);
     if (ancestors.push(current) > MAX_DEPTH) refuse(`nests elements more than ${MAX_DEPTH} deep.`);
+    if (++elementCount > MAX_ELEMENTS) refuse(`has more than ${formatNumber(MAX_ELEMENTS)} elements.`);
     current = element;
   });
   parser.on('closetag', () => (current = ancestors.pop() ?? document));
