@@ -47,9 +47,9 @@ export function limitForNoise(noise: number, slack: number, period: number): num
   return (NOISE_EXPONENT * noise * noise * period) / (2 * slack);
 }
 
-function describeTally({ totalGal, rateGpm }: Tally, verb: string): string {
+function describeTally({ totalGal, latestGpm }: Tally, verb: string): string {
   const volume = `${formatNumber(totalGal / GALLONS_PER_BBL, 1)} bbl ${verb}`;
-  return rateGpm >= MIN_SLACK_GPM ? `${volume}, at about ${formatNumber(rateGpm)} gpm.` : `${volume}.`;
+  return latestGpm >= MIN_SLACK_GPM ? `${volume}, at about ${formatNumber(latestGpm)} gpm.` : `${volume}.`;
 }
 
 export function createFlowBalance(memory: WellMemory): FlowBalance {
@@ -72,7 +72,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     const { signals, pumps, setup } = well;
     const { time, seconds } = signals;
     if (history !== memory.meterStops) baseline = findBaseline((history = memory.meterStops));
-    const { storedGal, doubtGal } = compress(well);
+    const { storedGal, gainDoubtGal, lossDoubtGal } = compress(well);
     const { expectedGal, allowedGal, refillGal } = expectFlowBack(well, baseline);
     const netGpm = measureNetGpm(well, 'value');
     const meanGpm = netGpm === null ? null : (netGpm + (lastGpm ?? netGpm)) / 2 - setup.meterZeroGpm;
@@ -99,8 +99,8 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       time,
       seconds,
       gal: rawGal - highBias * pumpedGal - expectedGal,
-      allowedGal: allowedGal + blurGal + Math.max(0, pipeGal) + (isMeasured ? 0 : doubtGal),
-      deferredGal: isMeasured ? doubtGal : 0,
+      allowedGal: allowedGal + blurGal + Math.max(0, pipeGal) + (isMeasured ? 0 : gainDoubtGal),
+      deferredGal: isMeasured ? lossDoubtGal + expectedGal : 0,
       slackGpm,
       limitGal,
       canRecover,
@@ -109,12 +109,13 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       time,
       seconds,
       gal: lowBias * pumpedGal - rawGal,
-      allowedGal: refillGal + blurGal + Math.max(0, -pipeGal) + doubtGal,
+      allowedGal: refillGal + blurGal + Math.max(0, -pipeGal) + lossDoubtGal,
       deferredGal: 0,
       slackGpm,
       limitGal,
-      // Many wells lose mud only while the pumps add their friction.
-      canRecover: canRecover && pumps.isRunning,
+      // Many wells lose mud only under the pumps' friction, so a short stop proves nothing. A long one must
+      // clear it, or a meter that reads low could never be zeroed.
+      canRecover: pumps.isRunning ? canRecover : time - pumps.changedAt >= TRANSIENT_MS,
     });
 
     const stop = recordStop(well, rawGal - highBias * pumpedGal, Math.max(QUIET_GPM, noiseGpm / 2));

@@ -7,7 +7,7 @@ import { readSlow } from './signals';
 const STRING_GAL_PER_PSI_FT = 3.4e-6;
 const ANNULUS_GAL_PER_PSI_FT = 11e-6;
 const ASSUMED_DEPTH_FT = 10_000;
-/** The real pipe and hole are not known, so the estimate may be out by this share. */
+/** The real pipe and hole are not known, so the truth may be this much more, or as little as nothing. */
 const COMPRESSION_DOUBT = 0.6;
 const PLAY_GAL = 2;
 /** By then the float valve has shut, and the standpipe may be bled off or tested on its own. */
@@ -19,7 +19,9 @@ const PLAY_FT = 3;
 export interface Compression {
   /** Squeezed into the well during this row; negative when released. */
   storedGal: number;
-  doubtGal: number;
+  /** How much gain, and how much loss, a wrong estimate could show in this row. */
+  gainDoubtGal: number;
+  lossDoubtGal: number;
 }
 
 export function createCompressionModel(): (well: WellView) => Compression {
@@ -34,12 +36,14 @@ export function createCompressionModel(): (well: WellView) => Compression {
     const spp = signals.sppPsi.value;
     const sbp = signals.sbpPsi.value;
     const stringShare = isIsolated ? 0 : string;
-    const movedGal =
-      stringShare * Math.abs(stringMove(spp, PLAY_GAL / string)) +
-      annulus * Math.abs(annulusMove(sbp, PLAY_GAL / annulus));
+    const stringGal = stringShare * stringMove(spp, PLAY_GAL / string);
+    const annulusGal = annulus * annulusMove(sbp, PLAY_GAL / annulus);
+    const squeezedGal = Math.max(0, stringGal) + Math.max(0, annulusGal);
+    const releasedGal = squeezedGal - stringGal - annulusGal;
     return {
       storedGal: stringShare * stringStep(spp, 0) + annulus * annulusStep(sbp, 0),
-      doubtGal: COMPRESSION_DOUBT * movedGal,
+      gainDoubtGal: squeezedGal + COMPRESSION_DOUBT * releasedGal,
+      lossDoubtGal: releasedGal + COMPRESSION_DOUBT * squeezedGal,
     };
   };
 }

@@ -10,9 +10,14 @@ const STOPS_KEPT = 5;
 const MIN_STOP_MS = 60 * SECOND_MS;
 const TAIL_SECONDS = 30;
 const MIN_LAG_SECONDS = 3;
-const MAX_LAG_SECONDS = 180;
+const MAX_LAG_SECONDS = 120;
+/** 3 bbl at 500 gpm. */
+const MIN_SCALE_GAL_PER_GPM = 0.25;
 const MIN_TOLERANCE = 0.1;
-const MAX_TOLERANCE = 0.35;
+const MAX_TOLERANCE = 0.5;
+/** A few stops understate how far the next may stray. */
+const SCATTER_MARGIN = 3;
+const FALL_MARGIN = 1.5;
 
 /** A stop's flow-back as a first-order lag, which makes stops with different ramps comparable. */
 export interface FlowBack {
@@ -25,7 +30,7 @@ export interface FlowBack {
 export interface StopHistory {
   /** The latest stops whose flow died away, oldest first. */
   stops: (FlowBack & { time: number })[];
-  /** The first baseline, or the last that an operator accepted. Later stops can only lower it. */
+  /** The first baseline, or the last that an operator accepted. Later stops cannot raise its volume. */
   accepted: Baseline | null;
 }
 
@@ -36,6 +41,11 @@ export interface Baseline extends FlowBack {
 
 export const NO_STOPS: StopHistory = { stops: [], accepted: null };
 
+/** A small baseline is the difference of two larger volumes, and scatters as they do. */
+function scaleOf(galPerGpm: number): number {
+  return Math.max(galPerGpm, MIN_SCALE_GAL_PER_GPM);
+}
+
 /** What the recent stops say, before any limit on creeping upward. */
 export function summarizeStops({ stops }: StopHistory): Baseline | null {
   if (stops.length < STOPS_FOR_BASELINE) return null;
@@ -44,7 +54,7 @@ export function summarizeStops({ stops }: StopHistory): Baseline | null {
   return {
     galPerGpm,
     lagSeconds: median(stops.map((stop) => stop.lagSeconds)),
-    tolerance: clamp((2 * spread) / (galPerGpm || 1), MIN_TOLERANCE, MAX_TOLERANCE),
+    tolerance: clamp((SCATTER_MARGIN * spread) / scaleOf(galPerGpm), MIN_TOLERANCE, MAX_TOLERANCE),
   };
 }
 
@@ -52,17 +62,20 @@ export function findBaseline(history: StopHistory): Baseline | null {
   const recent = summarizeStops(history);
   const { accepted } = history;
   if (!recent || !accepted) return null;
-  const galPerGpm = Math.min(recent.galPerGpm, accepted.galPerGpm);
-  // Stops that scatter widen the tolerance, but stops that have grown must not.
-  const isGrown = recent.galPerGpm > accepted.galPerGpm * (1 + MIN_TOLERANCE);
-  return isGrown ? accepted : { ...recent, galPerGpm };
+  const hasShrunk = recent.galPerGpm < accepted.galPerGpm * (1 - accepted.tolerance);
+  return hasShrunk ? { ...recent, tolerance: accepted.tolerance } : accepted;
 }
 
 export function addStop(history: StopHistory, stop: StopHistory['stops'][number]): StopHistory {
+  const last = history.stops[history.stops.length - 1];
   // Readings are replayed after a restart, and a stop must count once.
-  if (history.stops.some(({ time }) => time >= stop.time - MIN_STOP_MS)) return history;
-  const added = { ...history, stops: [...history.stops, stop].slice(-STOPS_KEPT) };
-  return { ...added, accepted: added.accepted ?? summarizeStops(added) };
+  if (last && last.time >= stop.time - MIN_STOP_MS) return history;
+  const stops = [...history.stops, stop].slice(-STOPS_KEPT);
+  const { accepted } = history;
+  if (!accepted || !last) return { stops, accepted: summarizeStops({ stops, accepted }) };
+  // A stop smaller than the one before shows that they scatter. Growth alone never widens the tolerance.
+  const fall = (FALL_MARGIN * (last.galPerGpm - stop.galPerGpm)) / scaleOf(accepted.galPerGpm);
+  return { stops, accepted: { ...accepted, tolerance: clamp(fall, accepted.tolerance, MAX_TOLERANCE) } };
 }
 
 interface Stop {
@@ -131,9 +144,9 @@ export function createFlowBackModel(
     }
     return {
       expectedGal: baseline.galPerGpm * Math.max(0, before - laggedGpm),
-      allowedGal: baseline.galPerGpm * baseline.tolerance * slowedGpm,
+      allowedGal: scaleOf(baseline.galPerGpm) * baseline.tolerance * slowedGpm,
       // Lines that stood empty for long take more to fill than a short stop drained.
-      refillGal: baseline.galPerGpm * (1 + MAX_TOLERANCE) * spedGpm,
+      refillGal: scaleOf(baseline.galPerGpm) * (1 + MAX_TOLERANCE) * spedGpm,
     };
   };
 }

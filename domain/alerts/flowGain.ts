@@ -9,7 +9,7 @@ import type { WellView } from './setup';
 export const FLOW_GAIN_GPM = 10;
 export const FLOW_GAIN_MS = 30 * SECOND_MS;
 /** Flow-back is dying away while it keeps falling by this share within this time. */
-const FALL_SHARE = 0.25;
+const FALL_SHARE = 0.2;
 const FALL_MS = 35 * SECOND_MS;
 /** Returns peak a little after the pumps' last change. */
 const PEAK_MS = 15 * SECOND_MS;

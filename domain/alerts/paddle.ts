@@ -3,12 +3,15 @@ import { MINUTE_MS, SECOND_MS } from '../dates';
 import { formatNumber } from '../numbers';
 import { limitForNoise } from './balance';
 import { createTimer, lag } from './filters';
+import { createDecayWatch } from './flowGain';
 import { GALLONS_PER_BBL, type Finding } from './rules';
 import type { WellView } from './setup';
 import type { Signal, Signals } from './signals';
 import { createTally, type Tally } from './tally';
 
 const SETTLE_MS = 90 * SECOND_MS;
+/** Returns read low for this long after a pump change, while the lines fill. */
+const REFILL_MS = 4 * MINUTE_MS;
 const LEARN_SECONDS = 60;
 const MIN_LEARN_VALUES = 6;
 const MEMORY_SECONDS = 600;
@@ -21,8 +24,8 @@ const STRONG_SHARE = 0.3;
 const UNCONFIRMED_MS = 10 * MINUTE_MS;
 /** With the pumps off, as shares of the circulating level. */
 const REBOUND_SHARE = 0.08;
-const STILL_FLOWING_SHARE = 0.3;
-const DRAINED_MS = 4 * MINUTE_MS;
+const STILL_FLOWING_SHARE = 0.15;
+const DRAINED_MS = 3 * MINUTE_MS;
 const FLOWING_MS = 30 * SECOND_MS;
 
 /** What the pits say about a change in returns; null when there are none. */
@@ -62,17 +65,22 @@ function learnLevel(level: Level, value: number, seconds: number): void {
 /** Returns whether the well flows with its pumps off: returns come back, or never fall away. */
 function createFlowCheck(): (well: WellView, value: number, level: number, pipeGal: number) => boolean {
   const flowingFor = createTimer();
+  const watchDecay = createDecayWatch(90 * SECOND_MS, MINUTE_MS);
   let smoothed = 0;
   let lowest = Infinity;
   let pipeMovedAt = -Infinity;
 
-  return ({ pumps, signals: { time, seconds } }, value, level, pipeGal) => {
+  return (well, value, level, pipeGal) => {
+    const { pumps } = well;
+    const { time, seconds } = well.signals;
     smoothed = lag(smoothed, value, seconds, 15);
     if (pipeGal !== 0) pipeMovedAt = time;
     const isStill = !pumps.isRunning && time - pipeMovedAt > MINUTE_MS;
     lowest = isStill ? Math.min(lowest, smoothed) : Infinity;
     const hasRebounded = smoothed - lowest > REBOUND_SHARE * level;
-    const neverDrained = time - pumps.changedAt > DRAINED_MS && smoothed > STILL_FLOWING_SHARE * level;
+    const isDying = watchDecay(well, smoothed);
+    const neverDrained =
+      !isDying && time - pumps.changedAt > DRAINED_MS && smoothed > STILL_FLOWING_SHARE * level;
     return flowingFor(time, isStill && level > 0 && (hasRebounded || neverDrained)) >= FLOWING_MS;
   };
 }
@@ -93,6 +101,7 @@ export function createPaddle(): Paddle {
   function compare({ signals, pumps }: WellView, signal: Signal, pits: PitTrend, pipeGal: number): void {
     const { time, seconds } = signals;
     const value = signal.value ?? 0;
+    const isFilled = time - pumps.steppedAt >= REFILL_MS;
     const isDoubted = (gain.isTripped && pits !== 'rising') || (loss.isTripped && pits !== 'falling');
     const isShifted = unconfirmedFor(time, pits !== null && isDoubted) > UNCONFIRMED_MS;
     // The level from before a connection is kept, so that a kick taken during it is not learned.
@@ -120,11 +129,11 @@ export function createPaddle(): Paddle {
       step.gal = gal - Math.max(0, pipeGal);
       gain.add(step);
       step.gal = -gal - Math.max(0, -pipeGal);
-      loss.add(step);
+      if (isFilled) loss.add(step);
       paddle.isSteady =
         !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
     }
-    if (signal.isNew && (!isLearned || paddle.isSteady))
+    if (signal.isNew && isFilled && (!isLearned || paddle.isSteady))
       learnLevel(level, value, signal.periodMs / SECOND_MS);
   }
 

@@ -58,14 +58,14 @@ export function createPits(memory: WellMemory): Pits {
     if (seconds > 0) trendGpm = lag(trendGpm, (gal * 60) / seconds, seconds, TREND_SECONDS);
     const noiseGpm = (noise * GALLONS_PER_BBL * 60) / TREND_SECONDS;
     const isMoving = Math.abs(trendGpm) > Math.max(TREND_GPM, noiseGpm);
-    pits.trend = isMoving ? (trendGpm > 0 ? 'rising' : 'falling') : 'level';
     isDraining = watchDecay(well, trendGpm);
+    pits.trend = isMoving && !isDraining ? (trendGpm > 0 ? 'rising' : 'falling') : 'level';
     tally.add({
       time,
       seconds,
       gal: gal - expectedGal,
       allowedGal: allowedGal + Math.max(0, pipeGal),
-      deferredGal: 0,
+      deferredGal: expectedGal,
       slackGpm: SLACK_GPM,
       limitGal: (LIMIT_BBL + 3 * noise) * GALLONS_PER_BBL,
       canRecover: well.pumps.isSettled,

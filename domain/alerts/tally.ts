@@ -2,6 +2,7 @@ import { SECOND_MS } from '../dates';
 import { createTimer, lag } from './filters';
 
 const RATE_SECONDS = 20;
+const LATEST_SECONDS = 3;
 const CALM_MS = 45 * SECOND_MS;
 
 export interface TallyStep {
@@ -27,7 +28,10 @@ export interface Tally {
   sumGal: number;
   /** The volume since the sum left zero, slack included. */
   totalGal: number;
+  /** Smoothed, for decisions. */
   rateGpm: number;
+  /** Barely smoothed, so that a message does not understate a flow that has just begun. */
+  latestGpm: number;
   add(step: TallyStep): void;
   /** Takes up an alert that stood before a restart. */
   resume(totalGal: number): void;
@@ -44,9 +48,13 @@ export function createTally(lapseSeconds: number, rateSeconds = RATE_SECONDS): T
     sumGal: 0,
     totalGal: 0,
     rateGpm: 0,
+    latestGpm: 0,
     add({ time, seconds, gal, allowedGal, deferredGal, slackGpm, limitGal, canRecover }) {
       roomGal = lag(roomGal, 0, seconds, lapseSeconds) + allowedGal + deferredGal;
-      if (seconds > 0) tally.rateGpm = lag(tally.rateGpm, (gal * 60) / seconds, seconds, rateSeconds);
+      if (seconds > 0) {
+        tally.rateGpm = lag(tally.rateGpm, (gal * 60) / seconds, seconds, rateSeconds);
+        tally.latestGpm = lag(tally.latestGpm, (gal * 60) / seconds, seconds, LATEST_SECONDS);
+      }
       const slackGal = (slackGpm * seconds) / 60;
       const before = tally.sumGal;
       tally.sumGal = Math.max(-roomGal, before + gal - slackGal - allowedGal);

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
+import { FLOW_RULES } from '@domain/alerts/rules';
 import type { DetectionStatus } from '@domain/alerts/status';
 import { createDraftReader, orZero } from '@domain/drafts/reader';
 import { countOf, formatNumber } from '@domain/numbers';
@@ -20,7 +21,13 @@ import {
   SubmitButton,
   Text,
 } from '@/components/ui';
-import { acceptBaseline, adjustFlow, useDetection, useMayAcknowledge } from '@/hooks/alerts';
+import {
+  acceptBaseline,
+  adjustFlow,
+  useDetection,
+  useMayAcknowledge,
+  useStandingAlerts,
+} from '@/hooks/alerts';
 import { useRecord } from '@/hooks/records';
 
 type Values = Record<keyof FlowAdjustmentRequest, string>;
@@ -69,7 +76,7 @@ export function FlowBalanceDialog({
           <Fact label="Unexplained gain, or loss" value={`${formatNumber(status?.balanceBbl, 1)} bbl`} />
           <Fact
             label={`Normal flow-back, from ${countOf(status?.stopCount ?? 0, 'pump stop')}`}
-            value={`${formatNumber(status?.baselineBbl, 1)} bbl`}
+            value={status?.baselineBbl == null ? 'Not yet' : `${formatNumber(status.baselineBbl, 1)} bbl`}
           />
         </Column>
         {status?.proposedBbl != null && (
@@ -77,7 +84,7 @@ export function FlowBalanceDialog({
         )}
         <Divider />
         {isOperator ? (
-          <AdjustmentFields status={status} />
+          <AdjustmentFields wellId={wellId} status={status} />
         ) : (
           <Text color="secondary">Only this well’s operators can adjust the balance.</Text>
         )}
@@ -86,11 +93,23 @@ export function FlowBalanceDialog({
   );
 }
 
-function AdjustmentFields({ status }: { status: DetectionStatus | null }): ReactElement {
+function AdjustmentFields({
+  wellId,
+  status,
+}: {
+  wellId: string;
+  status: DetectionStatus | null;
+}): ReactElement {
+  const hasFlowAlert = useStandingAlerts().some(
+    (alert) => alert.wellId === wellId && FLOW_RULES.includes(alert.rule),
+  );
   const { setFieldValue } = useFormikContext();
   const netGpm = status?.netGpm ?? null;
   return (
     <>
+      {hasFlowAlert && (
+        <Notice tone="warning">While a flow alert stands, these can only be confirmed or set to 0.</Notice>
+      )}
       <FieldRow>
         <NumberField name="auxFlowGpm" label="Auxiliary flow" unit="gpm" />
         <NumberField name="meterZeroGpm" label="Meter zero" unit="gpm" punctuation />
@@ -98,7 +117,7 @@ function AdjustmentFields({ status }: { status: DetectionStatus | null }): React
       <Button
         kind="tint"
         label={`Zero at the present ${formatNumber(netGpm, 1)} gpm`}
-        disabled={netGpm === null}
+        disabled={netGpm === null || hasFlowAlert}
         onPress={() => setFieldValue('meterZeroGpm', netGpm?.toFixed(1))}
       />
       <Text variant="caption">
