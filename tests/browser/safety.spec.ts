@@ -20,6 +20,14 @@ async function openSafety(page, role) {
   await openWell(page, 'Mesa 14-2H', 'Safety');
 }
 
+async function passTablet(page) {
+  await button(page, 'Pass the tablet').click();
+  await field(page, 'New PIN').fill('4827');
+  await field(page, 'Repeat PIN').fill('4827');
+  await button(page, 'Save PIN').click();
+  await expect(shown(page, /^Passed round by/)).toBeVisible();
+}
+
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
   return file.path();
@@ -75,11 +83,7 @@ test('a passed tablet leads nowhere else without the PIN, and a restart loses no
 }) => {
   await openSafety(page, 'hse');
   await startMeeting(page, ['Motorhand', 'Cementer']);
-  await button(page, 'Pass the tablet').click();
-  await field(page, 'New PIN').fill('4827');
-  await field(page, 'Repeat PIN').fill('4827');
-  await button(page, 'Save PIN').click();
-  await expect(shown(page, /^Passed round by/)).toBeVisible();
+  await passTablet(page);
   await signAs(page, 'Motorhand');
 
   await page.goto('/settings');
@@ -103,6 +107,22 @@ test('a passed tablet leads nowhere else without the PIN, and a restart loses no
   await field(page, 'PIN').fill('4827');
   await button(page, 'Take the tablet back').click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('a critical alert shows on a passed tablet, but only its holder can answer it', async ({
+  page,
+  demo,
+}) => {
+  await openSafety(page, 'mpdOperator');
+  await button(page, DEMO_MEETING).click();
+  await passTablet(page);
+  await page.request.post(new URL('/actions/influx', demo.rigUrl).href);
+  const cover = button(page, /^Critical alert/);
+  await expect(cover).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByTestId('alert-banner').filter({ visible: true })).toHaveCount(1);
+  await expect(button(page, /^Acknowledge/)).toHaveCount(0);
+  await cover.click();
+  await expect(page.getByRole('dialog', { name: 'Unlock the tablet' })).toBeVisible();
 });
 
 test('crew sign for themselves on their own phone, where a finger on the pad does not scroll', async ({

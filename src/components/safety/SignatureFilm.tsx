@@ -28,13 +28,13 @@ export function SignatureFilm({ ref, strokes, caption }: SignatureFilmProps): Re
 }
 
 const styles = StyleSheet.create({
-  // Clipped rather than hidden or transparent, either of which would be captured blank.
+  // Clipped and faint rather than hidden, since a hidden view is captured blank.
   hideout: {
     position: 'absolute',
     width: 1,
     height: 1,
     overflow: 'hidden',
-    zIndex: -1,
+    opacity: 0.01,
     pointerEvents: 'none',
   },
   film: { width: IMAGE_WIDTH, height: IMAGE_HEIGHT, backgroundColor: 'white' },

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { can } from '@domain/permissions';
 import { removeSigner } from '@domain/safety/actions';
@@ -12,7 +12,7 @@ import {
   type Signer,
 } from '@domain/safety/document';
 import { acceptsSignatures, stageAt, summarizeDocument } from '@domain/safety/summary';
-import { Button, Card, Column, IconButton, Row, SectionLabel, Text, useLayout } from '@/components/ui';
+import { Button, Column, IconButton, Row, SectionLabel, Text, useLayout } from '@/components/ui';
 import { useSafetyClock, useSafetyWriter } from '@/hooks/safety';
 import { useReadOnly, useSession } from '@/hooks/session';
 import { space } from '@/theme';
@@ -20,7 +20,7 @@ import { AddPeopleDialog } from './AddPeopleDialog';
 import { ConcludeBar } from './ConcludeBar';
 import { ReasonDialog } from './ReasonDialog';
 import { SignerCard } from './SignerCard';
-import { SignerRow } from './SignerRow';
+import { SHADOW_ROOM, SignerList } from './SignerList';
 import { SigningCard } from './SigningCard';
 import { TextCard } from './TextCard';
 
@@ -53,6 +53,7 @@ export function SigningDesk({
   const { doc, current, signers, removed } = document;
   const terms = KINDS[doc.kind];
   const mayManage = can(actor.role, terms.writtenBy) && !hasEnded(document) && !isReadOnly;
+  const page = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [isAdding, setAdding] = useState(mayManage && document.attendees.length + signers.length === 0);
   const [leaving, setLeaving] = useState<Signer | null>(null);
@@ -67,6 +68,12 @@ export function SigningDesk({
   const selected = everyone.find(({ personId }) => personId === chosenId) ?? own ?? waiting[0] ?? null;
   const signing = selected && waiting.includes(selected) ? selected : null;
 
+  // Where the list is under the pad, choosing someone goes back up to the text that they are to read.
+  function choose(personId: string): void {
+    setChosenId(personId);
+    page.current?.scrollTo({ y: 0 });
+  }
+
   const removeButton = mayManage &&
     !isPassedRound &&
     selected &&
@@ -80,9 +87,16 @@ export function SigningDesk({
     );
 
   return (
-    <ScrollView scrollEnabled={!twoPane} contentContainerStyle={[styles.desk, twoPane && styles.twoPanes]}>
+    <ScrollView
+      ref={page}
+      keyboardShouldPersistTaps="handled"
+      scrollEnabled={!twoPane}
+      contentContainerStyle={[styles.desk, twoPane && styles.twoPanes]}
+    >
       <Column grow={twoPane}>
         <ScrollView
+          // Each signer starts at the top of a long text.
+          key={signing?.personId}
           tabIndex={0}
           scrollEnabled={twoPane}
           persistentScrollbar
@@ -117,27 +131,7 @@ export function SigningDesk({
         >
           {terms.people}
         </SectionLabel>
-        <ScrollView
-          scrollEnabled={twoPane}
-          persistentScrollbar
-          style={styles.rows}
-          contentContainerStyle={styles.rowStack}
-        >
-          {everyone.length === 0 && (
-            <Card>
-              <Text color="secondary">Nobody is listed yet. Add the people who will sign.</Text>
-            </Card>
-          )}
-          {everyone.map((signer) => (
-            <SignerRow
-              key={signer.personId}
-              signer={signer}
-              isSelected={signer === selected}
-              isSigning={signer === signing}
-              onPress={() => setChosenId(signer.personId)}
-            />
-          ))}
-        </ScrollView>
+        <SignerList signers={everyone} selected={selected} signing={signing} onChoose={choose} />
         <Row gap="sm" wrap>
           {mayManage && (
             <Button
@@ -175,9 +169,6 @@ export function SigningDesk({
   );
 }
 
-/** Room inside a scrolling pane for its cards' shadows. */
-const SHADOW_ROOM = 3;
-
 const styles = StyleSheet.create({
   desk: { padding: space.md, gap: space.md },
   twoPanes: { flex: 1, flexDirection: 'row-reverse' },
@@ -185,7 +176,5 @@ const styles = StyleSheet.create({
   stack: { gap: space.md, padding: SHADOW_ROOM },
   padRoom: { flexGrow: 1, minHeight: MIN_PAD_CARD_HEIGHT },
   list: { width: LIST_WIDTH },
-  rows: { flexGrow: 0, margin: -SHADOW_ROOM },
-  rowStack: { gap: space.sm, padding: SHADOW_ROOM },
   wide: { flexGrow: 1 },
 });
