@@ -63,8 +63,8 @@ test('check 6: a record edited on the server replaces the local one, and the his
   await context.setOffline(true);
   await openTab(page, 'Input');
   await page.getByRole('button', { name: /^Edit/ }).last().click();
-  await page.getByLabel(/^Mud/).last().fill('25,000');
-  await page.getByRole('button', { name: 'Save report' }).last().click();
+  await page.getByRole('dialog').getByLabel(/^Mud/).fill('25,000');
+  await page.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
   await expect(dot(page)).toContainText('1 to send');
 
   expect((await fetch(`${demo.rigUrl}/actions/editReport`, { method: 'POST' })).ok).toBe(true);

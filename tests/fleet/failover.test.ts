@@ -69,7 +69,8 @@ async function startFleet() {
   async function command(setpointPsi) {
     const message = await prepareCommand(setpointPsi);
     socket.send(message);
-    await socket.next('acked', ({ commandId }) => commandId === message.commandId);
+    const isOutcome = ({ type, commandId }) => commandId === message.commandId && type !== 'pending';
+    expect(await waitUntil(() => socket.unread.find(isOutcome))).toMatchObject({ type: 'acked', reason: null });
     return message;
   }
 
