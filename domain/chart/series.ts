@@ -38,24 +38,27 @@ export function findIndex({ times }: Series, time: number): number {
 
 /** Merges in samples that are in time order. One at a time already held replaces the old one. */
 export function mergeSeries(series: Series, added: Series): void {
-  if (added.times.length === 0) return;
-  const start = findIndex(series, added.times[0]!);
   const { times, values } = series;
-  const laterTimes = times.splice(start);
-  const laterValues = values.splice(start);
-  let later = 0;
-  const keepUpTo = (time: number): void => {
-    for (; later < laterTimes.length && laterTimes[later]! <= time; later++) {
-      times.push(laterTimes[later]!);
-      values.push(laterValues[later]!);
-    }
-  };
+  const merged = createSeries();
+  const start = findIndex(series, added.times[0] ?? Infinity);
+  let end = start;
   added.times.forEach((time, index) => {
-    keepUpTo(time);
-    if (times[times.length - 1] !== time) times.push(time);
-    values[times.length - 1] = added.values[index]!;
+    for (; end < times.length && times[end]! <= time; end++) {
+      merged.times.push(times[end]!);
+      merged.values.push(values[end]!);
+    }
+    if (merged.times[merged.times.length - 1] !== time) merged.times.push(time);
+    merged.values[merged.times.length - 1] = added.values[index]!;
   });
-  keepUpTo(Infinity);
+  series.times = replaceRange(times, start, end, merged.times);
+  series.values = replaceRange(values, start, end, merged.values);
+}
+
+/** A live row goes on the end in place. A page of history, too long to spread into `splice`, costs a copy. */
+function replaceRange(list: number[], start: number, end: number, items: number[]): number[] {
+  if (end < list.length) return list.slice(0, start).concat(items, list.slice(end));
+  items.forEach((item, index) => (list[start + index] = item));
+  return list;
 }
 
 export function dropBefore(series: Series, time: number): void {

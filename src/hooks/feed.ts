@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { Trace } from '@domain/chart/trace';
 import { judgeFeed, readFreshValue, type FeedState, type Freshness } from '@domain/freshness';
@@ -72,7 +73,8 @@ export interface WellGlance {
 export function useWellSummaries(): Record<string, WellGlance | undefined> {
   const summaries = useAppSelector((state) => state.live.summaries);
   const isOnline = useIsSocketOpen();
-  const now = useServerTime();
+  // The list stays mounted under a well's screens, where it need not be drawn every second.
+  const now = useServerTime(useIsFocused());
 
   useEffect(() => {
     if (!isOnline) return;

@@ -68,7 +68,12 @@ function subscribeToTicks(listener: () => void): () => void {
   };
 }
 
+const ignoreTicks = () => (): void => {};
+
 /** The server's time, once a second. All callers share one tick, so they agree on what is stale. */
-export function useServerTime(): number {
-  return useSyncExternalStore(subscribeToTicks, () => (tickedTime ??= getServerTime()));
+export function useServerTime(isTicking = true): number {
+  return useSyncExternalStore(
+    isTicking ? subscribeToTicks : ignoreTicks,
+    () => (tickedTime ??= getServerTime()),
+  );
 }

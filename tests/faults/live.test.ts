@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { WebSocket } from 'ws';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/dates';
 import { judgeFeed } from '@domain/freshness';
+import { NO_SETUP } from '@domain/protocol/live';
 import { createReading } from '@domain/readings';
 import { READING_TABLES } from '@/services/database/tables/readings';
 import {
@@ -12,7 +13,7 @@ import {
   onReadings,
   startFeeds,
 } from '@/services/feed';
-import { saveReadings } from '@/services/feed/stored';
+import { saveReadings, saveSetup } from '@/services/feed/stored';
 import { getServerTime, getSocketState, startSocket } from '@/services/socket';
 import { storeReadings } from '../../server/db/readings';
 import { waitUntil } from '../support/feed';
@@ -120,6 +121,7 @@ test('a row that gains a value is one row', async () => {
 test("readings older than a day are pruned, but only on the server's word of the time", async () => {
   await saveReadings(sql, wellId, rowsBetween(30 * HOUR_MS, 0, 10 * HOUR_MS));
   await saveReadings(sql, 'a well no longer opened', rowsBetween(30 * HOUR_MS, 29 * HOUR_MS, HOUR_MS));
+  for (const id of [wellId, 'a well no longer opened']) await saveSetup(sql, id, NO_SETUP);
   const countHeld = () => device.prepare('select count(*) from readings').pluck().get();
   openApp({ isOnline: false });
   await waitForDrawn(3);

@@ -24,6 +24,7 @@ const LEAST_TRACK_HEIGHT = 88;
 const DRAG_START_PX = 10;
 const HOLD_MS = 250;
 const GLIDE_MS = 250;
+const LEAST_GLIDE_PX = 1.5;
 const CURSOR_LABEL_WIDTH = 76;
 
 interface StreamChartProps {
@@ -41,10 +42,10 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
   const { compact } = useLayout();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isDragging, setIsDragging] = useState(false);
-  const { range, cursorTime } = view;
-  const { from, to } = range;
+  const { cursorTime } = view;
   const width = Math.max(0, size.width - GUTTER_WIDTH);
   const { height } = size;
+  const { from, to } = snapToPixels(view.range, width);
 
   const layout = useMemo(
     () => (width > 0 ? layOutChart(trace, { range: { from, to }, width, height, maxSbpPsi }) : null),
@@ -54,12 +55,13 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
     () => marks.filter(({ time }) => time >= from && time <= to),
     [marks, from, to],
   );
-  const glide = useGlide(range, width, isDragging);
+  const glide = useGlide({ from, to }, width, isDragging);
 
   const fractionAt = (x: number): number => clamp((x - GUTTER_WIDTH) / width, 0, 1);
   const pointAt = ({ x }: { x: number }): void => view.setCursor(from + fractionAt(x) * (to - from));
   const gesture = Gesture.Race(
     Gesture.Pinch()
+      .withTestId('chart-pinch')
       .runOnJS(true)
       .onChange(({ scaleChange, focalX }) => view.zoomBy(1 / scaleChange, fractionAt(focalX))),
     Gesture.Pan()
@@ -129,6 +131,13 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
   );
 }
 
+/** A day's chart moves a pixel every two minutes, and need not be drawn again every second. */
+function snapToPixels({ from, to }: TimeRange, width: number): TimeRange {
+  const pixelMs = Math.ceil((to - from) / Math.max(1, width));
+  const end = Math.ceil(to / pixelMs) * pixelMs;
+  return { from: end - (to - from), to: end };
+}
+
 function explainShading({ spec, bandPath }: TrackLayout, { pumpStops }: ChartLayout): string | null {
   if (bandPath !== '') return 'blue: normal band';
   return spec.lines[0]?.channel === 'flowInGpm' && pumpStops.length > 0 ? 'grey: pumps off' : null;
@@ -144,7 +153,7 @@ function useGlide({ from, to }: TimeRange, width: number, isDragging: boolean): 
     drawn.current = { from, to };
     const shiftPx = ((to - before.to) / (to - from)) * width;
     const isSameSpan = Math.abs(to - from - (before.to - before.from)) < 1;
-    if (isDragging || !isSameSpan || Math.abs(shiftPx) < 1 || Math.abs(shiftPx) > width) return;
+    if (isDragging || !isSameSpan || Math.abs(shiftPx) < LEAST_GLIDE_PX || Math.abs(shiftPx) > width) return;
     offset.set(shiftPx);
     offset.set(withTiming(0, { duration: GLIDE_MS }));
   }, [from, to, width, isDragging, offset]);

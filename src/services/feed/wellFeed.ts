@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import { addReadings, createTrace, pruneTrace, type Trace } from '@domain/chart/trace';
 import { SECOND_MS } from '@domain/dates';
 import { advanceFeed, EMPTY_FEED, restoreFeed, type FeedState } from '@domain/freshness';
@@ -10,6 +11,8 @@ import { loadSetup, saveReadings, saveSetup } from './stored';
 
 /** The server announces a gap's filling page by page, and one fetch can serve many pages. */
 const BACKLOG_SETTLE_MS = SECOND_MS;
+/** History comes in many pages, and drawing after each would slow its arrival. */
+const HISTORY_REDRAW_MS = 400;
 const FOLLOW_RETRY_MS = 3 * SECOND_MS;
 const RESTORED_ROWS = 100;
 
@@ -62,16 +65,19 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
     if (isOpen) onChange(view);
   }
 
-  function draw(readings: Reading[]): void {
-    addReadings(trace, readings);
+  function redraw(change: Partial<FeedView> = {}): void {
     trace = { ...trace };
+    update(change);
   }
 
+  const redrawSoon = debounce(redraw, HISTORY_REDRAW_MS, { leading: true, maxWait: HISTORY_REDRAW_MS });
+
   function drawHistory(readings: Reading[]): boolean {
-    draw(readings);
+    addReadings(trace, readings);
     const { arrivedAt, rowTime } = view.feed;
     const isNewest = arrivedAt === null && (readings[readings.length - 1]?.time ?? 0) > (rowTime ?? 0);
-    update(isNewest ? { feed: restoreFeed(readings.slice(-RESTORED_ROWS)) } : {});
+    if (isNewest) update({ feed: restoreFeed(readings.slice(-RESTORED_ROWS)) });
+    redrawSoon();
     return isOpen;
   }
 
@@ -91,7 +97,7 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
   }
 
   // Fetches take turns, after the tablet's own store has been read.
-  let catchingUp = tryStore(readStored()).then(() => update({ isLoading: false }));
+  let catchingUp = tryStore(readStored()).then(() => redraw({ isLoading: false }));
   let isCatchUpWaiting = false;
 
   function catchUp(): void {
@@ -137,8 +143,8 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
         // Rows announced just before the follow may not have been in the server's store yet.
         return catchUpSoon();
       case 'readings':
-        draw(message.readings);
-        update({ feed: advanceFeed(view.feed, message.readings, message.receivedAt) });
+        addReadings(trace, message.readings);
+        redraw({ feed: advanceFeed(view.feed, message.readings, message.receivedAt) });
         return void tryStore(saveReadings(sql, wellId, message.readings));
       case 'setup':
         return applySetup(message.setup);
@@ -164,6 +170,7 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
     prune: (before) => pruneTrace(trace, before),
     close() {
       isOpen = false;
+      redrawSoon.cancel();
       clearTimeout(followTimer);
       clearTimeout(backlogTimer);
       sendNow({ type: 'unfollow', wellId });
