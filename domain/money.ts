@@ -31,6 +31,10 @@ export function toMinorUnits(majorUnits: number, currency: string): number {
   return Math.round(majorUnits * 10 ** describeCurrency(currency).decimals);
 }
 
+export function roundToMajorUnits(minorUnits: number, currency: string): number {
+  return toMinorUnits(Math.round(toMajorUnits(minorUnits, currency)), currency);
+}
+
 /** Reads "40,000", "$40,000" or "40000.50 USD" as minor units. Another currency's sign is refused. */
 export function parseMoney(text: string, currency: string): Parsed<number> {
   const { decimals, symbol } = describeCurrency(currency);

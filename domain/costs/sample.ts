@@ -1,5 +1,5 @@
 import { addDays } from '../dates';
-import { toMinorUnits, toMajorUnits } from '../money';
+import { roundToMajorUnits } from '../money';
 import { createRandom, type Random } from '../random';
 import {
   HOURS_A_DAY,
@@ -13,7 +13,7 @@ import type { Ledger } from './ledger';
 import { computeDailyTotal, sumBy } from './totals';
 
 export const SAMPLE_DAYS = 20;
-const SAMPLE_SHAPE = { shareOfTd: 0.7, shareOfAfe: 0.62, nptEvents: 4, seed: 20 };
+const SAMPLE_SHAPE = { shareOfTd: 0.7, shareOfAfe: 0.62, nptEvents: 4, seed: 21 };
 
 /** The share of a made-up well's cost that each category takes. */
 export const CATEGORY_SHARES: Record<CostCategory, number> = {
@@ -59,10 +59,10 @@ interface DayWeights {
   amounts: Record<CostCategory, number>;
 }
 
-/** Every eighth day runs casing instead of drilling, and drilling slows with depth. */
-function weighDay(index: number, days: number, random: Random): DayWeights {
+/** Every few days the rig runs casing instead of drilling, and drilling slows with depth. */
+function weighDay(index: number, { days, seed }: HistoryShape, random: Random): DayWeights {
   const vary = (): number => 0.7 + 0.6 * random();
-  const isCasingDay = index % 8 === 3;
+  const isCasingDay = (index + 1) % (6 + (seed % 7)) === 0;
   const weights: Partial<Record<CostCategory, number>> = {
     rigRate: 1,
     personnel: 1,
@@ -83,13 +83,17 @@ export function inventCostHistory(
   { memberId, createId }: Author,
 ): CostHistory {
   const random = createRandom(shape.seed);
-  const days = Array.from({ length: shape.days }, (_, index) => weighDay(index, shape.days, random));
-  const categoryWeights = mapCategories((category) => sumBy(days, (day) => day.amounts[category]) || 1);
+  const days = Array.from({ length: shape.days }, (_, index) => weighDay(index, shape, random));
+  const shares = mapCategories((category) => {
+    const weight = sumBy(days, (day) => day.amounts[category]);
+    const share = weight === 0 ? 0 : CATEGORY_SHARES[category] * (0.85 + 0.3 * random());
+    return { share, perWeight: share / (weight || 1) };
+  });
+  const costPerShare = shape.totalCost / sumBy(Object.values(shares), ({ share }) => share);
   const footageWeight = sumBy(days, (day) => day.footage);
   const findDepthAfter = (dayCount: number): number =>
     Math.round((shape.depthFt * sumBy(days.slice(0, dayCount), (day) => day.footage)) / footageWeight);
-  const roundMoney = (amount: number): number =>
-    toMinorUnits(Math.round(toMajorUnits(amount, well.currency)), well.currency);
+  const roundMoney = (amount: number): number => roundToMajorUnits(amount, well.currency);
 
   const reports = days.map((day, index): DailyCost => {
     const [depthStartFt, depthEndFt] = [findDepthAfter(index), findDepthAfter(index + 1)];
@@ -101,9 +105,7 @@ export function inventCostHistory(
       depthEndFt,
       sectionId: findDefaultSection(sections, depthStartFt, depthEndFt)?.id ?? null,
       amounts: mapCategories((category) =>
-        roundMoney(
-          (shape.totalCost * CATEGORY_SHARES[category] * day.amounts[category]) / categoryWeights[category],
-        ),
+        roundMoney(costPerShare * shares[category].perWeight * day.amounts[category]),
       ),
       enteredBy: memberId,
     };

@@ -4,10 +4,12 @@ import { sumBy } from '@domain/costs/totals';
 import { divide } from '@domain/numbers';
 import { COST_CATEGORY_LABELS } from '@domain/records/costs';
 import { BarChart } from '@/components/charts/BarChart';
-import { Card, Panes, Table } from '@/components/ui';
+import { Card, Panes, Table, useLayout } from '@/components/ui';
+import { fitColumns } from './columns';
 import { formatPct, formatsFor, type TabProps } from './wording';
 
 export function BreakdownTab({ ledger }: TabProps): ReactElement {
+  const { compact } = useLayout();
   const { money, shortMoney, signedMoney } = formatsFor(ledger);
   const rows = sumByCategory(ledger).map((row) => ({ ...row, name: COST_CATEGORY_LABELS[row.category] }));
   const total = { name: 'Total', actual: sumBy(rows, (row) => row.actual), budget: null, variance: null };
@@ -37,11 +39,12 @@ export function BreakdownTab({ ledger }: TabProps): ReactElement {
         rows={[...rows, total]}
         rowKey={(row) => row.name}
         isStrong={(row) => row === total}
-        columns={[
+        columns={fitColumns<(typeof rows)[number] | typeof total>(compact, [
           { title: 'Category', cell: (row) => row.name },
-          { title: 'Spent', numeric: true, width: 120, cell: (row) => money(row.actual) },
+          { title: 'Spent', numeric: true, width: 114, cell: (row) => money(row.actual) },
           {
             title: 'Share',
+            tabletOnly: true,
             numeric: true,
             width: 70,
             cell: (row) => formatPct(divide(row.actual * 100, total.actual)),
@@ -49,16 +52,17 @@ export function BreakdownTab({ ledger }: TabProps): ReactElement {
           {
             title: 'Budget',
             numeric: true,
-            width: 120,
+            width: 114,
             cell: (row) => (row === total ? '' : money(row.budget)),
           },
           {
             title: 'Variance',
+            tabletOnly: true,
             numeric: true,
             width: 124,
             cell: (row) => (row === total ? '' : signedMoney(row.variance)),
           },
-        ]}
+        ])}
       />
     </Card>
   );

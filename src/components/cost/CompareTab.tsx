@@ -41,7 +41,8 @@ export function CompareTab({ ledger }: TabProps): ReactElement {
         </Row>
         <Row justify="space-between">
           <Text color={picked.length > MAX_COMPARED_WELLS ? 'criticalText' : 'secondary'} aria-live="polite">
-            {`${countOf(picked.length, 'well')} selected. Pick ${MIN_COMPARED_WELLS} or ${MAX_COMPARED_WELLS}.`}
+            {`${countOf(picked.length, 'well')} selected.`}
+            {!canCompare(picked.length) && ` Pick ${MIN_COMPARED_WELLS} or ${MAX_COMPARED_WELLS}.`}
           </Text>
           <Button
             icon="compare-horizontal"

@@ -58,7 +58,8 @@ function nameOf({ ledger }: ComparedWell): string {
 }
 
 function formatMetric({ key, isMoney }: Metric, { ledger, summary }: ComparedWell): string {
-  if (isMoney) return formatsFor(ledger).money(summary[key]);
+  const { money, round } = formatsFor(ledger);
+  if (isMoney) return money(key === 'averageDailyCost' ? round(summary[key]) : summary[key]);
   if (key === 'footagePerDayFt') return formatNumber(summary[key]);
   return key === 'variancePct' ? formatSignedPct(summary[key]) : formatPct(summary[key]);
 }

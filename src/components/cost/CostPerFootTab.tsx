@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { sumBySection, sumWholeWell } from '@domain/costs/breakdown';
+import { sumBySection, sumWholeWell, type SectionSpend } from '@domain/costs/breakdown';
 import { formatNumber } from '@domain/numbers';
 import { BarChart } from '@/components/charts/BarChart';
-import { Card, Notice, Table } from '@/components/ui';
+import { Card, Notice, Table, useLayout } from '@/components/ui';
+import { fitColumns } from './columns';
 import { NoReports } from './NoReports';
 import { formatsFor, type TabProps } from './wording';
 
 export function CostPerFootTab({ ledger }: TabProps): ReactElement {
+  const { compact } = useLayout();
   if (ledger.reports.length === 0) return <NoReports />;
   const { money } = formatsFor(ledger);
   const wholeWell = sumWholeWell(ledger);
@@ -35,15 +37,27 @@ export function CostPerFootTab({ ledger }: TabProps): ReactElement {
           rows={rows}
           rowKey={(row) => row.section?.id ?? row.name}
           isStrong={(row) => row === wholeWell}
-          columns={[
-            { title: 'Section', width: 130, cell: (row) => row.name },
-            { title: 'Size, in', numeric: true, width: 72, cell: ({ section }) => section?.sizeIn ?? '' },
-            { title: 'Days', numeric: true, width: 56, cell: (row) => formatNumber(row.days) },
+          columns={fitColumns<SectionSpend>(compact, [
+            { title: 'Section', width: 106, cell: (row) => row.name },
+            {
+              title: 'Size, in',
+              tabletOnly: true,
+              numeric: true,
+              width: 72,
+              cell: ({ section }) => section?.sizeIn ?? '',
+            },
+            {
+              title: 'Days',
+              tabletOnly: true,
+              numeric: true,
+              width: 56,
+              cell: (row) => formatNumber(row.days),
+            },
             { title: 'Footage, ft', numeric: true, width: 104, cell: (row) => formatNumber(row.footageFt) },
-            { title: 'Cost', numeric: true, width: 120, cell: (row) => money(row.actual) },
-            { title: 'AFE', numeric: true, width: 120, cell: (row) => money(row.budget) },
-            { title: 'Per foot', numeric: true, cell: (row) => money(row.costPerFt) },
-          ]}
+            { title: 'Cost', numeric: true, width: 112, cell: (row) => money(row.actual) },
+            { title: 'AFE', tabletOnly: true, numeric: true, width: 112, cell: (row) => money(row.budget) },
+            { title: 'Per foot', tabletOnly: true, numeric: true, cell: (row) => money(row.costPerFt) },
+          ])}
         />
       </Card>
     </>

@@ -1,8 +1,9 @@
-import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { hasSampleRows } from '@domain/costs/ledger';
 import { SyncPanel } from '@/components/sync/SyncPanel';
-import { Column, Notice } from '@/components/ui';
+import { Chip, Column, Notice, Row, TabStrip, useLayout } from '@/components/ui';
+import { space } from '@/theme';
 import { BreakdownTab } from './BreakdownTab';
 import { CompareTab } from './CompareTab';
 import { CostPerFootTab } from './CostPerFootTab';
@@ -21,7 +22,7 @@ function SyncTab({ ledger }: TabProps): ReactElement {
 }
 
 /** `value` is the tab's name in the address. */
-export const COST_TABS = [
+const COST_TABS = [
   { value: 'input', label: 'Input', Content: null },
   { value: 'overview', label: 'Overview', Content: OverviewTab },
   { value: 'breakdown', label: 'Breakdown', Content: BreakdownTab },
@@ -39,6 +40,34 @@ export function findCostTab(name: string | undefined): CostTab {
   return COST_TABS.find(({ value }) => value === name) ?? COST_TABS[1];
 }
 
+const TABS_LABEL = 'Cost dashboard';
+
+/** A tablet keeps all ten tabs in view, on two lines if it must. A phone scrolls them. */
+export function CostTabBar({
+  tab,
+  onChange,
+}: {
+  tab: CostTab;
+  onChange: (value: string) => void;
+}): ReactElement {
+  const { compact } = useLayout();
+  if (compact)
+    return <TabStrip label={TABS_LABEL} options={COST_TABS} value={tab.value} onChange={onChange} />;
+  return (
+    <Row wrap gap="sm" role="tablist" aria-label={TABS_LABEL}>
+      {COST_TABS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="tab"
+          label={label}
+          selected={value === tab.value}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export function CostTabContent({
   ledger,
   tab: { value, Content },
@@ -46,9 +75,16 @@ export function CostTabContent({
   // Once opened, Input stays mounted behind the other tabs, so that a half-typed report survives a look at them.
   const [hasOpenedInput, setOpenedInput] = useState(false);
   if (value === 'input' && !hasOpenedInput) setOpenedInput(true);
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [value]);
 
   return (
-    <>
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {value !== 'sync' && hasSampleRows(ledger) && (
         <Notice icon="flask-outline">
           This well&apos;s figures include sample data, which stays on this tablet.
@@ -60,8 +96,11 @@ export function CostTabContent({
         </Column>
       )}
       {Content && <Content ledger={ledger} />}
-    </>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.md, gap: space.md },
+  hidden: { display: 'none' },
+});

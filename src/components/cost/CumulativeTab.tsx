@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { describePlannedBasis, listCostDays } from '@domain/costs/curve';
+import { describePlannedBasis, listCostDays, type CostDay } from '@domain/costs/curve';
 import { formatNumber } from '@domain/numbers';
 import { LineChart } from '@/components/charts/LineChart';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, useLayout } from '@/components/ui';
+import { fitColumns } from './columns';
 import { NoReports } from './NoReports';
 import { PagedTable } from './PagedTable';
 import { DAY_AXIS, formatRowDate, formatsFor, type TabProps } from './wording';
 
 export function CumulativeTab({ ledger }: TabProps): ReactElement {
-  const { money, shortMoney, signedMoney } = formatsFor(ledger);
+  const { compact } = useLayout();
+  const { money, round, shortMoney, signedMoney } = formatsFor(ledger);
   const days = listCostDays(ledger);
   const latest = days.at(-1);
   if (!latest) return <NoReports />;
@@ -17,7 +19,7 @@ export function CumulativeTab({ ledger }: TabProps): ReactElement {
     <>
       <Card title="Actual against planned">
         <LineChart
-          label={`Cumulative cost is ${money(latest.cumulative)} against ${money(latest.planned)} planned`}
+          label={`Cumulative cost is ${money(latest.cumulative)} against ${money(round(latest.planned))} planned`}
           xTitle={DAY_AXIS}
           formatY={shortMoney}
           series={[
@@ -30,7 +32,7 @@ export function CumulativeTab({ ledger }: TabProps): ReactElement {
             },
             {
               key: 'planned',
-              label: `Planned ${money(latest.planned)}`,
+              label: `Planned ${money(round(latest.planned))}`,
               color: 'tracePurple',
               look: 'dashed',
               points: days.map(({ day, planned }) => ({ x: day, y: planned })),
@@ -44,18 +46,24 @@ export function CumulativeTab({ ledger }: TabProps): ReactElement {
           label="Cumulative cost"
           rows={days}
           rowKey={({ report }) => report.id}
-          columns={[
-            { title: 'Date', width: 170, cell: ({ report }) => formatRowDate(report) },
-            { title: 'Depth, ft', numeric: true, cell: ({ report }) => formatNumber(report.depthEndFt) },
-            { title: 'Actual', numeric: true, width: 124, cell: (day) => money(day.cumulative) },
-            { title: 'Planned', numeric: true, width: 124, cell: (day) => money(day.planned) },
+          columns={fitColumns<CostDay>(compact, [
+            { title: 'Date', width: compact ? 100 : 170, cell: ({ report }) => formatRowDate(report) },
+            {
+              title: 'Depth, ft',
+              tabletOnly: true,
+              numeric: true,
+              cell: ({ report }) => formatNumber(report.depthEndFt),
+            },
+            { title: 'Actual', numeric: true, width: 110, cell: (day) => money(day.cumulative) },
+            { title: 'Planned', numeric: true, width: 110, cell: (day) => money(round(day.planned)) },
             {
               title: 'Difference',
+              tabletOnly: true,
               numeric: true,
-              width: 124,
-              cell: (day) => signedMoney(day.cumulative - day.planned),
+              width: 110,
+              cell: (day) => signedMoney(round(day.cumulative - day.planned)),
             },
-          ]}
+          ])}
         />
       </Card>
     </>

@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { formatDate } from '@domain/dates';
 import { NPT_CATEGORY_LABELS, type NptEvent } from '@domain/records/costs';
-import { Card, Column, Text } from '@/components/ui';
+import { Card, Column, Text, useLayout } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
 import { EditNptDialog } from './NptForm';
-import { editColumn, PagedTable } from './PagedTable';
+import { editColumn } from './columns';
+import { PagedTable } from './PagedTable';
 import { formatHours, formatRowDate, formatsFor, type TabProps } from './wording';
 
 export function NptList({ ledger }: TabProps): ReactElement {
+  const { compact } = useLayout();
   const canEnter = useCanWrite('enterCosts');
   const [editing, setEditing] = useState<NptEvent | null>(null);
   const { money } = formatsFor(ledger);
@@ -25,7 +27,7 @@ export function NptList({ ledger }: TabProps): ReactElement {
           rows={ledger.nptEvents}
           rowKey={({ id }) => id}
           columns={[
-            { title: 'Event', width: 124, cell: describe },
+            { title: 'Event', width: compact ? 124 : 320, cell: describe },
             { title: 'Hours', numeric: true, width: 60, cell: ({ hours }) => formatHours(hours) },
             { title: 'Cost', numeric: true, width: 84, cell: ({ cost }) => money(cost) },
             ...(canEnter

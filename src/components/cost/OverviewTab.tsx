@@ -11,7 +11,7 @@ import { DAY_AXIS, formatHours, formatPct, formatsFor, formatSignedPct, type Tab
 export function OverviewTab({ ledger }: TabProps): ReactElement {
   const { twoPane, compact } = useLayout();
   const { afeTotal, plannedTdFt } = ledger.well;
-  const { money, shortMoney, signedMoney } = formatsFor(ledger);
+  const { money, round, shortMoney, signedMoney } = formatsFor(ledger);
   const summary = summarizeCosts(ledger);
   const days = listCostDays(ledger);
   const tileStyle = !twoPane && !compact && styles.third;
@@ -38,7 +38,7 @@ export function OverviewTab({ ledger }: TabProps): ReactElement {
         <Tile
           style={tileStyle}
           label="Average day"
-          value={money(summary.averageDailyCost)}
+          value={money(round(summary.averageDailyCost))}
           note={countOf(summary.reportDays, 'daily report')}
         />
         <Tile
@@ -72,7 +72,7 @@ export function OverviewTab({ ledger }: TabProps): ReactElement {
           <Text color="secondary">No daily reports yet. They are entered on the Input tab.</Text>
         ) : (
           <LineChart
-            label={`Daily cost over ${countOf(days.length, 'report')}, averaging ${money(summary.averageDailyCost)}`}
+            label={`Daily cost over ${countOf(days.length, 'report')}, averaging ${money(round(summary.averageDailyCost))}`}
             xTitle={DAY_AXIS}
             formatY={shortMoney}
             series={[

@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { formatNumber } from '@domain/numbers';
-import { IconButton, Row, Table, type TableColumn, Text } from '@/components/ui';
+import { IconButton, Row, Table, Text } from '@/components/ui';
 
 const PAGE_ROWS = 20;
 
@@ -33,18 +33,4 @@ export function PagedTable<Item>({ rows, ...table }: ComponentProps<typeof Table
       )}
     </>
   );
-}
-
-export function editColumn<Item>(
-  describe: (row: Item) => string,
-  onEdit: (row: Item) => void,
-): TableColumn<Item> {
-  return {
-    title: 'Edit',
-    numeric: true,
-    width: 56,
-    cell: (row) => (
-      <IconButton icon="pencil-outline" label={`Edit the ${describe(row)}`} onPress={() => onEdit(row)} />
-    ),
-  };
 }

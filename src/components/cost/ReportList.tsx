@@ -5,7 +5,8 @@ import { countOf, formatNumber } from '@domain/numbers';
 import type { DailyCost } from '@domain/records/costs';
 import { Card, type TableColumn, Text, useLayout } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
-import { editColumn, PagedTable } from './PagedTable';
+import { editColumn } from './columns';
+import { PagedTable } from './PagedTable';
 import { EditReportDialog } from './ReportForm';
 import { formatRowDate, formatsFor, type TabProps } from './wording';
 

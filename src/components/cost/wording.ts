@@ -1,6 +1,6 @@
 import type { Ledger } from '@domain/costs/ledger';
 import { formatDate } from '@domain/dates';
-import { formatMoney, formatMoneyShort } from '@domain/money';
+import { formatMoney, formatMoneyShort, roundToMajorUnits } from '@domain/money';
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 
 export const DAY_AXIS = 'Day on well';
@@ -11,6 +11,8 @@ export interface TabProps {
 
 type MoneyFormats = Record<'money' | 'signedMoney', (minorUnits: number | null) => string> & {
   shortMoney: (minorUnits: number) => string;
+  /** For averages and planned figures, whose cents are noise. */
+  round: (minorUnits: number | null) => number | null;
 };
 
 export function formatsFor({ well: { currency } }: Ledger): MoneyFormats {
@@ -18,6 +20,7 @@ export function formatsFor({ well: { currency } }: Ledger): MoneyFormats {
     money: (minorUnits) => formatMoney(minorUnits, currency),
     signedMoney: (minorUnits) => `${plusFor(minorUnits)}${formatMoney(minorUnits, currency)}`,
     shortMoney: (minorUnits) => formatMoneyShort(minorUnits, currency),
+    round: (minorUnits) => minorUnits && roundToMajorUnits(minorUnits, currency),
   };
 }
 

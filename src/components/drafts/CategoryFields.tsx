@@ -15,7 +15,7 @@ export function CategoryFields({ name, currency }: { name: string; currency: str
           label={COST_CATEGORY_LABELS[category]}
           unit={compact ? undefined : currency}
           placeholder="0"
-          style={compact ? styles.half : styles.third}
+          style={compact ? styles.half : styles.quarter}
         />
       ))}
     </FieldRow>
@@ -24,5 +24,5 @@ export function CategoryFields({ name, currency }: { name: string; currency: str
 
 const styles = StyleSheet.create({
   half: { flexBasis: '40%' },
-  third: { flexBasis: '30%', maxWidth: '32.4%' },
+  quarter: { flexBasis: '22%', maxWidth: '23.8%' },
 });

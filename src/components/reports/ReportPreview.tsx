@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { clamp } from '@domain/numbers';
+import { clamp, sum } from '@domain/numbers';
 import {
   formatCell,
   isNumericColumn,
@@ -17,6 +17,9 @@ import { Card, Column, Table, type TableColumn, Text } from '@/components/ui';
 const PREVIEW_ROWS: Record<ReportFormat, number> = { csv: 20, text: 100 };
 const CHARACTER_WIDTH = 9;
 const COLUMN_WIDTH = { least: 72, most: 380, padding: 20 };
+const LEAST_SECTION_WIDTH = 560;
+/** A narrow table stretched across a tablet would part its names from its figures. */
+const MOST_STRETCH = 1.3;
 const LONGEST_LINE = 200;
 
 interface ReportPreviewProps {
@@ -46,19 +49,22 @@ function Sheet({ document: { title, notes, sections } }: { document: ReportDocum
         <Text variant="caption">{notes.join(' ')}</Text>
       </Column>
       {sections.map((section) => (
-        <Column key={section.title} gap="xs">
-          <Text variant="heading" role="heading">
-            {section.title}
-          </Text>
-          <Table
-            label={section.title}
-            rows={section.rows}
-            rowKey={(_, index) => index}
-            columns={toColumns(section)}
-          />
-          {section.note !== undefined && <Text variant="caption">{section.note}</Text>}
-        </Column>
+        <SheetSection key={section.title} section={section} />
       ))}
+    </Column>
+  );
+}
+
+function SheetSection({ section }: { section: ReportSection }): ReactElement {
+  const columns = toColumns(section);
+  const maxWidth = Math.max(LEAST_SECTION_WIDTH, sum(columns.map(({ width = 0 }) => width)) * MOST_STRETCH);
+  return (
+    <Column gap="xs" style={{ maxWidth }}>
+      <Text variant="heading" role="heading">
+        {section.title}
+      </Text>
+      <Table label={section.title} rows={section.rows} rowKey={(_, index) => index} columns={columns} />
+      {section.note !== undefined && <Text variant="caption">{section.note}</Text>}
     </Column>
   );
 }

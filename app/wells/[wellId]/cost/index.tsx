@@ -1,16 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Restricted } from '@/components/account/Restricted';
-import { COST_TABS, CostTabContent, findCostTab } from '@/components/cost/CostTabs';
+import { CostTabBar, CostTabContent, findCostTab } from '@/components/cost/CostTabs';
 import { Screen } from '@/components/frame';
-import { TabStrip } from '@/components/ui';
 import { RecordMissing } from '@/components/wells/RecordMissing';
 import { useCanWrite, useLedger } from '@/hooks/costs';
-import { useWorkspace } from '@/hooks/records';
 
 export default function CostScreen(): ReactElement {
   const params = useLocalSearchParams<{ wellId: string; tab?: string }>();
-  const { sync } = useWorkspace();
   const query = useLedger(params.wellId);
   const canEditWell = useCanWrite('editWells');
   const tab = findCostTab(params.tab);
@@ -28,15 +25,9 @@ export default function CostScreen(): ReactElement {
             onPress: () => router.push(`/wells/${params.wellId}/edit`),
           },
         ]}
-        toolbar={
-          <TabStrip
-            label="Cost dashboard"
-            options={COST_TABS}
-            value={tab.value}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-        }
-        onRefresh={() => sync.run('full')}
+        toolbar={<CostTabBar tab={tab} onChange={(value) => router.setParams({ tab: value })} />}
+        scroll={false}
+        padded={false}
       >
         {ledger ? <CostTabContent ledger={ledger} tab={tab} /> : <RecordMissing query={query} noun="well" />}
       </Screen>
