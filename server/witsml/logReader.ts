@@ -94,7 +94,8 @@ export function createLogReader(client: StoreClient, source: LogSource): LogRead
         const page = await readPage(known, from, to);
         const edge = page.readings.at(known.isDecreasing ? 0 : -1)?.time;
         const isAtEnd = edge === undefined || edge === from.time || edge === to?.time;
-        const mayHaveMore = page.mayHaveMore && !isAtEnd;
+        // A closed range is read only once, so there a store that cuts silently would cost rows.
+        const mayHaveMore = (page.mayHaveMore || end !== undefined) && !isAtEnd;
         // A row with no mapped value says nothing about the well, so it must not make the feed look alive.
         yield { ...page, readings: page.readings.filter(hasValue), mayHaveMore };
         if (!mayHaveMore) return;

@@ -72,7 +72,7 @@ export function FeedSetup({ wellId, saved, onSave, onCancel }: FeedSetupProps): 
       side={
         <>
           <StoreCard wellId={wellId} saved={saved} store={store} onChange={setStore} />
-          {store && <LogCard wells={store.wells} choice={choice} />}
+          {(store || twoPane) && <LogCard wells={store?.wells} choice={choice} />}
           {saved && <Button kind="plain" label="Keep the current feed" onPress={onCancel} />}
         </>
       }

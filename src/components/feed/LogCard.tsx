@@ -5,22 +5,23 @@ import { Card, describeError, Notice, Select, type Option } from '@/components/u
 import type { LogChoice } from '@/hooks/feedSetup';
 
 interface LogCardProps {
-  wells: StoreItem[];
+  /** Undefined until the store has been reached. */
+  wells: StoreItem[] | undefined;
   choice: LogChoice;
 }
 
 export function LogCard({ wells, choice }: LogCardProps): ReactElement {
   const { wellUid, wellboreUid, logUid, wellbores, logs, choose } = choice;
   const failed = [wellbores, logs].find(({ error }) => error);
-  const lack = describeLack(wells, choice);
+  const lack = wells ? describeLack(wells, choice) : null;
 
   return (
     <Card title="2. Log">
       <Select
         label="Well"
-        options={wells.map(toOption)}
+        options={wells?.map(toOption) ?? []}
         value={wellUid}
-        disabled={wells.length === 0}
+        disabled={!wells?.length}
         onChange={(uid) => choose({ wellUid: uid })}
       />
       <Select
