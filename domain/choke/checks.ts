@@ -22,9 +22,9 @@ export function findOperatorProblem(
   sender: Sender,
 ): string | null {
   if (!can(sender.role, 'sendSetpoints')) return 'Only an MPD operator can send setpoints.';
-  if (!facts.isArmed) return 'Choke control is not armed. An engineer or admin arms it under PLC settings.';
+  if (!facts.isArmed) return 'Choke control is not armed. An engineer or admin arms it under Choke PLC.';
   if (!facts.operatorIds.includes(sender.memberId)) {
-    return "You are not one of this well's named operators. An engineer or admin names them under PLC settings.";
+    return "You are not one of this well's named operators. An engineer or admin names them under Choke PLC.";
   }
   return null;
 }

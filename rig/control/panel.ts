@@ -91,8 +91,8 @@ export function readGauges(plc: RigPlc, sample: Sample | null): Gauge[] {
     { label: 'Back pressure', value: `${formatNumber(sample?.sbpPsi)} psi` },
     { label: 'Standpipe', value: `${formatNumber(sample?.sppPsi)} psi` },
     {
-      label: 'Flow in · out',
-      value: `${formatNumber(sample?.flowInGpm)} · ${formatNumber(sample?.flowOutGpm)} gpm`,
+      label: 'In · out, gpm',
+      value: `${formatNumber(sample?.flowInGpm)} · ${formatNumber(sample?.flowOutGpm)}`,
     },
     { label: 'Writes received', value: formatNumber(plc.listWrites().length) },
   ];

@@ -64,7 +64,7 @@ export function useChoke(wellId: string): Choke {
     if (!isOnline) return OFFLINE;
     if (well && !isMonitored(well)) return NOT_MONITORED;
     if (choke.isUnconnected)
-      return 'No PLC is connected to this well. An engineer or admin connects one under PLC settings.';
+      return 'No PLC is connected to this well. An engineer or admin connects one under Choke PLC.';
     if (!current) return "Waiting for word from the PLC. Use the rig's HMI if this lasts.";
     if (choke.command?.state === 'pending') return 'Waiting for the PLC to answer.';
     // The server's feed can be fresh while what reaches this tablet is not.

@@ -163,7 +163,7 @@ test('an engineer changes the register map, and only the right one can be armed'
   await signIn(page, 'engineer');
   const choke = await openChoke(page);
   await expect(choke.blocker).toContainText('Only an MPD operator');
-  await choke.button('PLC settings').click();
+  await choke.button('Choke PLC').click();
 
   async function saveAndArm(wordOrder) {
     await page.getByRole('radio', { name: wordOrder }).click();

@@ -1,19 +1,15 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { findOldValueProblem, findRangeProblem, type Change } from '@domain/choke/checks';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Confirmation } from '@domain/records/choke';
-import { Button, Card, Notice, Row, Text } from '@/components/ui';
+import { Card, Notice, Text } from '@/components/ui';
 import { useChoke, type Choke } from '@/hooks/choke';
 import { useCan, useSession } from '@/hooks/session';
-import { space } from '@/theme';
 import { ChokeGauges } from './ChokeGauges';
 import { CommandOutcome } from './CommandOutcome';
 import { ConfirmSetpoint } from './ConfirmSetpoint';
 import { ControlBadge, ControlButton } from './Control';
 import { SetpointEntry } from './SetpointEntry';
-
-const LINK_STYLE = { paddingHorizontal: space.sm };
 
 function findWithdrawal({ blocker, status }: Choke, change: Change): string | null {
   if (blocker || !status) return blocker;
@@ -27,7 +23,6 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
   const choke = useChoke(wellId);
   const { memberId } = useSession().actor;
   const isOperator = useCan('sendSetpoints');
-  const canConnect = useCan('connectRig');
   const [text, setText] = useState('');
   const [review, setReview] = useState<Change | null>(null);
   const [withdrawal, setWithdrawal] = useState<string | null>(null);
@@ -55,15 +50,6 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
     setReview(null);
     setText('');
   }
-
-  const renderLink = (label: string, page: 'commands' | 'plc'): ReactElement => (
-    <Button
-      kind="plain"
-      label={label}
-      onPress={() => router.push(`/wells/${wellId}/${page}`)}
-      style={LINK_STYLE}
-    />
-  );
 
   return (
     <Card
@@ -102,11 +88,7 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
         </CommandOutcome>
       )}
       {choke.controlRefusal !== null && <Notice tone="warning">{choke.controlRefusal}</Notice>}
-      <Row wrap gap="xs" justify="space-between">
-        <ControlButton choke={choke} />
-        {renderLink('Command log', 'commands')}
-        {canConnect && renderLink('PLC settings', 'plc')}
-      </Row>
+      <ControlButton choke={choke} />
       {review && status && !reason && (
         <ConfirmSetpoint
           wellName={choke.wellName}

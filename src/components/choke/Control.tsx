@@ -35,13 +35,14 @@ export function ControlButton({ choke }: { choke: Choke }): ReactElement | null 
   if (!status || findOperatorProblem(status, actor)) return null;
 
   const { control } = status;
-  if (!control) return <Button kind="tint" label="Take control" onPress={() => requestControl('take')} />;
+  if (!control)
+    return <Button large kind="tint" label="Take control" onPress={() => requestControl('take')} />;
   if (control.memberId === actor.memberId) {
-    return <Button kind="tint" label="Release control" onPress={() => requestControl('release')} />;
+    return <Button large kind="tint" label="Release control" onPress={() => requestControl('release')} />;
   }
   return (
     <>
-      <Button kind="tint" label="Take over" onPress={() => setHolder(control)} />
+      <Button large kind="tint" label="Take over" onPress={() => setHolder(control)} />
       <ConfirmDialog
         visible={holder !== null}
         title={`Take over the choke of ${choke.wellName}?`}
