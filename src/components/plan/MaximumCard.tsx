@@ -38,7 +38,7 @@ export function ShoeLimits({ design }: { design: Design }): ReactElement {
       {limits.map(({ string, shoeFt, mudWeightPpg, maaspPsi }) => (
         <Fact
           key={shoeFt}
-          label={`MAASP at the ${string} shoe (${formatNumber(shoeFt)} ft, ${formatNumber(mudWeightPpg, 1)} ppg)`}
+          label={`MAASP at the ${string} shoe\n${formatNumber(shoeFt)} ft, with ${formatNumber(mudWeightPpg, 1)} ppg mud`}
           value={`${formatNumber(maaspPsi)}\u00a0psi`}
         />
       ))}

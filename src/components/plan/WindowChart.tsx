@@ -26,7 +26,7 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
   ];
   const right = width - MARGIN.right;
   const x = scaleLinear(
-    [Math.floor(Math.min(...densities) - 0.3), Math.ceil(Math.max(...densities) + 0.3)],
+    [Math.floor(Math.min(...densities) - 0.3), Math.ceil(Math.max(...densities) + 1)],
     [MARGIN.left, right],
   );
   const y = scaleLinear([0, layers.at(-1)?.bottomFt ?? 1], [MARGIN.top, HEIGHT - MARGIN.bottom]);
@@ -109,7 +109,7 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
                     strokeDasharray="2 4"
                   />
                   <Path
-                    d={`M${MARGIN.left},${y(setDepthFt)}h${SHOE_SIZE}l-${SHOE_SIZE},-${SHOE_SIZE}z`}
+                    d={`M${right},${y(setDepthFt)}h-${SHOE_SIZE}l${SHOE_SIZE},-${SHOE_SIZE}z`}
                     fill={colors.text}
                   />
                 </G>
@@ -156,5 +156,5 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
 const styles = StyleSheet.create({
   plot: { height: HEIGHT },
   tick: { position: 'absolute', width: LABEL.width },
-  shoe: { position: 'absolute', left: MARGIN.left + SHOE_SIZE + 4 },
+  shoe: { position: 'absolute', right: MARGIN.right + SHOE_SIZE + 4 },
 });
