@@ -42,7 +42,7 @@ function SignIn({ notice }: { notice: string | null }): ReactElement {
           validationSchema={RULES}
           onSubmit={({ server, ...request }) => signIn(readServerField(server), request)}
         >
-          <Card hero title="Welcome back">
+          <Card hero title="Welcome">
             <Text color="secondary">Use the account that your organization gave you.</Text>
             <ServerField />
             <EmailField />

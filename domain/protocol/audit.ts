@@ -52,5 +52,5 @@ export interface AuditPage {
 /** "team.roleChanged" as "Team: role changed". */
 export function describeAction(action: string): string {
   const words = action.replace('.', ': ').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return words.replace(/^plc|^./, (start) => start.toUpperCase());
 }

@@ -1,5 +1,6 @@
 import type { AuditPage, AuditQuery } from '@domain/protocol/audit';
 import type { InviteRequest, IssuedLink, MemberChange, Subscription, Team } from '@domain/protocol/team';
+import type { Organization } from '@domain/records/team';
 import { api } from './api';
 
 // An admin's calls. None is queued: each needs the server, and says so when it cannot be reached.
@@ -34,8 +35,8 @@ export async function confirmMemberReview(): Promise<void> {
   await api.post('/api/team/review', {});
 }
 
-export async function reportSubscription(subscription: Subscription): Promise<void> {
-  await api.put('/api/subscription', subscription);
+export async function reportSubscription(subscription: Subscription): Promise<Organization> {
+  return (await api.put<Organization>('/api/subscription', subscription)).data;
 }
 
 export async function fetchAuditPage(params: AuditQuery): Promise<AuditPage> {

@@ -1,10 +1,10 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { ErrorState, LoadingState } from '@/components/ui';
+import { Button, ErrorState, LoadingState } from '@/components/ui';
 import { useOrganizationWatcher, useSessionRunner, useSessionState } from '@/hooks/session';
-import { restoreSession } from '@/services/auth';
-import { makeStyles } from '@/theme';
+import { abandonSession, restoreSession } from '@/services/auth';
+import { makeStyles, touch } from '@/theme';
 
 const OPEN_ROUTES = ['sign-in', 'setup', 'invite'];
 
@@ -24,7 +24,10 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
       {state.status === 'opening' ? (
         <LoadingState step="Opening your data" />
       ) : (
-        <ErrorState title="Your data cannot be opened" error={state.message} onRetry={restoreSession} />
+        <>
+          <ErrorState title="Your data cannot be opened" error={state.message} onRetry={restoreSession} />
+          <Button kind="plain" label="Use another account" onPress={abandonSession} style={styles.other} />
+        </>
       )}
     </View>
   );
@@ -46,4 +49,7 @@ function SignedIn({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
-const useStyles = makeStyles((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  other: { alignSelf: 'center', marginBottom: touch.normal },
+}));

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AUDIT_TOPICS, describeAction, type AuditEvent, type AuditQuery } from '@domain/protocol/audit';
-import { Card, DateInput, FieldRow, Icon, Row, Select, Text } from '@/components/ui';
+import { Button, Card, DateInput, FieldRow, Icon, Row, Select, Text } from '@/components/ui';
 import { useRecords } from '@/hooks/records';
 import { useMemberName } from '@/hooks/session';
 import { space } from '@/theme';
@@ -12,7 +12,7 @@ const TOPIC_OPTIONS = [ANY, ...Object.entries(AUDIT_TOPICS).map(([value, label])
 const BLANK = { topic: '', memberId: '', wellId: '', from: '', to: '' };
 const REFUSALS = ['access.denied', 'session.refused'];
 
-/** Whole days in this device's time zone. A year still being typed is not before 1970 for long. */
+/** Whole days in this device's time zone. A half-typed year counts as 1970. */
 function toQuery({ topic, memberId, wellId, from, to }: typeof BLANK): AuditQuery {
   const startOf = (day: string, daysOn: number): number | undefined =>
     day === '' ? undefined : Math.max(0, moment(day).add(daysOn, 'days').valueOf());
@@ -30,14 +30,13 @@ export function AuditFilters({ onChange }: { onChange: (query: AuditQuery) => vo
   const { data: wells = [] } = useRecords('well');
   const [chosen, setChosen] = useState(BLANK);
 
+  function choose(next: typeof BLANK): void {
+    setChosen(next);
+    onChange(toQuery(next));
+  }
+
   function bind(key: keyof typeof BLANK): { value: string; onChange: (value: string) => void } {
-    return {
-      value: chosen[key],
-      onChange(value) {
-        setChosen({ ...chosen, [key]: value });
-        onChange(toQuery({ ...chosen, [key]: value }));
-      },
-    };
+    return { value: chosen[key], onChange: (value) => choose({ ...chosen, [key]: value }) };
   }
 
   return (
@@ -57,6 +56,7 @@ export function AuditFilters({ onChange }: { onChange: (query: AuditQuery) => vo
         <DateInput mode="date" label="From" {...bind('from')} />
         <DateInput mode="date" label="To" {...bind('to')} />
       </FieldRow>
+      {chosen !== BLANK && <Button kind="plain" label="Clear filters" onPress={() => choose(BLANK)} />}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Subscription, Team } from '@domain/protocol/team';
+import type { Organization } from '@domain/records/team';
 import {
   Badge,
   Button,
@@ -15,6 +16,7 @@ import { useTeamChange } from '@/hooks/team';
 import { describeFailure } from '@/services/api';
 import { createLocalBilling, type BillingOutcome } from '@/services/billing';
 import { reportSubscription } from '@/services/team';
+import type { Tone } from '@/theme';
 
 const OUTCOMES = [
   { value: 'success', label: 'Success' },
@@ -22,11 +24,28 @@ const OUTCOMES = [
   { value: 'failure', label: 'Failure' },
 ] as const;
 
+interface Result {
+  tone: Tone;
+  text: string;
+}
+
+function describePurchase(before: Organization, after: Organization | null): Result {
+  if (!after) return { tone: 'info', text: 'Cancelled. The plan is unchanged.' };
+  const isSame =
+    before.lapsedAt === null && after.planTier === before.planTier && after.seatLimit === before.seatLimit;
+  return isSame && after.planTier === 'team'
+    ? {
+        tone: 'info',
+        text: 'You already have every seat that this server offers. Ask whoever runs it for more.',
+      }
+    : { tone: 'good', text: `The ${after.planTier} plan is active.` };
+}
+
 export function PlanCard({ team: { organization, seatsUsed } }: { team: Team }): ReactElement {
   const { planTier: tier, seatLimit, lapsedAt } = organization;
   const apply = useTeamChange();
   const [outcome, setOutcome] = useState<BillingOutcome>('success');
-  const [result, setResult] = useState<{ tone: 'good' | 'info' | 'critical'; text: string } | null>(null);
+  const [result, setResult] = useState<Result | null>(null);
   const [isBusy, setBusy] = useState(false);
   const [isAskingLapse, setAskingLapse] = useState(false);
 
@@ -39,12 +58,7 @@ export function PlanCard({ team: { organization, seatsUsed } }: { team: Team }):
     billing.simulate(outcome);
     try {
       const plan = await ask();
-      if (plan) await apply(reportSubscription(plan));
-      setResult(
-        plan
-          ? { tone: 'good', text: `The ${plan.tier} plan is active.` }
-          : { tone: 'info', text: 'Cancelled. The plan is unchanged.' },
-      );
+      setResult(describePurchase(organization, plan && (await apply(reportSubscription(plan)))));
     } catch (error) {
       setResult({ tone: 'critical', text: describeFailure(error) });
     }
@@ -72,10 +86,7 @@ export function PlanCard({ team: { organization, seatsUsed } }: { team: Team }):
         fraction={seatsUsed / seatLimit}
         tone={seatsUsed < seatLimit ? 'info' : 'warning'}
       />
-      <Text variant="caption">
-        Active members and pending invites hold a seat. Whoever runs the server sets how many the team plan
-        has; an upgrade takes that number.
-      </Text>
+      <Text variant="caption">Active members and pending invites hold a seat.</Text>
       {result && <Notice tone={result.tone}>{result.text}</Notice>}
       <Button
         kind="slate"

@@ -159,6 +159,16 @@ describe('the cached session', () => {
 });
 
 describe('a shared tablet', () => {
+  test("one member's database that will not open says why, and lets the next member in", async () => {
+    await signInAs('crew');
+    await app.getWorkspace().database.run('pragma user_version = 999');
+    await launch();
+    expect(app.state).toEqual({ status: 'unavailable', message: expect.stringMatching(/Update the app/) });
+    await app.abandonSession();
+    await signInAs('hse');
+    expect(app.state.session.actor.role).toBe('hse');
+  });
+
   test("one member's queued work and client never serve the next", async () => {
     const engineer = await signInAs('engineer');
     const well = await queueWell();

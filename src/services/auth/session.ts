@@ -136,6 +136,13 @@ export async function signOut(): Promise<void> {
   await forget(profile, null);
 }
 
+/** For a member whose data will not open, who must not keep the tablet from everyone else. */
+export async function abandonSession(): Promise<void> {
+  if (!active) await leave(null);
+  else if (active.pin) await lockSession();
+  else await forget(active, null);
+}
+
 /** For a tablet that stays on for a month without a link. */
 export async function endSessionIfIdle(): Promise<void> {
   if (active && isIdle(active)) await forget(active, IDLE_NOTICE);
