@@ -10,7 +10,7 @@ import { api, getFailureCode } from '@/services/api';
 import { createId } from '@/services/ids';
 import { getServerTime } from '@/services/socket';
 import { store, useAppDispatch, useAppSelector } from '@/store';
-import { ownAlertDismissed } from '@/store/alerts';
+import { alertsMuted, ownAlertDismissed } from '@/store/alerts';
 import { useLocalQuery, useRecord, useRecords, useRecordWriter } from './records';
 import { useSession } from './session';
 
@@ -62,9 +62,12 @@ export function useAcknowledge(): (alert: Alert) => Promise<unknown> {
   const { memberId } = useSession().actor;
   const dispatch = useAppDispatch();
 
-  return async ({ id, wellId, sounding }) => {
+  return async (alert) => {
+    const { id, wellId, sounding } = alert;
     const time = getServerTime();
     if (isOwnAlert({ id })) return dispatch(ownAlertDismissed({ id, time }));
+    // The save may wait its turn behind a large download, and the sound should not.
+    dispatch(alertsMuted([alert]));
     return save('alertAck', { id: createId(), wellId, alertId: id, sounding, memberId, time });
   };
 }
