@@ -21,6 +21,9 @@ function databaseNow(db: Database, plusMs = 0): RawBuilder<number> {
   return sql<number>`cast(${seconds} * 1000 as bigint) + ${sql.lit(plusMs)}`;
 }
 
+/** Whoever meets this no longer speaks for the well: its new owner does. */
+export class LeaseLostError extends Error {}
+
 /** Throws unless the lease still holds. In a transaction, nobody can take the well until that ends. */
 export async function requireLease(db: Database, { wellId, token }: WellLease): Promise<void> {
   const { numUpdatedRows } = await db
@@ -30,7 +33,7 @@ export async function requireLease(db: Database, { wellId, token }: WellLease): 
     .where('token', '=', token)
     .where('expiresAt', '>', databaseNow(db))
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw new Error('Another server node has taken over this well.');
+  if (numUpdatedRows === 0n) throw new LeaseLostError('Another server node has taken over this well.');
 }
 
 /** Returns the new token, or null while another node holds the well. */

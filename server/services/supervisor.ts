@@ -38,6 +38,7 @@ export async function superviseWells(ctx: Context, workers: WellWorker[]): Promi
       ctx.log.warn({ err, wellId }, 'Could not hand a well over cleanly');
     for (const stop of watch.stops) await Promise.resolve().then(stop).catch(report);
     await releaseLease(ctx.db, watch.lease).catch(report);
+    ctx.log.info({ wellId }, 'Gave a well up');
   }
 
   async function review(): Promise<void> {

@@ -116,7 +116,7 @@ test.each(['SIGKILL', 'SIGSTOP'])(
     owner.child.kill(signal);
     socket.send(stranded);
     await waitUntil(() => other.readOutput().includes('Monitoring a well'), HANDOVER_LIMIT_MS);
-    owner.child.kill('SIGCONT');
+    if (owner.child.kill('SIGCONT')) await waitUntil(() => owner.readOutput().includes('Gave a well up'));
 
     await askOutcome(first);
     expect(await askOutcome(stranded)).toMatchObject({ type: 'rejected' });

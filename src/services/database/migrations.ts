@@ -6,7 +6,9 @@ import { SAFETY_TABLES } from './tables/safety';
 /** `user_version` counts those that have run. A released migration never changes: append the next. */
 const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES];
 
-export const PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000';
+/** Large pages, because in a browser each one is a slow file call. Their size must be set first. */
+export const PRAGMAS =
+  'pragma page_size = 32768; pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000';
 
 export async function migrate(connection: SQLiteDatabase): Promise<void> {
   const row = await connection.getFirstAsync<{ user_version: number }>('pragma user_version');
