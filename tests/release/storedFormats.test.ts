@@ -10,7 +10,7 @@ import { selectRecords } from '@/services/records/rows';
 import { DEFAULT_CONFIG } from '../../server/config';
 import { sqliteFileIn } from '../../server/db/open';
 import { startServer } from '../../server/start';
-import { loadReadings } from '../../src/services/feed/readings';
+import { loadReadings } from '../../src/services/feed/stored';
 import { listStored } from '../support/feed';
 import { signIn } from '../support/server';
 import { locateDeviceDatabase } from '../support/sqlite';
@@ -55,7 +55,9 @@ test('the device database of 0.1.0 opens whole, and its outbox still sends', asy
   for (const record of held.device.records) expect(records).toContainEqual(expect.objectContaining(record));
   expect(await listWaiting(database)).toMatchObject(held.device.waiting);
   expect(await listNotApplied(database)).toMatchObject(held.device.notApplied);
-  expect(await loadReadings(database, held.wellId, { from: 0, to: Number.MAX_SAFE_INTEGER })).toMatchObject(held.server.readings);
+  expect(await loadReadings(database, held.wellId, { from: 0, to: Number.MAX_SAFE_INTEGER })).toMatchObject(
+    held.server.readings,
+  );
   await database.close();
 
   const tablet = await openTablet(server.url, held.device.member, { name: 'released' });
