@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatClock } from '@domain/dates';
@@ -25,7 +26,7 @@ interface WellGridProps {
 export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement {
   const { width } = useLayout();
   const { sync } = useWorkspace();
-  const now = useServerTime();
+  const now = useServerTime(useIsFocused());
   const glances = useWellSummaries();
   const alerts = useStandingAlerts();
   const { data: pauses = [] } = useRecords('monitoringPause');
