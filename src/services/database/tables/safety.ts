@@ -7,6 +7,7 @@ function forgetSummaryOn(change: 'insert' | 'update' | 'delete', row: 'new' | 'o
 
 export const SAFETY_TABLES = `
   -- A cache: a year of meetings is 60,000 records, too many to read each time that a list opens.
+  -- A release that changes DocSummary must empty it in its migration.
   -- The triggers drop a document's row whenever one of its records changes, by whatever path.
   create table safety_summaries (doc_id text primary key, body text not null);
   ${forgetSummaryOn('insert', 'new')}
