@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { makeStyles, radius, space, touch } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -63,43 +63,64 @@ export function Chips<T extends string | number>(props: ChoiceProps<T>): ReactEl
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={[styles.row, styles.wrap]}>
-      {renderOptions(props, 'radio')}
+      {props.options.map((option) => renderOption(option, props, 'radio'))}
     </View>
   );
 }
 
-/** The tabs or steps within a screen, on one line that scrolls sideways. */
+/** The tabs or steps within a screen, on one line that scrolls sideways to keep the current one in view. */
 export function TabStrip<T extends string | number>(props: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const centre = centres[String(props.value)];
+
+  useEffect(() => {
+    if (centre === undefined || width === 0) return;
+    scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: false });
+  }, [centre, width]);
+
+  function place(value: T, tab: LayoutRectangle): void {
+    setCentres((known) => ({ ...known, [value]: tab.x + tab.width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.strip}
     >
       <View role="tablist" aria-label={props.label} style={styles.row}>
-        {renderOptions(props, 'tab')}
+        {props.options.map((option) => (
+          <View key={option.value} onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout)}>
+            {renderOption(option, props, 'tab')}
+          </View>
+        ))}
       </View>
     </ScrollView>
   );
 }
 
-function renderOptions<T extends string | number>(
-  props: ChoiceProps<T>,
+function renderOption<T extends string | number>(
+  { value, label, icon, disabled }: Option<T>,
+  choice: ChoiceProps<T>,
   role: 'radio' | 'tab',
-): ReactElement[] {
-  return props.options.map(({ value, label, icon, disabled }) => (
+): ReactElement {
+  return (
     <Chip
       key={value}
       role={role}
       label={label}
       icon={icon}
-      disabled={props.disabled || disabled}
-      selected={value === props.value}
-      onPress={() => props.onChange(value)}
+      disabled={choice.disabled || disabled}
+      selected={value === choice.value}
+      onPress={() => choice.onChange(value)}
     />
-  ));
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

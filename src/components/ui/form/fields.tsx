@@ -10,6 +10,8 @@ import { FieldFrame, type FieldLook } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { Select, type SelectProps } from './Select';
 
+const DATE_TIME_WIDTH = 240;
+
 /** A control's props, with the value and the error taken from the form's field `name`. */
 type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name: string };
 
@@ -81,6 +83,7 @@ export function DateTimeField({ name, ...look }: Bound<FieldLook>): ReactElement
   return (
     <DateInput
       mode="datetime"
+      style={{ minWidth: DATE_TIME_WIDTH }}
       value={value === null ? '' : moment(value).format(held)}
       error={error}
       onChange={(text) => change(text === '' ? null : moment(text, held).valueOf())}
