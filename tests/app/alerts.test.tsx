@@ -1,0 +1,57 @@
+import { hardware, loadInNode, openApp, press, startTestServer, wellFields } from '../support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { notificationAsync } from 'expo-haptics';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { AppState } from 'react-native';
+import { advanceAlert, openAlert } from '@domain/alerts/record';
+
+const { writeRecords } = loadInNode('server/services/records.ts');
+const isPlaying = () => hardware.players.some((player) => player.playing);
+
+function describeEvent(type, severity, message) {
+  return { type, severity, message, rule: 'loss', time: Date.now(), volumeBbl: -1 };
+}
+
+async function openWithWell(role) {
+  const server = await startTestServer();
+  const well = await (await server.as('engineer')).save('well', wellFields());
+  const member = await openApp(server, role);
+  await screen.findByText(well.name);
+  const store = (alert) => writeRecords(server.ctx, server.orgId, (batch) => batch.put('alert', alert));
+  return { well, member, store };
+}
+
+test('a critical alert sounds in silent mode, vibrates and notifies, until it is acknowledged', async () => {
+  const { well, member, store } = await openWithWell('mpdOperator');
+  AppState.currentState = 'background';
+  await store(openAlert(well.id, describeEvent('raised', 'critical', '1.0 bbl lost.')));
+
+  await screen.findByTestId('alert-banner');
+  await waitFor(() => expect(isPlaying()).toBe(true));
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+  expect(notificationAsync).toHaveBeenCalled();
+  expect(scheduleNotificationAsync.mock.lastCall[0].content).toMatchObject({
+    title: 'Mesa 14-2H: Possible losses',
+    body: '1.0 bbl lost.',
+  });
+
+  await press('Acknowledge');
+  await waitFor(() => expect(screen.queryByTestId('alert-banner')).toBeNull());
+  expect(isPlaying()).toBe(false);
+  await waitFor(async () => expect(await member.pull('alert')).toMatchObject([{ ackBy: member.memberId }]));
+});
+
+test('a mute leaves the banner, and covers only that sounding', async () => {
+  const { well, store } = await openWithWell('crew');
+  const alert = openAlert(well.id, describeEvent('raised', 'critical', '1.0 bbl lost.'));
+  await store(alert);
+  await press('Mute the sound');
+  await waitFor(() => expect(isPlaying()).toBe(false));
+  expect(screen.getByTestId('alert-banner')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+
+  await store(advanceAlert(alert, describeEvent('renewed', 'critical', '4.0 bbl lost.')));
+  await screen.findByText('4.0 bbl lost.');
+  await waitFor(() => expect(isPlaying()).toBe(true));
+});
