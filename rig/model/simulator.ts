@@ -1,3 +1,5 @@
+import { GALLONS_PER_BBL } from '@domain/alerts/rules';
+import { computeHydrostaticPsi } from '@domain/hydraulics';
 import { createRandom } from '@domain/random';
 import type { ChannelValues } from '@domain/readings';
 import {
@@ -10,7 +12,7 @@ import { createController, stepController } from './controller';
 import { FAULT_NAMES, FAULTS, measureFault, type Fault, type InjectedFaults } from './faults';
 import { computeChokeGpm, scaleFriction, stepHydraulics, type Hydraulics } from './hydraulics';
 import { createSensors, type SensorOptions } from './sensors';
-import { computeHydrostaticPsi, GALLONS_PER_BBL, SIMULATED_WELL } from './well';
+import { SIMULATED_WELL } from './well';
 
 export interface SimulatorOptions extends SensorOptions {
   seed: number;

@@ -14,9 +14,3 @@ export const SIMULATED_WELL = {
   penetrationFtPerHour: 60,
   pitBbl: 600,
 } as const;
-
-export const GALLONS_PER_BBL = 42;
-
-export function computeHydrostaticPsi(densityPpg: number, depthFt: number): number {
-  return 0.052 * densityPpg * depthFt;
-}
