@@ -123,7 +123,7 @@ function ConnectionTable({
           {
             title: 'Back pressure, psi',
             numeric: true,
-            width: 120,
+            width: 136,
             cell: (step) =>
               step.sbpPsi < 0 ? 'out of reach' : `${isTooHigh(step) ? '▲ ' : ''}${formatNumber(step.sbpPsi)}`,
           },

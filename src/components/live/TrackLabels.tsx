@@ -4,11 +4,13 @@ import { findNearest } from '@domain/chart/series';
 import type { Trace } from '@domain/chart/trace';
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 import { Text } from '@/components/ui';
-import { space } from '@/theme';
+import { space, useTheme } from '@/theme';
 import { TITLE_HEIGHT, type TrackLayout } from './chartLayout';
 
 export const GUTTER_WIDTH = 52;
 const LINE_HEIGHT = 18;
+/** A title hides the marks that run behind it, but not a line at the very edge of a track. */
+const TITLE_INSET = 2;
 /** The chart's rows have fixed heights, so its type can grow only a little. */
 const MAX_FONT_SCALE = 1.2;
 
@@ -23,6 +25,7 @@ interface TrackLabelsProps {
 
 /** A track's title and scale, and its values at the cursor or else its range in view. */
 export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: TrackLabelsProps): ReactElement {
+  const { colors } = useTheme();
   const { spec, top, ticks, extent, limitY } = track;
   const channel = spec.lines[0]?.channel;
 
@@ -39,7 +42,11 @@ export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: Trac
 
   return (
     <>
-      <View testID={`track-${channel}`} accessible style={[styles.title, { top: top - TITLE_HEIGHT }]}>
+      <View
+        testID={`track-${channel}`}
+        accessible
+        style={[styles.title, { top: top - TITLE_HEIGHT + TITLE_INSET, backgroundColor: colors.card }]}
+      >
         <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.small, styles.strong]}>
           {spec.title}, {spec.unit}
           {spec.lines.map(({ name, color, isDashed }) => (
@@ -93,8 +100,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: GUTTER_WIDTH,
     right: 0,
-    height: TITLE_HEIGHT,
-    paddingBottom: 2,
+    height: TITLE_HEIGHT - 2 * TITLE_INSET,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

@@ -18,6 +18,7 @@ export const TITLE_HEIGHT = 26;
 export const TIME_AXIS_HEIGHT = 24;
 const TIME_TICK_SPACING = 100;
 const VALUE_TICK_SPACING = 36;
+const LEAST_TICK_GAP = 22;
 /** The plan's maximum joins the scale only when that does not flatten the trace. */
 const LIMIT_IN_VIEW_RATIO = 3;
 
@@ -185,8 +186,9 @@ function layOutTrack(
     chooseDomain(extent ?? [0, 0], spec.leastRange, limit),
     spec.isDownward ? [top, top + height] : [top + height, top],
   ).clamp(true);
-  const ticks = scale.ticks(tickCount);
-  const shownTicks = ticks.length < 2 ? scale.ticks(tickCount + 1) : ticks;
+  const ticks = scale.ticks(scale.ticks(tickCount).length < 2 ? tickCount + 1 : tickCount);
+  const isCrowded = ticks.length > 2 && Math.abs(scale(ticks[1]!) - scale(ticks[0]!)) < LEAST_TICK_GAP;
+  const shownTicks = ticks.filter((_, index) => !isCrowded || index % 2 === 0);
 
   const drawLine = line<Sample>(
     ({ time }) => toX(time),
