@@ -112,9 +112,10 @@ export const BODY_SCHEMAS = {
 export type Body = yup.InferType<(typeof BODY_SCHEMAS)[DocKind]>;
 export type PermitBody = Extract<Body, { kind: 'permit' }>;
 
-export const bodySchema = yup.lazy(
-  (body?: { kind?: unknown }) => BODY_SCHEMAS[DOC_KINDS.find((kind) => kind === body?.kind) ?? 'meeting'],
-) as yup.Lazy<Body>;
+export const bodySchema = yup.lazy((body?: { kind?: unknown }): yup.ISchema<Body> => {
+  const kind = DOC_KINDS.find((known) => known === body?.kind) ?? 'meeting';
+  return BODY_SCHEMAS[kind];
+});
 
 /** The body as files hold it, with ISO times. */
 export function exportBody(body: Body): Record<string, unknown> {

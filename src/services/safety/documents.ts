@@ -19,7 +19,7 @@ const DOCUMENTS_PER_TURN = 100;
 type Part = DocParts['doc'] & { docId?: string };
 
 /** Without their pictures, in one query. A document whose text has yet to arrive is left out. */
-export async function readDocuments(sql: Sql, docIds: readonly string[]): Promise<SafetyDocument[]> {
+async function readDocuments(sql: Sql, docIds: readonly string[]): Promise<SafetyDocument[]> {
   const rows = await selectJson<[Entity, Part]>(
     sql,
     `select '["' || entity || '",' || body || ']' as json from records indexed by records_by_group
@@ -48,11 +48,15 @@ export async function readDocument(sql: Sql, docId: string): Promise<SafetyDocum
   return (await readDocuments(sql, [docId]))[0] ?? null;
 }
 
-export function splitIntoTurns(docIds: readonly string[]): string[][] {
-  const count = Math.ceil(docIds.length / DOCUMENTS_PER_TURN);
-  return Array.from({ length: count }, (_, turn) =>
-    docIds.slice(turn * DOCUMENTS_PER_TURN, (turn + 1) * DOCUMENTS_PER_TURN),
-  );
+export async function readManyDocuments(
+  database: LocalDatabase,
+  docIds: readonly string[],
+): Promise<SafetyDocument[]> {
+  const documents: SafetyDocument[] = [];
+  for (let start = 0; start < docIds.length; start += DOCUMENTS_PER_TURN) {
+    documents.push(...(await readDocuments(database, docIds.slice(start, start + DOCUMENTS_PER_TURN))));
+  }
+  return documents;
 }
 
 export type SummaryFilter = { wellId: string } | { waitingFor: string } | 'all';
@@ -75,15 +79,23 @@ function toCondition(filter: SummaryFilter): string[] {
 }
 
 async function fillSummaries(database: LocalDatabase): Promise<void> {
-  const missing = `select json_quote(id) as json from records
-    where entity = 'safetyDoc' and id not in (select doc_id from safety_summaries)`;
-  for (const docIds of splitIntoTurns(await selectJson<string>(database, missing))) {
-    await database.transaction(async (sql) => {
-      const summaries = (await readDocuments(sql, docIds)).map(summarizeDocument);
-      await sql.run(
-        `insert or replace into safety_summaries select value ->> 'id', value from json_each(?)`,
-        JSON.stringify(summaries),
-      );
-    });
+  let lastId: string | undefined = '';
+  while (lastId !== undefined) {
+    const afterId: string = lastId;
+    lastId = await database.transaction((sql) => fillTurn(sql, afterId));
   }
+}
+
+/** Each turn looks afresh for what is missing, so lists that load together share the work. */
+async function fillTurn(sql: Sql, afterId: string): Promise<string | undefined> {
+  const missing = `select json_quote(id) as json from records
+    where entity = 'safetyDoc' and id > ? and id not in (select doc_id from safety_summaries)
+    order by id limit ${DOCUMENTS_PER_TURN}`;
+  const docIds = (await selectJson<string>(sql, missing, afterId)).sort();
+  if (docIds.length === 0) return undefined;
+  await sql.run(
+    `insert into safety_summaries select value ->> 'id', value from json_each(?)`,
+    JSON.stringify((await readDocuments(sql, docIds)).map(summarizeDocument)),
+  );
+  return docIds.length === DOCUMENTS_PER_TURN ? docIds.at(-1) : undefined;
 }

@@ -9,7 +9,7 @@ import { sharePdf } from '../printing';
 import { createLookup } from '../records/rows';
 import { shareFile } from '../sharing';
 import { getWorkspace, type Workspace } from '../workspace';
-import { listSummaries, readDocuments, splitIntoTurns } from './documents';
+import { listSummaries, readManyDocuments } from './documents';
 
 // Each of these is made from the tablet's own records, so it works offline and after a lapse.
 
@@ -43,10 +43,10 @@ export async function readAttendance(
     const site = sites.get(summary.wellId);
     return site && matches(summary.searchText) && startsInRange(summary.startsAt, query, site.timeZone);
   });
-  const documents: SafetyDocument[] = [];
-  for (const docIds of splitIntoTurns(likely.map(({ id }) => id))) {
-    documents.push(...(await readDocuments(database, docIds)));
-  }
+  const documents = await readManyDocuments(
+    database,
+    likely.map(({ id }) => id),
+  );
   const placed = documents.flatMap((document) => {
     const site = sites.get(document.doc.wellId);
     return site ? [{ document, site }] : [];
