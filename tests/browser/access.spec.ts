@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as bare } from '@playwright/test';
-import { DEMO_PASSWORD, emailOf, expect, shown, signIn, test } from '../support/browser';
+import { DEMO_PASSWORD, emailOf, expect, openWell, shown, signIn, test } from '../support/browser';
 import { spawnServer } from '../support/serve';
 
 const PASSWORD = 'annular friction loss';
@@ -171,4 +171,27 @@ test('shifts change offline by PIN, and the next member sees no money or unsent 
   await setPinAndSwitch(null);
   await unlock('Drilling engineer', '1357');
   await expect.poll(listWells).toContain('Unsent 9');
+});
+
+test('a lapse reaches an open tablet, which can then export costs but not enter them', async ({
+  page,
+  demo,
+}) => {
+  const openTab = (name) => page.getByRole('tab', { name, exact: true }).click();
+  await signIn(page, 'costController');
+  await openWell(page, 'Mesa 14-3H', 'Cost');
+  await openTab('Input');
+  const saveButtons = page.getByRole('button', { name: /^Save/, disabled: false });
+  await expect(saveButtons.first()).toBeVisible();
+
+  await (await demo.as('admin')).http.put('/api/subscription', { tier: 'team', isLapsed: true });
+  await expect(shown(page, /Read-only: the subscription has lapsed/)).toBeVisible();
+  await expect(saveButtons).toHaveCount(0);
+
+  await openTab('Report');
+  await page.getByRole('radio', { name: 'CSV' }).click();
+  await press(page, 'Preview');
+  const download = page.waitForEvent('download');
+  await press(page, 'Share');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain('Mesa 14-3H');
 });
