@@ -8,13 +8,14 @@ import { ErrorState, LoadingState, useLayout } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
 import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
-import { useCan } from '@/hooks/session';
+import { useCan, useSession } from '@/hooks/session';
 
 export default function LiveScreen(): ReactElement {
   const { wellId, at } = useLocalSearchParams<{ wellId: string; at?: string }>();
   const { data: well, error, refetch } = useRecord('well', wellId);
   const { compact } = useLayout();
   const canEdit = useCanWrite('editWells');
+  const { isDemo } = useSession();
   const live = useFeed(wellId);
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
@@ -33,7 +34,7 @@ export default function LiveScreen(): ReactElement {
   return (
     <Screen
       title={well.name}
-      subtitle={describeWell(well, live, compact)}
+      subtitle={`${isDemo ? 'Simulated · ' : ''}${describeWell(well, live, compact)}`}
       actions={[canEdit && edit]}
       scroll={false}
       padded={false}
