@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WELL_STATUS_LABELS } from '@domain/records/wells';
-import { isInFilter, searchWells, sortWells, STATUS_ORDER, type WellFilter } from '@domain/wellList';
+import { isInFilter, searchWells, STATUS_ORDER, type WellFilter } from '@domain/wellList';
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { Screen } from '@/components/frame';
 import { WaitingPlans } from '@/components/plan/WaitingPlans';
@@ -30,7 +30,7 @@ const FILTER_LABELS: Record<WellFilter, string> = { all: 'All', ...WELL_STATUS_L
 const SEARCH_ABOVE = 12;
 
 export default function WellListScreen(): ReactElement {
-  const { organization } = useSession();
+  const { organization, isDemo } = useSession();
   const { hasPulled, phase } = useSyncStatus();
   const { compact } = useLayout();
   const canAdd = useCanWrite('editWells');
@@ -85,7 +85,7 @@ export default function WellListScreen(): ReactElement {
   return (
     <Screen
       title="Wells"
-      subtitle={organization.name}
+      subtitle={isDemo ? `Simulated · ${organization.name}` : organization.name}
       back={false}
       scroll={false}
       padded={false}
@@ -98,7 +98,7 @@ export default function WellListScreen(): ReactElement {
       ]}
       footer={compact && addButton}
     >
-      <WellGrid wells={sortWells(listWells(filter))} header={header} empty={renderEmpty()} />
+      <WellGrid wells={listWells(filter)} header={header} empty={renderEmpty()} />
     </Screen>
   );
 }

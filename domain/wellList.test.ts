@@ -17,6 +17,15 @@ test('"All" lists drilling wells first, in numeric order, and no archived ones',
   ]);
 });
 
+test('a well with a rig feed leads those of its status', () => {
+  expect(names(sortWells(WELLS, ({ name }) => name !== 'Mesa 9'))).toEqual([
+    'Mesa 10',
+    'Mesa 9',
+    'A 2',
+    'A 1',
+  ]);
+});
+
 test('a search matches the name, field or rig in any case', () => {
   expect(names(searchWells(WELLS, ' rig 3'))).toEqual(['A 2']);
 });

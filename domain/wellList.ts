@@ -17,8 +17,13 @@ export function searchWells<T extends Well>(wells: readonly T[], search: string)
   return wells.filter(({ name, field, rig }) => `${name} ${field} ${rig}`.toLowerCase().includes(wanted));
 }
 
-/** Drilling wells first, then by name. */
-export function sortWells<T extends Well>(wells: readonly T[]): T[] {
+/** Drilling wells first, and among them those with a rig feed, then by name. */
+export function sortWells<T extends Well>(
+  wells: readonly T[],
+  hasFeed: (well: T) => boolean = () => false,
+): T[] {
   const rank = ({ status }: Well): number => STATUS_ORDER.indexOf(status);
-  return [...wells].sort((a, b) => rank(a) - rank(b) || compareNames(a.name, b.name));
+  return [...wells].sort(
+    (a, b) => rank(a) - rank(b) || Number(hasFeed(b)) - Number(hasFeed(a)) || compareNames(a.name, b.name),
+  );
 }

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { Forecast } from '@domain/costs/forecast';
 import type { Ledger } from '@domain/costs/ledger';
@@ -22,10 +23,17 @@ export function useLedgers(wellIds: readonly string[]): UseQueryResult<Ledger[]>
   });
 }
 
-export function useWellTotals(wellId: string): UseQueryResult<WellTotals> {
-  return useLocalQuery(['wellTotals', wellId], ['dailyCost', 'nptEvent'], ({ database }) =>
-    selectWellTotals(database, wellId),
+/** Under another screen it keeps its last answer, so that a save there does not wait behind every card's read. */
+export function useWellTotals(wellId: string): WellTotals | null {
+  const watchedId = useIsFocused() ? wellId : null;
+  const { data } = useLocalQuery(
+    ['wellTotals', watchedId],
+    ['dailyCost', 'nptEvent'],
+    async ({ database }) => (watchedId === null ? null : selectWellTotals(database, watchedId)),
   );
+  const [latest, setLatest] = useState(data ?? null);
+  if (data && data !== latest) setLatest(data);
+  return latest;
 }
 
 /** The role allows it, and the subscription has not lapsed. */

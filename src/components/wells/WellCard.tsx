@@ -32,7 +32,7 @@ function describeFeed({ well, freshness }: WellCardProps): string {
 
 export const WellCard = memo(function WellCard(props: WellCardProps): ReactElement {
   const { well, openAlerts, hasCriticalAlert, pauseNote, liveDepthFt, sbpPsi } = props;
-  const { data: totals } = useWellTotals(well.id);
+  const totals = useWellTotals(well.id);
 
   const isDrilling = well.status === 'drilling';
   const alertTone = hasCriticalAlert ? 'critical' : 'warning';

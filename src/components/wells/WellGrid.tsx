@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { formatClock } from '@domain/dates';
 import { clamp } from '@domain/numbers';
 import { isPaused } from '@domain/records/monitoring';
 import type { Well } from '@domain/records/wells';
+import { sortWells } from '@domain/wellList';
 import { useLayout } from '@/components/ui';
 import { useStandingAlerts } from '@/hooks/alerts';
 import { useWellSummaries } from '@/hooks/feed';
@@ -23,14 +24,16 @@ interface WellGridProps {
   empty: ReactElement;
 }
 
-export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement {
+export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement | null {
   const { width } = useLayout();
   const { sync } = useWorkspace();
-  const now = useServerTime(useIsFocused());
+  const isFocused = useIsFocused();
+  const now = useServerTime(isFocused);
   const glances = useWellSummaries();
   const alerts = useStandingAlerts();
   const { data: pauses = [] } = useRecords('monitoringPause');
   const [refreshing, setRefreshing] = useState(false);
+  const [firstInView, setFirstInView] = useState(0);
 
   function refresh(): void {
     const finish = (): void => setRefreshing(false);
@@ -57,9 +60,14 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
     );
   }
 
+  // A browser gives a covered screen no size, and the list would then find room for every card at once.
+  if (Platform.OS === 'web' && !isFocused) return null;
+
   return (
     <FlashList
-      data={wells}
+      data={sortWells(wells, ({ id }) => id in glances)}
+      initialScrollIndex={firstInView > 0 && firstInView < wells.length ? firstInView : undefined}
+      onViewableItemsChanged={({ viewableItems }) => setFirstInView(viewableItems[0]?.index ?? 0)}
       numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
