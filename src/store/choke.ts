@@ -61,7 +61,8 @@ export const chokeSlice = createSlice({
     },
     commandAnswered(state, { payload: { wellId, commandId, type, reason } }: PayloadAction<ChokeAnswer>) {
       const command = state[wellId]?.command;
-      if (command?.id === commandId && type !== 'pending') Object.assign(command, { state: type, reason });
+      if (command?.id !== commandId || command.state === 'acked' || type === 'pending') return;
+      Object.assign(command, { state: type, reason });
     },
     commandUnanswered(state, { payload: { wellId, id } }: PayloadAction<ChokeCommand>) {
       const command = state[wellId]?.command;

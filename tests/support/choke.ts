@@ -141,6 +141,7 @@ export async function startChokeScene({ hasPlan = true, lateAckMs } = {}) {
           .find(({ commandId, type }) => commandId === request.commandId && type !== 'pending'),
       );
     },
+    stop: () => server.close(),
     async restart() {
       await server.close();
       server = await startServer(server.ctx.config, now);

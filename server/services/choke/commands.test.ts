@@ -119,7 +119,11 @@ test('a refusal by the PLC is told apart from the code that an earlier one left'
   expect(await send(400)).toEqual(rejected(/code 3/));
   expect(await send(410)).toEqual(rejected(/code 3/));
   scene.plc.setBehaviour('apply');
-  expect(await send(420)).toMatchObject({ type: 'acked' });
+  const answer = send(420);
+  // Looking at every turn of the event loop catches the moment between the write and the next read.
+  const isSettled = ({ lastCommand }) => lastCommand.setpointPsi === 420 && lastCommand.state !== 'pending';
+  while (!isSettled(scene.look())) await new Promise(setImmediate);
+  expect(await answer).toMatchObject({ type: 'acked' });
 });
 
 test('with no ack it blocks other commands, times out, and keeps a late answer beside that', async () => {
@@ -172,10 +176,21 @@ test('a database that refuses the claim means no write, and the refusal is logge
   expect(written()).toEqual([]);
 });
 
-test('a node that has lost the well writes nothing', async () => {
+test('a node that cannot prove that it owns a command neither writes it nor answers for it', async () => {
   scene = await startChokeScene();
-  await sql`update leases set token = token + 1`.execute(scene.ctx.db);
-  expect(await send(400)).toEqual(rejected(/not sent/));
+  const { db } = scene.ctx;
+  await sql`alter table records rename to records_away`.execute(db);
+  const foreign = scene.request(400, { stamp: 'from-another-node' });
+  scene.deliver(scene.day, foreign);
+  expect(await send(410)).toEqual(rejected(/not sent/));
+  await sql`alter table records_away rename to records`.execute(db);
+
+  const orphan = scene.request(420);
+  await sql`update leases set token = token + 1`.execute(db);
+  scene.deliver(scene.day, orphan);
+  await scene.stop();
+  const ids = [foreign.commandId, orphan.commandId];
+  expect(scene.notices.filter(({ commandId }) => ids.includes(commandId))).toEqual([]);
   expect(written()).toEqual([]);
 });
 

@@ -8,7 +8,7 @@ import { toAnswer, type ChokeRequest } from '@domain/protocol/choke';
 import type { ChokeCommand } from '@domain/records/choke';
 import type { HmiGateway } from '../../hmi/gateway';
 import { recordAudit } from '../audit';
-import { requireLease } from '../leases';
+import { LeaseLostError, requireLease } from '../leases';
 import { writeRecords, type RecordBatch } from '../records';
 import { readAuthority } from './authority';
 import { logControl, setControl } from './control';
@@ -104,7 +104,8 @@ async function writeOnce(
   if (result.outcome === 'refused') return recordOutcome(desk, reject(desk, command, result.reason));
   const psi = gateway.fitSetpoint(command.setpointPsi);
   const codeBefore = result.outcome === 'delivered' ? (facts.plc?.refusalCode ?? null) : null;
-  if (desk.last && psi !== null) desk.last.write = { psi, codeBefore };
+  if (desk.last && psi !== null)
+    desk.last = { ...desk.last, write: { psi, codeBefore }, readBefore: facts.plc };
 }
 
 async function dispatch(desk: Desk, submission: Submission): Promise<void> {
@@ -114,6 +115,8 @@ async function dispatch(desk: Desk, submission: Submission): Promise<void> {
   try {
     claimed = await writeRecords(ctx, lease.orgId, (batch) => claim(desk, batch, submission));
   } catch (err) {
+    // A node that was frozen and replaced must not call "not sent" what the new owner may have written.
+    if (err instanceof LeaseLostError || !desk.stamps.isOwn(submission.request.stamp)) return;
     ctx.log.error(
       { err, wellId: lease.wellId },
       'A choke command could not be claimed, so it was not written',

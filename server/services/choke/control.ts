@@ -6,7 +6,7 @@ import type { ControlRequest } from '@domain/protocol/choke';
 import { storeControl } from '../../db/plcs';
 import type { Database } from '../../db/schema';
 import { recordAudit } from '../audit';
-import { requireLease } from '../leases';
+import { LeaseLostError, requireLease } from '../leases';
 import { writeRecords, type RecordBatch } from '../records';
 import { readAuthority } from './authority';
 import { gatherFacts, publishStatus, tell, type Desk } from './desk';
@@ -79,10 +79,13 @@ export function changeControl(desk: Desk, actor: Actor, request: ControlRequest)
   return desk.takeTurn(async () => {
     const decision = await writeRecords(ctx, lease.orgId, (batch) =>
       decide(desk, batch, actor, request),
-    ).catch((err: unknown): ControlDecision => {
+    ).catch((err: unknown): ControlDecision | null => {
+      if (err instanceof LeaseLostError || !desk.stamps.isOwn(request.stamp)) return null;
       ctx.log.warn({ err, wellId }, 'A change of choke control could not be logged');
       return { refusal: 'The server could not log the change, so control has not moved. Try again.' };
     });
+    // Another node may have answered it.
+    if (!decision) return;
     if (decision.refusal !== undefined) {
       return tell(desk, actor.memberId, { type: 'controlRefused', wellId, reason: decision.refusal });
     }

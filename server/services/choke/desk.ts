@@ -1,6 +1,6 @@
 import { sumRecentChanges } from '@domain/choke/checks';
 import { sortNewestFirst } from '@domain/choke/log';
-import { isSamePressure } from '@domain/choke/plcReading';
+import { isSamePressure, type PlcReading } from '@domain/choke/plcReading';
 import { advanceCommand, type Write } from '@domain/choke/progress';
 import type { ChokeFacts, Control } from '@domain/choke/status';
 import { judgeFeed, readFreshValue, type FeedState } from '@domain/freshness';
@@ -35,8 +35,8 @@ export interface Desk {
   holderSeenAt: number;
   /** Commands that have arrived and are not yet refused or written. */
   arrivingIds: Set<string>;
-  /** The newest command that passed the checks, and its write once that has left. */
-  last: { command: ChokeCommand; write: Write | null } | null;
+  /** The newest command that passed the checks, its write once that has left, and the read just before it. */
+  last: { command: ChokeCommand; write: Write | null; readBefore?: PlcReading | null } | null;
   /** The facts last published, less the ones that change with every reading. */
   publishedKey: string;
   isStopped: boolean;
@@ -101,7 +101,9 @@ export function followLastCommand(desk: Desk): void {
   const plc = desk.link?.getView().plc ?? null;
   const psi = readFreshValue(feed, 'sbpPsi', now);
   const sbp = psi !== null && feed.latest.sbpPsi ? { psi, time: feed.latest.sbpPsi.seenAt } : null;
-  const command = advanceCommand(last.command, last.write, { plc, sbp, now });
+  // What was read before the write is no answer to it, although it may hold an old refusal code.
+  const write = plc === last.readBefore ? null : last.write;
+  const command = advanceCommand(last.command, write, { plc, sbp, now });
   if (command !== last.command) recordOutcome(desk, command);
 
   // Once the rig's panel has set another value, nothing that follows is this command's doing.

@@ -3,7 +3,7 @@ import { FOLLOW_UP_MS } from '@domain/choke/progress';
 import type { ChokeCommand } from '@domain/records/choke';
 import type { Context } from '../../context';
 import { listRecords } from '../../db/records';
-import { requireLease, type WellLease } from '../leases';
+import { LeaseLostError, requireLease, type WellLease } from '../leases';
 import { writeRecords } from '../records';
 import { createTurns } from './turns';
 
@@ -51,9 +51,11 @@ export async function openLedger(ctx: Context, lease: WellLease): Promise<Ledger
   }
 
   function flush(): Promise<void> {
-    return takeTurn(save).catch((err: unknown) =>
-      ctx.log.warn({ err, wellId }, 'Could not store a choke outcome yet'),
-    );
+    return takeTurn(save).catch((err: unknown) => {
+      // The outcomes are kept: a lease that only ran out during an outage is renewed in a moment.
+      if (err instanceof LeaseLostError) return;
+      ctx.log.warn({ err, wellId }, 'Could not store a choke outcome yet');
+    });
   }
 
   return {

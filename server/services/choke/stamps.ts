@@ -7,10 +7,13 @@ export const TOO_OLD =
 export interface Stamps {
   issue(): string;
   isCurrent(stamp: string): boolean;
+  /** Issued here, however long ago. No other node can have acted on a request that carries it. */
+  isOwn(stamp: string): boolean;
 }
 
 /** Stamps live only in this process, so nothing that was sent before a restart or a handover passes after it. */
 export function createStamps(now: () => number): Stamps {
+  const issuer = randomUUID();
   const issued = new Map<string, { wallMs: number; monotonicMs: number }>();
 
   /** The wall clock can be set back, and the monotonic one stops while the machine sleeps. */
@@ -21,10 +24,10 @@ export function createStamps(now: () => number): Stamps {
 
   function issue(): string {
     for (const old of issued.keys()) if (!isCurrent(old)) issued.delete(old);
-    const stamp = randomUUID();
+    const stamp = `${issuer}:${randomUUID()}`;
     issued.set(stamp, { wallMs: now(), monotonicMs: performance.now() });
     return stamp;
   }
 
-  return { issue, isCurrent };
+  return { issue, isCurrent, isOwn: (stamp) => stamp.startsWith(issuer) };
 }
