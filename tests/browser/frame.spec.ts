@@ -1,0 +1,38 @@
+import { expect, openWell, shown, signIn, test } from '../support/browser';
+
+test.describe('with its service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the web app starts at a deep address after the server has gone', async ({ page, demo }) => {
+    await signIn(page, 'costController');
+    await openWell(page, 'Mesa 14-2H', 'Cost');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+    await demo.stop();
+    await page.reload();
+    await expect(page.getByRole('heading', { name: 'Mesa 14-2H' })).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Cost', exact: true, selected: true })).toBeVisible();
+    await expect(page.getByTestId('sync-dot')).toContainText('Offline');
+  });
+});
+
+test("neither the header's arrow nor the browser's loses typed input without asking", async ({ page }) => {
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  const name = page.getByLabel('Name', { exact: true });
+  await signIn(page, 'engineer');
+  await press('Add well');
+  await name.fill('Butte 3');
+
+  await press('Back');
+  await press('Keep editing');
+  // As the browser's button does it. page.goBack() would wait for a navigation that never comes.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await press('Keep editing');
+  await expect(name).toHaveValue('Butte 3');
+
+  await press('Back');
+  await press('Discard');
+  await expect(shown(page, 'Mesa 14-2H')).toBeVisible();
+});
