@@ -1,10 +1,12 @@
 import { mkdtempSync, rmSync } from 'node:fs';
+import { Agent } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import axios from 'axios';
 import { Command } from 'commander';
 import { DEFAULT_CONFIG } from '../server/config';
 import { startServer } from '../server/start';
+import { createCertificate } from '../tests/support/certificate';
 import { PASSWORD } from '../tests/support/server';
 import { addServeCommands } from './serve';
 import { addServerOptions, readServerConfig } from './serverOptions';
@@ -91,4 +93,20 @@ test('the command line adds an organization and recovers its admin while the ser
     await server.close();
     rmSync(dataDir, { recursive: true, force: true });
   }
+});
+
+test('with a certificate it serves TLS, and tells browsers to insist on it', async () => {
+  const tls = createCertificate();
+  const server = await startServer({ ...DEFAULT_CONFIG, port: 0, tls, logLevel: 'silent' });
+  const httpsAgent = new Agent({ ca: tls.cert });
+  const { data, headers } = await axios
+    .get(`${server.url}/health`, { httpsAgent, proxy: false })
+    .finally(server.close);
+
+  expect(server.url).toMatch(/^https:/);
+  expect(data.status).toBe('ok');
+  expect(headers).toMatchObject({
+    'strict-transport-security': expect.any(String),
+    'x-content-type-options': 'nosniff',
+  });
 });

@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -76,6 +77,8 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
+  // The browser build sends a content policy of its own.
+  await app.register(helmet, { contentSecurityPolicy: false, hsts: { includeSubDomains: false } });
   await guardRoutes(app, ctx);
   for (const addRoutes of ROUTES) await addRoutes(app, ctx);
   return app;
