@@ -30,7 +30,8 @@ async function whileRunning(folder, command, check) {
       child.stderr.on('data', (chunk) => (output += chunk));
       child.stdout.on('data', (chunk) => {
         output += chunk;
-        const [address] = /http:\/\/127\.0\.0\.1:\d+/.exec(output) ?? [];
+        // The demo prints the rig's addresses too.
+        const [, address] = /^(?!.*(?:WITSML|Rig controls)).*(http:\/\/127\.0\.0\.1:\d+)/m.exec(output) ?? [];
         if (address) resolve(address);
       });
       exited.then(() => reject(new Error(output)), reject);
