@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { TONES, useTheme, type Tone } from '@/theme';
 import { TIME_AXIS_HEIGHT, TITLE_HEIGHT, type ChartLayout, type TrackLayout } from './chartLayout';
@@ -38,9 +38,7 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
       <Svg width={width} height={height}>
         {tracks.map((track) => (
           <G key={track.spec.title}>
-            {pumpStops.map((stop, index) => (
-              <Rect key={index} {...stop} y={track.top} height={track.height} fill={colors.muted} />
-            ))}
+            {pumpStops.length > 0 && <Path d={drawColumns(pumpStops, track)} fill={colors.muted} />}
             <Track track={track} width={width} />
           </G>
         ))}
@@ -134,6 +132,10 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
         )}
     </>
   );
+}
+
+function drawColumns(columns: ChartLayout['pumpStops'], { top, height }: TrackLayout): string {
+  return columns.map(({ x, width }) => `M${x},${top}h${width}v${height}h${-width}z`).join('');
 }
 
 /** A square for a critical alert and a triangle for a warning, so that colour is not the only sign. */

@@ -1,5 +1,5 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { area } from 'd3-shape';
 import type { BandPoint } from '@domain/chart/band';
 import type { Sample, TimeRange } from '@domain/chart/series';
 import {
@@ -11,7 +11,7 @@ import {
   type TraceChannel,
 } from '@domain/chart/trace';
 import { formatClock } from '@domain/dates';
-import { formatNumber, sum } from '@domain/numbers';
+import { clamp, formatNumber, sum } from '@domain/numbers';
 import type { ColorName } from '@/theme';
 
 export const TITLE_HEIGHT = 26;
@@ -185,36 +185,52 @@ function layOutTrack(
   const scale = scaleLinear(
     chooseDomain(extent ?? [0, 0], spec.leastRange, limit),
     spec.isDownward ? [top, top + height] : [top + height, top],
-  ).clamp(true);
+  );
   const ticks = scale.ticks(scale.ticks(tickCount).length < 2 ? tickCount + 1 : tickCount);
   const isCrowded = ticks.length > 2 && Math.abs(scale(ticks[1]!) - scale(ticks[0]!)) < LEAST_TICK_GAP;
   const shownTicks = ticks.filter((_, index) => !isCrowded || index % 2 === 0);
 
-  const drawLine = line<Sample>(
-    ({ time }) => toX(time),
-    ({ value }) => scale(value),
-  ).digits(1);
+  // The same as `scale`, without its cost for each of thousands of points.
+  const [low, high] = scale.domain() as [number, number];
+  const [lowY, highY] = scale.range() as [number, number];
+  const toY = (value: number): number =>
+    lowY + ((clamp(value, low, high) - low) / (high - low)) * (highY - lowY);
   const drawBand = area<BandPoint | null>()
     .defined((point) => point !== null)
     .x((point) => toX(point!.time))
-    .y0((point) => scale(point!.low))
-    .y1((point) => scale(point!.high))
+    .y0((point) => toY(point!.low))
+    .y1((point) => toY(point!.high))
     .digits(1);
 
   return {
     spec,
     top,
     height,
-    toY: scale,
+    toY,
     extent,
     ticks: extent ? shownTicks.map((value) => ({ at: scale(value), label: formatNumber(value) })) : [],
     lines: spec.lines.map((lineSpec, index) => ({
       ...lineSpec,
-      path: runsByLine[index]!.map(drawLine).join(''),
+      path: runsByLine[index]!.map((run) => drawRun(run, toX, toY)).join(''),
     })),
     bandPath: (spec.hasBand && extent && drawBand(readBand(trace, channel, range, width))) || '',
     limitY: limit !== null && limit <= scale.domain()[1]! ? scale(limit) : null,
   };
+}
+
+/** Points that fall on the one before are left out. A lone sample is closed on itself, which draws a dot. */
+function drawRun(run: Sample[], toX: (time: number) => number, toY: (value: number) => number): string {
+  const points: string[] = [];
+  let [lastX, lastY] = [NaN, NaN];
+  for (const { time, value } of run) {
+    // Whole and half pixels are much quicker to write than other fractions, and look the same.
+    const x = Math.round(toX(time));
+    const y = Math.round(toY(value) * 2) / 2;
+    if (x !== lastX || y !== lastY) points.push(`${x},${y}`);
+    lastX = x;
+    lastY = y;
+  }
+  return `M${points.join('L')}${points.length === 1 ? 'Z' : ''}`;
 }
 
 function measureExtent(runs: Sample[][], { from, to }: TimeRange): [number, number] | null {
