@@ -149,6 +149,19 @@ export const plcSettingsSchema = yup
 
 export type PlcSettings = yup.InferType<typeof plcSettingsSchema>;
 
+/** Every setting, in words, for the audit trail. */
+export function describeSettings({ host, port, unitId, map }: PlcSettings): string {
+  const { pressure, position, remote, wordOrder } = map;
+  const points = listPoints(map).map(
+    ({ name, table, address }) => `${POINT_LABELS[name].toLowerCase()} at ${table} ${address}`,
+  );
+  return [
+    `${host}:${port}, unit ${unitId}: ${points.join(', ')}.`,
+    `Pressures are ${pressure.dataType} × ${pressure.scale} ${pressure.unit} and position is ${position.dataType} × ${position.scale}%,`,
+    `${wordOrder === 'highFirst' ? 'high' : 'low'} word first; ${remote.remoteValue} means remote.`,
+  ].join(' ');
+}
+
 export const MODBUS_PORT = 502;
 
 /** The layout that docs/plc.md suggests for a new PLC program, and that the rig stand-in follows. */

@@ -167,7 +167,10 @@ export async function startChokeScene({ hasPlan = true, lateAckMs } = {}) {
     frictionPsi: 0,
     frictionFlowGpm: 500,
   });
-  const { revision } = await savePlc(team.ctx, engineer.actor, wellId, toPlcSettings(plc));
+  // A clock that jumps in the middle of a read would look like a stopped heartbeat.
+  const settings = toPlcSettings(plc);
+  const map = { ...settings.map, heartbeat: null };
+  const { revision } = await savePlc(team.ctx, engineer.actor, wellId, { ...settings, map });
   await armPlc(team.ctx, engineer.actor, wellId, {
     operatorIds: [day.memberId, night.memberId],
     panelPsi: 320,

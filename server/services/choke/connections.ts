@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { findArmingProblem, type PlcReading } from '@domain/choke/plcReading';
-import type { PlcSettings } from '@domain/choke/plcSettings';
+import { describeSettings, type PlcSettings } from '@domain/choke/plcSettings';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Actor } from '@domain/permissions';
 import type { ArmRequest, PlcConnection } from '@domain/protocol/choke';
@@ -130,7 +130,7 @@ export async function savePlc(
       .values({ wellId, orgId, ...row })
       .onConflict((clash) => clash.column('wellId').doUpdateSet(row))
       .execute();
-    return { action: 'plc.saved', detail: `Not armed. ${row.settings}` };
+    return { action: 'plc.saved', detail: `${describeSettings(settings)} Not armed.` };
   });
   return saved;
 }
