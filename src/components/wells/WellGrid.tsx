@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { formatClock } from '@domain/dates';
 import { clamp } from '@domain/numbers';
 import { isPaused } from '@domain/records/monitoring';
@@ -24,7 +24,7 @@ interface WellGridProps {
   empty: ReactElement;
 }
 
-export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement | null {
+export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement {
   const { width } = useLayout();
   const { sync } = useWorkspace();
   const isFocused = useIsFocused();
@@ -34,6 +34,7 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
   const { data: pauses = [] } = useRecords('monitoringPause');
   const [refreshing, setRefreshing] = useState(false);
   const [firstInView, setFirstInView] = useState(0);
+  const [hasSize, setHasSize] = useState(false);
 
   function refresh(): void {
     const finish = (): void => setRefreshing(false);
@@ -60,26 +61,30 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
     );
   }
 
-  // A browser gives a covered screen no size, and the list would then find room for every card at once.
-  if (Platform.OS === 'web' && !isFocused) return null;
+  // A browser gives a screen no size at start-up or while it is covered, and the list would then draw every card.
+  const canDraw = Platform.OS !== 'web' || (isFocused && hasSize);
 
   return (
-    <FlashList
-      data={sortWells(wells, ({ id }) => id in glances)}
-      initialScrollIndex={firstInView > 0 && firstInView < wells.length ? firstInView : undefined}
-      onViewableItemsChanged={({ viewableItems }) => setFirstInView(viewableItems[0]?.index ?? 0)}
-      numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
-      keyExtractor={({ id }) => id}
-      renderItem={renderCard}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshing={refreshing}
-      onRefresh={refresh}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}>
+      {canDraw && (
+        <FlashList
+          data={sortWells(wells, ({ id }) => id in glances)}
+          initialScrollIndex={firstInView > 0 && firstInView < wells.length ? firstInView : undefined}
+          onViewableItemsChanged={({ viewableItems }) => setFirstInView(viewableItems[0]?.index ?? 0)}
+          numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
+          keyExtractor={({ id }) => id}
+          renderItem={renderCard}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshing={refreshing}
+          onRefresh={refresh}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.md / 2 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { padding: space.md / 2 } });
