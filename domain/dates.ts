@@ -9,9 +9,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export type PlainDate = string;
 
 export function isPlainDate(text: string): boolean {
-  // Date.parse rolls 30 February over into March, so the day must survive the round trip.
-  const time = Date.parse(text);
-  return !Number.isNaN(time) && new Date(time).toISOString().slice(0, 10) === text;
+  // Date rolls 30 February over into March, so the day must survive the round trip.
+  return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function addDays(date: PlainDate, days: number): PlainDate {

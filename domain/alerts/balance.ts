@@ -6,7 +6,7 @@ import { addStop, createFlowBackModel, createStopRecorder, findBaseline } from '
 import type { WellMemory } from './memory';
 import { boundBias, learnBias } from './meterBias';
 import { GALLONS_PER_BBL, type Finding } from './rules';
-import type { WellView } from './setup';
+import { chooseAuxGpm, type WellView } from './setup';
 import { createTally, type Tally } from './tally';
 
 /** What a stop may return, beyond the mud's own expansion, until the well has a baseline. */
@@ -39,7 +39,7 @@ export function measureNetGpm({ signals, setup }: WellView, kind: 'raw' | 'value
   const outGpm = signals.flowOutGpm[kind];
   const inGpm = signals.flowInGpm[kind];
   if (outGpm === null || inGpm === null) return null;
-  return outGpm - inGpm - (signals.auxFlowGpm[kind] ?? 0) - setup.auxFlowGpm;
+  return outGpm - inGpm - chooseAuxGpm(signals.auxFlowGpm[kind], setup.auxFlowGpm);
 }
 
 /** The smallest limit that noise alone does not reach, in the units of `noise` times `period`. */

@@ -39,6 +39,8 @@ interface Standing extends StandingAlert {
   reportedAt: number;
   holdOffMs: number;
   absentSince: number | null;
+  /** It went away and came back as only a warning, so the next critical finding is a new event. */
+  hasEased: boolean;
 }
 
 /** One rule's alert: at most one stands, it only ever escalates, and it clears after a hold-off. */
@@ -58,6 +60,7 @@ export function createLifecycle(rule: Rule): Lifecycle {
       holdOffMs,
       reportedAt: -Infinity,
       absentSince: null,
+      hasEased: false,
     };
   }
 
@@ -79,7 +82,9 @@ export function createLifecycle(rule: Rule): Lifecycle {
   }
 
   function sustain(time: number, alert: Standing, finding: Finding): AlertEvent | null {
-    const hasReturned = alert.absentSince !== null && time - alert.absentSince >= baseHoldOffMs;
+    const hasReturned =
+      alert.hasEased || (alert.absentSince !== null && time - alert.absentSince >= baseHoldOffMs);
+    alert.hasEased = finding.severity === 'warning' && (alert.hasEased || alert.absentSince !== null);
     alert.absentSince = null;
     if (finding.severity === 'critical' && alert.severity === 'warning') {
       alert.severity = 'critical';

@@ -26,6 +26,11 @@ export const NO_ALERT_SETUP: AlertSetup = {
   sectionTopsFt: [],
 };
 
+/** The feed and the operator may both be reporting one pump. Adding them would hide that much of a kick. */
+export function chooseAuxGpm(fedGpm: number | null, typedGpm: number): number {
+  return Math.max(fedGpm ?? 0, typedGpm);
+}
+
 /** The well at one row, as every rule reads it. */
 export interface WellView {
   signals: Signals;

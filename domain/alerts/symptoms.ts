@@ -5,6 +5,7 @@ import { formatNumber } from '../numbers';
 import type { Channel, Reading } from '../readings';
 import { createAlertEngine } from './engine';
 import { describeDoubt } from './sensors';
+import { chooseAuxGpm } from './setup';
 
 export const LOOK_BACK_MS = 15 * MINUTE_MS;
 export const LOOK_AHEAD_MS = MINUTE_MS;
@@ -94,7 +95,7 @@ export function findSymptoms(readings: readonly Reading[], alertTime: number, au
   const isSteady = (moves.pumps ?? 'level') === 'level';
   const [outGpm, inGpm] = [after('flowOutGpm'), after('flowInGpm')];
   if (outGpm !== null && inGpm !== null && trustsMeter) {
-    const netGpm = outGpm - inGpm - (after('auxFlowGpm') ?? 0) - auxFlowGpm;
+    const netGpm = outGpm - inGpm - chooseAuxGpm(after('auxFlowGpm'), auxFlowGpm);
     moves.returns = judgeMove(netGpm, Math.max(3, 0.007 * inGpm));
     const gap = `${formatNumber(Math.abs(netGpm))} gpm ${netGpm > 0 ? 'above' : 'below'}`;
     sentences.push(`Flow out ${moves.returns === 'level' ? 'matches' : `is ${gap}`} flow in.`);

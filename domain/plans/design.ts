@@ -1,3 +1,4 @@
+import stringify from 'fast-json-stable-stringify';
 import { computeMaaspPsi } from '../hydraulics';
 import { formatNumber } from '../numbers';
 import { invalid, type Problem } from '../records/definition';
@@ -7,6 +8,10 @@ export const EMPTY_DESIGN: Design = { formations: [], casings: [], mudProgram: [
 
 export function designOf({ formations, casings, mudProgram, maxSurfacePsi }: Design): Design {
   return { formations, casings, mudProgram, maxSurfacePsi };
+}
+
+export function isSameDesign(a: Design, b: Design): boolean {
+  return stringify(designOf(a)) === stringify(designOf(b));
 }
 
 /** Rows out of order, overlaps, and windows that are upside down. A draft may be incomplete but not wrong. */

@@ -4,7 +4,7 @@ import type { FeedState } from '../freshness';
 import { NO_INPUTS, type LiveLimits, type TypedInputs } from '../hydraulics';
 import { CHANNELS, createReading, type Reading } from '../readings';
 import * as field from '../records/fields';
-import type { MonitoringPause } from '../records/monitoring';
+import type { Stored } from '../records/registry';
 import type { AlertMessage } from './alerts';
 import type { ChokeClientMessage, ChokeServerMessage } from './choke';
 import type { SyncRow } from './sync';
@@ -62,7 +62,7 @@ export interface WellSetup {
   limits: LiveLimits | null;
   inputs: TypedInputs;
   /** The latest pause, which may be over: ask `isPaused`. */
-  pause: MonitoringPause | null;
+  pause: Stored<'monitoringPause'> | null;
 }
 
 export const NO_SETUP: WellSetup = { limits: null, inputs: NO_INPUTS, pause: null };

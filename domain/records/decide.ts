@@ -10,6 +10,7 @@ import {
   type Lookup,
   type Problem,
 } from './definition';
+import { isSurelyValid } from './quickCheck';
 import { definitionOf, type AnyRecord, type Entity } from './registry';
 
 // Whether a write is allowed. The tablet asks at the save and the server asks again at the push.
@@ -19,6 +20,7 @@ export type Problems = [Problem, ...Problem[]];
 
 /** Every way in which a value breaks a schema. */
 export function findProblems(schema: Schema, value: unknown): Problem[] {
+  if (isSurelyValid(schema, value)) return [];
   try {
     schema.validateSync(value, { strict: true, abortEarly: false, disableStackTrace: true });
     return [];

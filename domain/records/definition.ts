@@ -90,6 +90,8 @@ export interface RecordDefinition<T extends BaseFields> {
   checkDelete?(record: T & Meta, attempt: Attempt, lookup: Lookup): Eventually<Problem | null>;
   /** Other records that the server writes in the same transaction. */
   effects?(change: Change<T>, lookup: Lookup): Eventually<Write[]>;
+  /** What to offer its author when a restored server has lost it, if it cannot be saved again as it is. */
+  whenLost?(record: T, serverCopy: T | null): T;
   /** The audit trail's entry for a change, if it deserves one. */
   audit?(change: Change<T>, lookup: Lookup): Eventually<{ action: string; detail: string } | null>;
 

@@ -85,6 +85,7 @@ const wellPlan: RecordDefinition<WellPlan> = {
   group: ({ wellId }) => wellId,
   stamp: stampPlan,
   check: checkPlanChange,
+  whenLost: (plan, serverCopy) => (serverCopy?.status === 'submitted' ? plan : { ...plan, status: 'draft' }),
   async effects({ before, after, actor, now }, lookup) {
     const { id: planId, wellId, revision, status, decisionComment: comment } = after;
     if (status !== 'approved' && status !== 'rejected') return [];

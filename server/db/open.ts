@@ -1,7 +1,16 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
 import { Pool, types } from 'pg';
 import type { Config } from '../config';
 import { migrate } from './migrations';
@@ -10,6 +19,7 @@ import type { Database, Schema } from './schema';
 export type DatabaseLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 const POSTGRES_TIMEOUT_MS = 4000;
+const KEPT_STATEMENTS = 200;
 
 // Instants and counters are bigint columns, all far below 2^53.
 types.setTypeParser(types.builtins.INT8, Number);
@@ -31,7 +41,7 @@ export function openSqlite(file: string | null): Promise<Database> {
   const database = new Sqlite(file ?? ':memory:');
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
-  return openWith(new TransactionalSqliteDialect({ database }));
+  return openWith(new TransactionalSqliteDialect({ database: keepStatements(database) }));
 }
 
 export function isPostgres<S>(db: Kysely<S>): boolean {
@@ -60,6 +70,20 @@ function createPostgresDialect(connectionString: string): Dialect {
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new PostgresDialect({ pool });
+}
+
+/** Kysely prepares a statement anew for each query, which costs more than running most of them. */
+function keepStatements(database: SqliteDatabase): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      if (statements.size >= KEPT_STATEMENTS) statements.clear();
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+  };
 }
 
 /** SQLite can roll back schema changes. Saying so means that a kill cannot leave half a migration. */

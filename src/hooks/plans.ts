@@ -1,8 +1,9 @@
 import type { Stored } from '@domain/records/registry';
-import type { Design, Estimate } from '@domain/records/plans';
+import { isSameDesign, designOf } from '@domain/plans/design';
+import type { Estimate, WellPlan } from '@domain/records/plans';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api';
-import { useLocalQuery } from './records';
+import { useLocalQuery, useWorkspace } from './records';
 import { useOutbox } from './sync';
 
 /** A well's plans, newest revision first. */
@@ -17,12 +18,17 @@ export function useIsPlanUnsent(planId: string): boolean {
   return useOutbox().data?.some(({ recordId }) => recordId === planId) ?? false;
 }
 
-export function useEstimate(
-  wellId: string,
-  keep: (estimate: Estimate) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Design> {
+export function useEstimate(): UseMutationResult<void, Error, WellPlan> {
+  const { records } = useWorkspace();
   return useMutation({
-    mutationFn: async (design) =>
-      keep((await api.post<Estimate>(`/wells/${wellId}/estimate`, { design })).data),
+    async mutationFn(asked) {
+      const { data: aiEstimate } = await api.post<Estimate>(`/wells/${asked.wellId}/estimate`, {
+        design: designOf(asked),
+      });
+      // On a slow link the plan may have been edited or submitted meanwhile.
+      const plan = await records.get('wellPlan', asked.id);
+      if (plan?.status === 'draft' && isSameDesign(plan, asked))
+        await records.save('wellPlan', { ...plan, aiEstimate });
+    },
   });
 }

@@ -1,5 +1,6 @@
 import type { Entity, Stored } from '@domain/records/registry';
 import { useQuery, type Query, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { RecordFilter } from '@/services/records/rows';
 import type { RecordStore, Subject } from '@/services/records/store';
@@ -21,6 +22,8 @@ export function useLocalQuery<T>(
     queryKey: ['local', workspace.actor, ...key],
     queryFn: () => read(workspace),
     meta: { subjects },
+    // A covered screen catches up when it shows again.
+    subscribed: useIsFocused(),
     networkMode: 'always',
     staleTime: Infinity,
     retry: false,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
+import { toTimeOrderedId } from '@domain/ids';
 
 export function createId(): string {
-  return randomUUID();
+  return toTimeOrderedId(randomUUID(), Date.now());
 }

@@ -1,6 +1,8 @@
 import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { draftRevision } from '@domain/plans/approval';
+import { DEMO_DESIGN } from '../../cli/demo/plans';
 import { openDatabase } from '../../server/db/open';
 import { restoreBackup, using, writeBackup } from '../../server/services/backup';
 import { startServer } from '../../server/start';
@@ -46,6 +48,23 @@ test('after the server goes back to a backup, tablets resync and offer back what
   await tablet.sync.request();
   const reports = await (await signIn(restored.url, scene.office.email)).pull('dailyCost');
   expect(reports.map(({ amounts }) => amounts.mud)).toEqual([11, 21, 30]);
+});
+
+test('a submitted plan that the backup lacks comes back as a draft', async () => {
+  const tablet = await scene.tablet();
+  await writeBackup(scene.server.ctx.db, join(folder, 'backup'));
+  const plan = await tablet.records.save('wellPlan', draftRevision('plan', scene.well.id, DEMO_DESIGN, 1));
+  await tablet.records.save('wellPlan', { ...plan, status: 'submitted' });
+  await tablet.sync.request();
+
+  tablet.link.target = (await restoreAndStart(join(folder, 'backup'))).url;
+  await tablet.signIn();
+  await tablet.sync.request();
+  await tablet.records.applyAgain((await tablet.notApplied())[0]);
+  await tablet.sync.request();
+  expect(await tablet.records.list('wellPlan')).toMatchObject([
+    { ...DEMO_DESIGN, status: 'draft', version: 1 },
+  ]);
 });
 
 test('a tablet that was merely behind the backup is offered nothing', async () => {

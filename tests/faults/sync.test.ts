@@ -105,8 +105,9 @@ describe('a bad link', () => {
     expect(await tablet.waiting()).toHaveLength(3);
   });
 
-  test('a tablet whose clock is a day out learns by how much', async () => {
+  test('a tablet whose clock is a day out learns by how much, and remembers', async () => {
     const tablet = await scene.tablet('engineer', { now: () => Date.now() + DAY_MS });
+    await tablet.restart();
     expect(tablet.sync.getStatus().clockSkewMs / DAY_MS).toBeCloseTo(1, 2);
   });
 });

@@ -184,6 +184,28 @@ test('a quiet source is a lost feed unless monitoring is paused, and removing th
   expect((await well.alert('lostFeed', ({ clearedAt }) => clearedAt)).state).toBe('cleared');
 });
 
+test('a pause closes what stands, so that the same trouble after it is a new alert', async () => {
+  const well = await openWell();
+  const { wellId, engineer } = well;
+  well.feed(60, KICK);
+  const first = await well.alert('flowGain');
+  const pause = {
+    id: pauseIdOf(wellId),
+    wellId,
+    reason: 'Pressure test',
+    until: well.now() + 20_000,
+    pausedBy: 'x',
+  };
+  await engineer.save('monitoringPause', pause);
+  await well.alert('flowGain', ({ clearedAt }) => clearedAt);
+
+  well.feed(90, KICK);
+  expect(await well.alert('flowGain', ({ id }) => id !== first.id)).toMatchObject({
+    state: 'open',
+    severity: 'critical',
+  });
+});
+
 test('backlog gives alerts at the time of the event, once, and leaves the live state alone', async () => {
   const well = await openWell();
   const from = well.now() - 3_600_000;

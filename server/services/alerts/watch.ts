@@ -113,10 +113,14 @@ export const watchAlerts: WellWorker = async (ctx, lease) => {
       setpointPsi: null,
       ...(!wasAdjusted && { auxFlowGpm: 0, meterZeroGpm: 0 }),
     };
-    reviewBacklog(readings, setup, engine.getMemory()).forEach(keeper.keepAlert);
+    const { pause } = wellSetup;
+    const wasPaused = ({ time }: Alert): boolean =>
+      isPaused(pause, time) && time >= (pause?.updatedAt ?? Infinity);
+    for (const alert of reviewBacklog(readings, setup, engine.getMemory()))
+      if (!wasPaused(alert)) keeper.keepAlert(alert);
   }
 
-  /** With no feed to watch, nothing else would ever clear them. */
+  /** With nothing being judged they would never clear, and an old acknowledgement would cover a new event. */
   function closeStanding(): void {
     standing.forEach((alert) => keeper.keepAlert(withState({ ...alert, clearedAt: ctx.now() })));
     standing.clear();
@@ -143,7 +147,9 @@ export const watchAlerts: WellWorker = async (ctx, lease) => {
   function tick(): void {
     const now = ctx.now();
     if (areSettingsStale) reloadSettings();
-    if (!settings.hasFeed || isPaused(wellSetup.pause, now)) heardAt = now;
+    const isOnHold = isPaused(wellSetup.pause, now);
+    if (isOnHold && standing.size > 0) closeStanding();
+    if (!settings.hasFeed || isOnHold) heardAt = now;
     else if (now - heardAt >= STALE_AFTER_MS) engine.reportSilence(now).forEach(record);
   }
 

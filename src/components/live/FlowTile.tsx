@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { chooseAuxGpm } from '@domain/alerts/setup';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { FLOW_RULES } from '@domain/alerts/rules';
 import { readFreshValue } from '@domain/freshness';
@@ -39,7 +40,7 @@ export function FlowTile({ wellId, live: { feed, now, freshness }, style }: Flow
   const netGpm =
     flowInGpm === null || flowOutGpm === null
       ? null
-      : flowOutGpm - flowInGpm - fedAuxGpm - (adjustment?.auxFlowGpm ?? 0);
+      : flowOutGpm - flowInGpm - chooseAuxGpm(fedAuxGpm, adjustment?.auxFlowGpm ?? 0);
 
   const into = `in ${formatNumber(flowInGpm)}${fedAuxGpm >= 1 ? ` + ${formatNumber(fedAuxGpm)}` : ''}`;
   const out = paddlePct === null ? `out ${formatNumber(flowOutGpm)}` : `paddle ${formatNumber(paddlePct)}%`;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { formatMoney } from '@domain/money';
-import { designOf } from '@domain/plans/design';
 import type { Estimate } from '@domain/records/plans';
 import type { Stored } from '@domain/records/registry';
 import type { Well } from '@domain/records/wells';
@@ -17,14 +16,10 @@ import {
   Text,
 } from '@/components/ui';
 import { useEstimate } from '@/hooks/plans';
-import { useRecordWriter } from '@/hooks/records';
 
 export function EstimateStep({ well, plan }: { well: Well; plan: Stored<'wellPlan'> }): ReactElement {
-  const { save } = useRecordWriter();
-  const { mutate, isPending, error } = useEstimate(well.id, (aiEstimate) =>
-    save('wellPlan', { ...plan, aiEstimate }),
-  );
-  const request = (): void => mutate(designOf(plan));
+  const { mutate, isPending, error } = useEstimate();
+  const request = (): void => mutate(plan);
 
   if (isPending) return <LoadingState step="Simulating the well" />;
   if (error) return <ErrorState title="Estimate unavailable" error={error} onRetry={request} />;

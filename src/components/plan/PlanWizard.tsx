@@ -1,8 +1,7 @@
-import stringify from 'fast-json-stable-stringify';
 import { setIn, useFormikContext, type FormikErrors, type FormikHelpers } from 'formik';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { readDesignDraft, toDesignDraft, type DesignDraft } from '@domain/drafts/plans';
-import { designOf } from '@domain/plans/design';
+import { isSameDesign } from '@domain/plans/design';
 import type { Stored } from '@domain/records/registry';
 import type { Well } from '@domain/records/wells';
 import { UnsavedGuard } from '@/components/frame';
@@ -56,7 +55,7 @@ export function PlanWizard({ well, plan }: PlanWizardProps): ReactElement {
 
   async function saveDraft(values: Values, { resetForm }: FormikHelpers<Values>): Promise<void> {
     const design = readDesignDraft(values).value;
-    if (stringify(design) !== stringify(designOf(plan))) {
+    if (!isSameDesign(design, plan)) {
       // An estimate holds only for the design that it was made for.
       const edited = { ...plan, ...design, aiEstimate: null, version: values.version };
       resetForm({ values: toValues(await save('wellPlan', edited)) });

@@ -81,7 +81,7 @@ export async function findRows(sql: Sql, refs: RecordRef[]): Promise<Map<string,
 }
 
 export function listDoubtedRows(sql: Sql): Promise<HeldRow[]> {
-  return selectHeld(sql, 'records where is_doubted order by records.rowid');
+  return selectHeld(sql, 'records indexed by doubted_records where is_doubted order by records.rowid');
 }
 
 export async function putRows(sql: Sql, rows: LocalRow[]): Promise<void> {
@@ -114,7 +114,7 @@ export async function dropRows(sql: Sql, refs: RecordRef[]): Promise<void> {
 async function dropDisplacedSamples(sql: Sql, rows: LocalRow[]): Promise<void> {
   if (rows.every(({ record }) => !record || record.isSample)) return;
   await sql.run(
-    `delete from records where version = 0 and body ->> 'isSample' and exists (
+    `delete from records indexed by sample_records where version = 0 and body ->> 'isSample' and exists (
        select 1 from records as other
        where other.entity = records.entity and other.natural_key = records.natural_key and other.id != records.id)`,
   );

@@ -106,7 +106,9 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
   function offerBack({ entity, id, record }: HeldRow, serverCopy: SyncRow['record']): void {
     if (checkWriter(entity, { actor })) return;
     const title = describeRecord(entity, record ?? serverCopy);
-    const payload = record && { ...pickFields(entity, record) };
+    const payload = record && {
+      ...pickFields(entity, definitionOf(entity).whenLost?.(record, serverCopy) ?? record),
+    };
     lost.push({
       entity,
       recordId: id,

@@ -10,7 +10,7 @@ import { commitMerge, requireReply, type Run } from './run';
 const TIMEOUT_MS = 120_000;
 
 export async function readCursor(sql: Sql): Promise<string> {
-  const [row] = await sql.all<{ cursor: string }>('select cursor from sync_cursor');
+  const [row] = await sql.all<{ cursor: string }>('select cursor from sync_state');
   return row?.cursor ?? '';
 }
 
@@ -62,7 +62,7 @@ async function takePage(run: Run, { rows, cursor, reset, epoch }: PullReply): Pr
       if (reset === 'restored') await sql.run('update records set is_doubted = 1 where version > 0');
     },
     take: (merge) => rows.forEach((row) => merge.takeRow(row, epoch)),
-    after: (sql) => sql.run('update sync_cursor set cursor = ? where cursor != ?', cursor, cursor),
+    after: (sql) => sql.run('update sync_state set cursor = ? where cursor != ?', cursor, cursor),
   });
   if (reset) run.records.announce({ subjects: new Set(ENTITIES), isLocal: false });
 }

@@ -4,6 +4,7 @@ import type { RecordRef } from '@domain/records/definition';
 import { isEntity } from '@domain/records/registry';
 import { isAxiosError } from 'axios';
 import { countWaiting } from '../records/outbox';
+import { keepClockSkew, readClockSkew } from './clock';
 import { logRun, uploadLogs } from './history';
 import { pullChanges, pullRecord, readCursor } from './pull';
 import { pushOutbox, pushRecord } from './push';
@@ -59,6 +60,7 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     ...INITIAL_SYNC_STATUS,
     waiting: await countWaiting(database),
     hasPulled: (await readCursor(database)) !== '',
+    clockSkewMs: await readClockSkew(database),
   };
   let queue = Promise.resolve();
   let requested: Promise<void> | null = null;
@@ -97,6 +99,7 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
       await logRun(run, { startedAt, mode, isAutomatic, error });
       records.announce({ subjects: new Set(['sync']), isLocal: false });
     }
+    if (!error) await keepClockSkew(database, status.clockSkewMs);
     const waiting = await countWaiting(database);
     const hasPulled = status.hasPulled || (await readCursor(database)) !== '';
     report({

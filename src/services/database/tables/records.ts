@@ -17,7 +17,8 @@ export const RECORD_TABLES = `
   );
   create index records_by_well on records (entity, well_id);
   create index records_by_natural_key on records (entity, natural_key) where natural_key is not null;
-  create index records_unsent on records (version) where version = 0;
+  create index sample_records on records (id) where version = 0 and body ->> 'isSample';
+  create index doubted_records on records (is_doubted) where is_doubted;
   create index records_by_group on records (entity, group_key) where group_key is not null;
 
   create table outbox (
@@ -49,6 +50,6 @@ export const RECORD_TABLES = `
     is_uploaded integer not null
   );
 
-  create table sync_cursor (cursor text not null);
-  insert into sync_cursor values ('');
+  create table sync_state (cursor text not null, clock_skew_ms integer);
+  insert into sync_state values ('', null);
 `;
