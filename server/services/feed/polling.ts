@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/dates';
 import { MAX_LAG_MS, STALE_AFTER_MS } from '@domain/freshness';
-import { CHANNELS, type Reading } from '@domain/readings';
+import type { Channel, Reading } from '@domain/readings';
 import type { LogReader, Mark, Page } from '../../witsml/logReader';
 import { mergeReading, orderReadings } from '../../witsml/table';
 import type { Recorder } from './recorder';
@@ -11,7 +11,7 @@ const FIRST_HISTORY_MS = DAY_MS;
 const LIVE_SPAN_MS = MINUTE_MS;
 /** How long a channel that reaches the store later than the others is waited for. */
 const LATE_CHANNEL_MS = STALE_AFTER_MS;
-/** No time zone explains a row this far ahead, and following it would skip every real row before it. */
+/** No time zone explains a row this far ahead. */
 const MAX_AHEAD_MS = 15 * HOUR_MS;
 
 /** The rows that are new, or that have gained a value, as whole readings. Adds them to `known`. */
@@ -25,11 +25,15 @@ export function takeNews(known: Map<number, Reading>, readings: readonly Reading
   });
 }
 
-/** The next poll starts at the last value of the channel that is furthest behind. */
-function findResumeTime(rows: readonly Reading[], newest: number): number {
-  const recent = rows.filter(({ time }) => time >= newest - LATE_CHANNEL_MS);
-  const lastTimes = CHANNELS.flatMap(
-    (channel) => recent.findLast((row) => row[channel] !== null)?.time ?? [],
+/**
+ * The next poll starts at the last value of the channel that is furthest behind. A channel with no
+ * recent value may yet come back late, so then the whole live span is read again.
+ */
+function findResumeTime(rows: readonly Reading[], newest: number, mapped: readonly Channel[]): number {
+  const live = rows.filter(({ time }) => time >= newest - LIVE_SPAN_MS);
+  const recent = live.filter(({ time }) => time >= newest - LATE_CHANNEL_MS);
+  const lastTimes = mapped.map(
+    (channel) => (recent.findLast((row) => row[channel] !== null) ?? live[0])?.time ?? newest,
   );
   return Math.min(newest, ...lastTimes);
 }
@@ -44,6 +48,7 @@ export function createPoller(
   reader: LogReader,
   recorder: Recorder,
   known: Map<number, Reading>,
+  mapped: readonly Channel[],
   now: () => number,
 ): Poller {
   const { progress } = recorder;
@@ -77,20 +82,30 @@ export function createPoller(
     return pages;
   }
 
-  function record(rows: Reading[], pages: Page[]): void {
-    const news = takeNews(known, rows);
-    const newest = rows.at(-1)?.time;
-    if (newest === undefined) return;
-    const time = findResumeTime(rows, newest);
+  function moveCursor(time: number, pages: Page[]): void {
     progress.cursor = { time, stamp: pages.find(({ stamps }) => stamps.has(time))?.stamps.get(time) };
     for (const old of known.keys()) if (old < time) known.delete(old);
+  }
+
+  function record(rows: Reading[], pages: Page[]): void {
+    const present = now();
+    const news = takeNews(known, rows);
+    // A cursor on a row dated ahead would skip every real row until that time came.
+    const past = rows.filter(({ time }) => time <= present);
+    const newest = past.at(-1)?.time;
+    if (newest !== undefined) moveCursor(findResumeTime(past, newest, mapped), pages);
     if (news.length === 0) return;
 
-    lastNewsAt = now();
+    lastNewsAt = present;
     // The last rows of a log that stopped long ago are not a sign of life.
-    const liveFrom = isFirstPoll && newest < now() - MAX_LAG_MS ? Infinity : newest - LIVE_SPAN_MS;
-    recorder.recordHistory(news.filter((reading) => reading.time < liveFrom));
-    recorder.recordLive(news.filter((reading) => reading.time >= liveFrom));
+    const hasStopped = newest === undefined || (isFirstPoll && newest < present - MAX_LAG_MS);
+    const liveFrom = hasStopped ? present : newest - LIVE_SPAN_MS;
+    // The end of a log whose clock runs ahead is live too, so that the feed shows as delayed.
+    const aheadFrom = Math.max(present, (rows.at(-1)?.time ?? present) - LIVE_SPAN_MS);
+    const isLive = ({ time }: Reading): boolean =>
+      time >= (time > present + MAX_LAG_MS ? aheadFrom : liveFrom);
+    recorder.recordHistory(news.filter((reading) => !isLive(reading)));
+    recorder.recordLive(news.filter(isLive));
   }
 
   return {

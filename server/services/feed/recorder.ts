@@ -41,14 +41,19 @@ async function loadProgress({ db, now }: Context, wellId: string, source: string
     .selectAll()
     .where('wellId', '=', wellId)
     .executeTakeFirst();
-  if (saved?.source === source) return JSON.parse(saved.progress) as Progress;
-  // Another log, or another clock, takes over from the present, so that the two are not mixed.
+  const progress = saved?.source === source ? (JSON.parse(saved.progress) as Progress) : null;
+  if (progress && (progress.cursor?.time ?? 0) <= now()) return progress;
+  // Another log, another clock or a cursor in the future goes on from the newest row that is not ahead.
   const { newest } = await db
     .selectFrom('readings')
     .select(({ fn }) => fn.max('time').as('newest'))
     .where('wellId', '=', wellId)
+    .where('time', '<=', now())
     .executeTakeFirstOrThrow();
-  return { cursor: newest === null ? null : { time: Math.min(newest + 1, now()) }, gaps: [] };
+  return {
+    cursor: newest === null ? null : { time: Math.min(newest + 1, now()) },
+    gaps: progress?.gaps ?? [],
+  };
 }
 
 /** `source` names the log and clock that the progress is counted in. */

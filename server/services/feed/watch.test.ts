@@ -186,6 +186,21 @@ describe('on a database file', () => {
     expect(timesOf(await stored())).toEqual(times);
   });
 
+  test('a saved cursor in the future does not stop the feed', async () => {
+    const { store, connect, stored, wellId } = await addWell({}, own);
+    fill(store, 1, 1, Date.now() - 10_000);
+    await connect();
+    await waitUntil(async () => (await stored()).length === 1);
+    const progress = JSON.stringify({ cursor: { time: Date.now() + HOUR_MS }, gaps: [] });
+    await own.ctx.db.updateTable('feedProgress').set({ progress }).execute();
+    await own.close();
+
+    fill(store, 1, 1, Date.now() - 5_000);
+    own = await startTestServer({ dataDir });
+    await waitUntil(async () => (await listStored(own.ctx.db, wellId)).length > 1);
+    expect(await listStored(own.ctx.db, wellId)).toHaveLength(2);
+  });
+
   test('a restart in the middle of a backfill loses and repeats nothing', async () => {
     const { store, connect, heard, wellId } = await addWell({}, own);
     const times = fill(store, 300, 30_000);

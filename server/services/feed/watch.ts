@@ -1,3 +1,4 @@
+import { listMapped } from '@domain/channels';
 import { MINUTE_MS, SECOND_MS } from '@domain/dates';
 import type { Context, Stop } from '../../context';
 import { HttpError } from '../../errors';
@@ -17,6 +18,8 @@ import { findFeed, openRigTransport, type SavedFeed, type WellOfOrg } from './st
 const MAX_BACKOFF_MS = 10 * SECOND_MS;
 /** Long, because stores lock an account that keeps sending a wrong password. */
 const CREDENTIALS_BACKOFF_MS = MINUTE_MS;
+/** The cursor trails the present by up to a minute, and a fresh row can lead it by another. */
+const KNOWN_SPAN_MS = 3 * MINUTE_MS;
 const RELOAD_RETRY_MS = 2 * SECOND_MS;
 
 function findBackoffMs(error: unknown, failureCount: number): number {
@@ -49,8 +52,9 @@ async function startFeed(
   ]);
   const recorder = await openRecorder(ctx, well, sourceKey, stopped);
   const { cursor, gaps } = recorder.progress;
-  const stored = cursor ? await recorder.listStored(cursor.time, cursor.time + MINUTE_MS) : [];
+  const stored = cursor ? await recorder.listStored(cursor.time, cursor.time + KNOWN_SPAN_MS) : [];
   const known = new Map(stored.map((reading) => [reading.time, reading]));
+  const mapped = listMapped(view.mapping).map(([channel]) => channel);
   const fillSlice = createBackfill(recorder, stopped);
   let transport: Transport | undefined;
   let link: { reader: LogReader; poller: Poller } | null = null;
@@ -69,7 +73,7 @@ async function startFeed(
     stopped.throwIfAborted();
     transport ??= openRigTransport(ctx, { ...view, password });
     const reader = createLogReader(await connectStore(transport), source);
-    return { reader, poller: createPoller(reader, recorder, known, ctx.now) };
+    return { reader, poller: createPoller(reader, recorder, known, mapped, ctx.now) };
   }
 
   async function fillGaps(): Promise<void> {
