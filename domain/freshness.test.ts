@@ -72,3 +72,8 @@ test("a tablet's wrong, reset or sleeping clock never makes data look newer", ()
   expect(estimateServerTime(anchor, { monotonicMs: 41_000, wallMs: T })).toBe(T + 40_000);
   expect(estimateServerTime(anchor, { monotonicMs: 2_000, wallMs: T + DAY_MS + 600_000 })).toBe(T + 600_000);
 });
+
+test('a value that has just arrived is not current if its row is minutes from now', () => {
+  const read = (lagMs) => readFreshValue(advanceFeed(EMPTY_FEED, [row(T - lagMs)], T), 'sbpPsi', T);
+  expect([90_000, 90_001, -90_001].map(read)).toEqual([300, null, null]);
+});

@@ -74,10 +74,11 @@ export function judgeFeed(feed: FeedState, now: number): Freshness {
   return Math.abs(lagMs) > MAX_LAG_MS ? { status: 'delayed', lagMs } : { status: 'fresh' };
 }
 
-/** A channel's value if it is under 30 s old, else null. */
+/** A channel's value if it came under 30 s ago and its row is about the present, else null. */
 export function readFreshValue(feed: FeedState, channel: Channel, now: number): number | null {
   const latest = feed.latest[channel];
-  return latest && feed.arrivedAt !== null && now - latest.seenAt < STALE_AFTER_MS ? latest.value : null;
+  if (!latest || feed.arrivedAt === null || now - latest.seenAt >= STALE_AFTER_MS) return null;
+  return Math.abs(now - latest.time) > MAX_LAG_MS + STALE_AFTER_MS ? null : latest.value;
 }
 
 // ─── The server's time, as a tablet knows it ───

@@ -3,6 +3,7 @@ import {
   assessDownhole,
   buildConnectionTable,
   computeMaaspPsi,
+  findStaleInputTime,
   NO_INPUTS,
   placeInWindow,
 } from './hydraulics';
@@ -72,4 +73,10 @@ test('a missing or stale input gives no bottomhole pressure', () => {
   for (const field of Object.keys(typed)) expect(assess({}, { ...typed, [field]: null }).bhpPsi).toBeNull();
   expect(assess({ sbpPsi: null }).bhpPsi).toBeNull();
   expect(assess({}, typed, T + 30_000).bhpPsi).toBeNull();
+});
+
+test("a stale input that still serves carries its row's time", () => {
+  const old = assess({ mudWeightPpg: 11 }, NO_INPUTS, T + 60_000);
+  expect(old.mudWeightPpg).toEqual({ value: 11, source: 'feed', staleFrom: T });
+  expect([old, assess({ mudWeightPpg: 11 })].map(findStaleInputTime)).toEqual([T, null]);
 });

@@ -111,6 +111,8 @@ export const NO_INPUTS: TypedInputs = {
 export interface SourcedValue {
   value: number;
   source: 'feed' | 'typed';
+  /** The time of its row, when it is the feed's last value and no longer current. */
+  staleFrom?: number;
 }
 
 /** Each figure is null when one of its inputs is unknown: nothing here is guessed. */
@@ -141,9 +143,12 @@ export function assessDownhole(
 ): Downhole {
   const chooseInput = (channel: 'mudWeightPpg' | 'tvdFt'): SourcedValue | null => {
     const typed = inputs[channel];
-    const fed = typed === null ? feed.latest[channel]?.value : readFreshValue(feed, channel, now);
+    const fed = feed.latest[channel];
     // An unplugged sensor reads zero, which no mud weight or depth can be.
-    if (fed != null && fed > 0) return { value: fed, source: 'feed' };
+    if (fed && fed.value > 0) {
+      if (readFreshValue(feed, channel, now) !== null) return { value: fed.value, source: 'feed' };
+      if (typed === null) return { value: fed.value, source: 'feed', staleFrom: fed.time };
+    }
     return typed === null ? null : { value: typed, source: 'typed' };
   };
   const mud = chooseInput('mudWeightPpg');
@@ -173,6 +178,12 @@ export function assessDownhole(
     window: limits && tvd ? findWindow(limits, tvd.value) : null,
     maasp: limits && tvd && mud ? findMaasp(limits, tvd.value, mud.value) : null,
   };
+}
+
+/** The time of the oldest stale input to the bottomhole pressure, or null when none is stale. */
+export function findStaleInputTime({ mudWeightPpg, tvdFt }: Downhole): number | null {
+  const times = [mudWeightPpg, tvdFt].flatMap((input) => input?.staleFrom ?? []);
+  return times.length > 0 ? Math.min(...times) : null;
 }
 
 export function placeInWindow(bhpPsi: number, window: PressureWindow): 'below' | 'inside' | 'above' {

@@ -67,14 +67,15 @@ test("the last minute's changes include those that timed out, and not those reje
 });
 
 test('a refusal code left by an earlier command is not an answer', () => {
-  expect(readPlcAnswer({ ...plc, requestedPsi: 420, refusalCode: 3 }, 420, 3)).toBeNull();
-  expect(readPlcAnswer({ ...plc, requestedPsi: 420, refusalCode: 3 }, 420, 0)).toBe('refused');
-  expect(readPlcAnswer({ ...plc, refusalCode: 3 }, 420, 3)).toBe('refused');
+  expect(readPlcAnswer({ ...plc, requestedPsi: 420, refusalCode: 3 }, 420, 3, 5_000)).toBeNull();
+  expect(readPlcAnswer({ ...plc, requestedPsi: 420, refusalCode: 3 }, 420, 0, 0)).toBe('refused');
+  expect(readPlcAnswer({ ...plc, refusalCode: 3 }, 420, 3, 1_500)).toBe('refused');
+  expect(readPlcAnswer({ ...plc, refusalCode: 3 }, 420, 3, 500)).toBeNull();
 });
 
 test('a command is acked only before its ten seconds are up', () => {
   const seen = (now) => ({ plc: { ...plc, activePsi: 420 }, sbp: null, now });
-  const write = { psi: 420, codeBefore: 0 };
+  const write = { psi: 420, codeBefore: 0, time: 0 };
   expect(advanceCommand(command(), write, seen(9_999)).state).toBe('acked');
   expect(advanceCommand(command(), write, seen(10_000)).state).toBe('timedOut');
   expect(advanceCommand(command(), null, seen(5)).state).toBe('pending');

@@ -14,6 +14,8 @@ export interface PlcReading {
 const SAME_PSI = 0.04;
 /** A rig's panel shows whole numbers. */
 const PANEL_TOLERANCE_PSI = 1;
+/** A second for a gateway to show a write, and half of one for the age of our newest read. */
+const READ_BACK_LAG_MS = 1_500;
 export const MAX_SETPOINT_PSI = 15_000;
 
 export function isSamePressure(a: number | null, b: number | null): boolean {
@@ -24,12 +26,19 @@ export type PlcAnswer = 'applied' | 'refused' | null;
 
 /**
  * A refusal code can be left over from an earlier command until the PLC's next scan. It counts only
- * if it changed since before the write, or if the PLC has put its setpoint register back.
+ * if it changed since before the write, or if the PLC has put its setpoint register back. Just
+ * after the write, a register that lags looks the same as one put back.
  */
-export function readPlcAnswer(plc: PlcReading, writtenPsi: number, codeBefore: number | null): PlcAnswer {
+export function readPlcAnswer(
+  plc: PlcReading,
+  writtenPsi: number,
+  codeBefore: number | null,
+  sinceWriteMs: number,
+): PlcAnswer {
   if (isSamePressure(plc.activePsi, writtenPsi)) return 'applied';
   if (!plc.refusalCode || codeBefore === null) return null;
-  return plc.refusalCode !== codeBefore || !isSamePressure(plc.requestedPsi, writtenPsi) ? 'refused' : null;
+  const isPutBack = sinceWriteMs >= READ_BACK_LAG_MS && !isSamePressure(plc.requestedPsi, writtenPsi);
+  return plc.refusalCode !== codeBefore || isPutBack ? 'refused' : null;
 }
 
 /**

@@ -34,6 +34,8 @@ export interface Write {
   psi: number;
   /** The refusal code just before the write; null if no later code can be put down to this write. */
   codeBefore: number | null;
+  /** When it left. */
+  time: number;
 }
 
 export interface Observation {
@@ -53,7 +55,7 @@ function hasReached({ setpointPsi, previousPsi, sentAt }: ChokeCommand, sbp: Obs
 function settle(command: ChokeCommand, write: Write | null, { plc, now }: Observation): ChokeCommand {
   const plcPsi = plc?.activePsi ?? null;
   if (now - command.sentAt >= COMMAND_TIMEOUT_MS) return { ...command, state: 'timedOut', plcPsi };
-  const answer = plc && write && readPlcAnswer(plc, write.psi, write.codeBefore);
+  const answer = plc && write && readPlcAnswer(plc, write.psi, write.codeBefore, now - write.time);
   if (answer === 'applied') return { ...command, state: 'acked', answeredAt: now, plcPsi };
   if (answer !== 'refused') return command;
   const reason = `The PLC refused it with code ${plc?.refusalCode}.`;
@@ -67,7 +69,7 @@ export function advanceCommand(command: ChokeCommand, write: Write | null, seen:
   if (!plc || !write || command.state === 'rejected' || now - command.sentAt > FOLLOW_UP_MS) return command;
 
   if (command.state === 'timedOut' && !command.lateAnswer) {
-    const answer = readPlcAnswer(plc, write.psi, write.codeBefore);
+    const answer = readPlcAnswer(plc, write.psi, write.codeBefore, now - write.time);
     return answer ? { ...command, lateAnswer: { answer, time: now } } : command;
   }
   const isActive = command.lateAnswer?.answer !== 'refused' && isSamePressure(plc.activePsi, write.psi);

@@ -27,6 +27,8 @@ export interface Bottomhole {
   /** Hydrostatic pressure plus friction, to which a back pressure adds. */
   basePsi: number;
   window: PressureWindow | null;
+  /** The time of the mud weight or vertical depth behind it, when that is no longer current. */
+  staleFrom: number | null;
 }
 
 /** Everything that decides whether a setpoint may be sent. The app and the server judge it with the same checks. */

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { createReading } from '@domain/readings';
 import { startChokeScene, until } from '../../../tests/support/choke';
 import { operation } from '../../../tests/support/server';
 import { connectAs } from '../../../tests/support/socket';
+import { storeReadings } from '../../db/readings';
 import { listRecords } from '../../db/records';
 
 let scene;
@@ -215,4 +217,24 @@ test('control is taken by the first command, taken over explicitly, and lapses a
   expect(scene.look().control.name).toBe('Night');
   await until(() => (scene.jump(30_000), scene.look().control === null));
   expect(written()).toEqual([340]);
+});
+
+test('a row measured before a command does not show that its pressure was reached', async () => {
+  scene = await startChokeScene();
+  scene.jump(20_000);
+  await send(420);
+  scene.feed({ sbpPsi: 420 }, 15_000);
+  expect(scene.look()).toMatchObject({ sbpPsi: 420, lastCommand: { state: 'acked', reachedAt: null } });
+});
+
+test('the window is checked after a restart, on a mud weight and depth that come rarely', async () => {
+  scene = await startChokeScene();
+  const time = scene.now() - 600_000;
+  await storeReadings(scene.ctx.db, [createReading(scene.wellId, time, { mudWeightPpg: 10, tvdFt: 10_000 })]);
+  const { feed } = scene;
+  scene.feed = () => feed({ mudWeightPpg: null, tvdFt: null });
+  await scene.restart();
+
+  expect(scene.look().bottomhole).toMatchObject({ staleFrom: time });
+  expect(await send(630, { confirmations: ['reviewed', 'largeChange'] })).toEqual(rejected(/fracture/));
 });

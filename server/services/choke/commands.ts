@@ -105,7 +105,7 @@ async function writeOnce(
   const psi = gateway.fitSetpoint(command.setpointPsi);
   const codeBefore = result.outcome === 'delivered' ? (facts.plc?.refusalCode ?? null) : null;
   if (desk.last && psi !== null)
-    desk.last = { ...desk.last, write: { psi, codeBefore }, readBefore: facts.plc };
+    desk.last = { ...desk.last, write: { psi, codeBefore, time: desk.ctx.now() }, readBefore: facts.plc };
 }
 
 async function dispatch(desk: Desk, submission: Submission): Promise<void> {

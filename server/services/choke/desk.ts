@@ -4,7 +4,7 @@ import { isSamePressure, type PlcReading } from '@domain/choke/plcReading';
 import { advanceCommand, type Write } from '@domain/choke/progress';
 import type { ChokeFacts, Control } from '@domain/choke/status';
 import { judgeFeed, readFreshValue, type FeedState } from '@domain/freshness';
-import { assessDownhole } from '@domain/hydraulics';
+import { assessDownhole, findStaleInputTime } from '@domain/hydraulics';
 import { toAnswer, type ChokeNotice } from '@domain/protocol/choke';
 import type { ChokeCommand } from '@domain/records/choke';
 import { isPaused } from '@domain/records/monitoring';
@@ -46,7 +46,8 @@ export function gatherFacts(desk: Desk, authority = desk.authority): ChokeFacts 
   const { feed, link, control } = desk;
   const { setup, operators } = authority;
   const now = desk.ctx.now();
-  const { basePsi, window } = assessDownhole(feed, setup, now);
+  const downhole = assessDownhole(feed, setup, now);
+  const { basePsi, window } = downhole;
   const isLinkCurrent = link !== null && link.revision === authority.plc?.revision;
   const operatorIds = operators.map(({ memberId }) => memberId);
   return {
@@ -58,7 +59,7 @@ export function gatherFacts(desk: Desk, authority = desk.authority): ChokeFacts 
     maxPsi: setup.limits?.maxSurfacePsi ?? null,
     feed: judgeFeed(feed, now).status,
     sbpPsi: readFreshValue(feed, 'sbpPsi', now),
-    bottomhole: basePsi === null ? null : { basePsi, window },
+    bottomhole: basePsi === null ? null : { basePsi, window, staleFrom: findStaleInputTime(downhole) },
     ...(isLinkCurrent ? link.getView() : { plc: null, plcProblem: null }),
     control: control && operatorIds.includes(control.memberId) ? control : null,
     recentChangePsi: sumRecentChanges(desk.ledger.listRecent(), now),
@@ -100,7 +101,9 @@ export function followLastCommand(desk: Desk): void {
   const now = desk.ctx.now();
   const plc = desk.link?.getView().plc ?? null;
   const psi = readFreshValue(feed, 'sbpPsi', now);
-  const sbp = psi !== null && feed.latest.sbpPsi ? { psi, time: feed.latest.sbpPsi.seenAt } : null;
+  const row = feed.latest.sbpPsi;
+  // It was measured at its row's time, and no later than it arrived, whatever the rig's clock says.
+  const sbp = psi !== null && row ? { psi, time: Math.min(row.time, row.seenAt) } : null;
   // What was read before the write is no answer to it, although it may hold an old refusal code.
   const write = plc === last.readBefore ? null : last.write;
   const command = advanceCommand(last.command, write, { plc, sbp, now });
@@ -122,5 +125,5 @@ export function adoptLastCommand(desk: Desk): void {
     if (lost.state === 'pending') desk.ledger.record({ ...lost, state: 'timedOut' });
   if (!command) return;
   const psi = desk.link?.fitSetpoint(command.setpointPsi) ?? null;
-  desk.last = { command, write: psi === null ? null : { psi, codeBefore: null } };
+  desk.last = { command, write: psi === null ? null : { psi, codeBefore: null, time: command.sentAt } };
 }

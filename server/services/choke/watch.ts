@@ -1,6 +1,7 @@
 import { STATUS_INTERVAL_MS } from '@domain/choke/status';
-import { advanceFeed, EMPTY_FEED } from '@domain/freshness';
+import { advanceFeed, restoreFeed } from '@domain/freshness';
 import type { Context } from '../../context';
+import { listNewestReadings } from '../../db/readings';
 import { createRecordCache } from '../../db/recordCache';
 import type { WellLease, WellWorker } from '../leases';
 import { readAuthority, touchesAuthority, type Authority } from './authority';
@@ -12,6 +13,9 @@ import { openLedger } from './ledger';
 import { keepReading } from './link';
 import { createStamps } from './stamps';
 import { createTurns } from './turns';
+
+/** An hour at one row a second. */
+const RESTORED_ROWS = 3600;
 
 function loadAuthority(ctx: Context, lease: WellLease): Promise<Authority> {
   return readAuthority(ctx.db, createRecordCache(ctx.db, lease.orgId).lookup, lease);
@@ -94,7 +98,8 @@ export const watchPlc: WellWorker = async (ctx, lease) => {
     authority,
     authorityLoaded: Promise.resolve(true),
     link: null,
-    feed: EMPTY_FEED,
+    // The window check needs the last mud weight and vertical depth, which many rigs send rarely.
+    feed: restoreFeed(await listNewestReadings(ctx.db, lease.wellId, RESTORED_ROWS)),
     control: authority.plc?.control ?? null,
     holderSeenAt: ctx.now(),
     arrivingIds: new Set(),

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { listCautions, type Change } from '@domain/choke/checks';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Bottomhole, ChokeStatus } from '@domain/choke/status';
+import { formatInstant } from '@domain/dates';
 import { placeInWindow } from '@domain/hydraulics';
 import { formatNumber } from '@domain/numbers';
 import type { Confirmation } from '@domain/records/choke';
@@ -137,7 +138,7 @@ function BottomholeFacts({
       </Notice>
     );
   }
-  const { window } = bottomhole;
+  const { window, staleFrom } = bottomhole;
   const bhpPsi = bottomhole.basePsi + setpointPsi;
   const place = window && placeInWindow(bhpPsi, window);
   return (
@@ -151,6 +152,9 @@ function BottomholeFacts({
             : 'None at this depth'
         }
       />
+      {staleFrom !== null && (
+        <Notice tone="warning">{`The mud weight or vertical depth is stale, from ${formatInstant(staleFrom)}.`}</Notice>
+      )}
       {place && (
         <Badge
           label={PLACE_LABELS[place]}

@@ -92,5 +92,6 @@ function parseInputs(texts: Texts): { inputs: TypedInputs; errors: FormikErrors<
 }
 
 function describeFed(input: SourcedValue | null, decimals: number): string | undefined {
-  return input?.source === 'feed' ? `The feed sends ${formatNumber(input.value, decimals)}.` : undefined;
+  if (input?.source !== 'feed') return undefined;
+  return `The feed ${input.staleFrom === undefined ? 'sends' : 'last sent'} ${formatNumber(input.value, decimals)}.`;
 }

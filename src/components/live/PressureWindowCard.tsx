@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatInstant } from '@domain/dates';
 import {
   buildConnectionTable,
   placeInWindow,
@@ -142,7 +143,9 @@ function withUnit(value: number | null, unit: string, decimals = 0): string {
 
 function withSource(input: SourcedValue | null, unit: string, decimals: number): string {
   if (!input) return NO_VALUE;
-  return `${withUnit(input.value, unit, decimals)}, ${input.source === 'feed' ? 'from the feed' : 'typed'}`;
+  const value = withUnit(input.value, unit, decimals);
+  if (input.staleFrom !== undefined) return `${value}, stale, from ${formatInstant(input.staleFrom)}`;
+  return `${value}, ${input.source === 'feed' ? 'from the feed' : 'typed'}`;
 }
 
 function listMissing({ mudWeightPpg, tvdFt, friction, flowInGpm, sbpPsi }: Downhole): string[] {
