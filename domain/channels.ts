@@ -6,6 +6,8 @@ export interface Curve {
   mnemonic: string;
   unit: string | null;
   description: string | null;
+  /** The name that a file gave it, where an earlier column has the same and `mnemonic` had to differ. */
+  sharedName?: string;
 }
 
 export interface ChannelSource {
@@ -64,8 +66,11 @@ function splitWords(name: string): string[] {
 /** Lower is better; null when the curve is not named like the channel. */
 function rankCurve(channel: Channel, curve: Curve): number | null {
   const ranks = RANKS.get(channel);
-  const words = splitWords(curve.mnemonic);
-  const exact = ranks?.get(words.join(''));
+  const words = splitWords(curve.sharedName ?? curve.mnemonic);
+  // "Depth (ft)" spells the field depthFt, but says no more than "Depth" does.
+  const spellsField = words.join('') === channel.toUpperCase();
+  const stemRank = spellsField ? ranks?.get(words.slice(0, -1).join('')) : undefined;
+  const exact = stemRank ?? ranks?.get(words.join(''));
   if (exact !== undefined) return exact;
   // A standard name outweighs a description that says otherwise.
   if (ALL_NAMES.has(words.join(''))) return null;

@@ -29,6 +29,10 @@ const MAX_CELL_LENGTH = 200;
 const DATE_NAME = /^(date|day|yyyymmdd|ddmmyyyy|mmddyyyy)(utc)?$/;
 const TIME_NAME =
   /^(rig|log|local|utc)?(time|datetime|dateandtime|timestamp|dtim|hhmmss|epoch)(utc|gmt|local|stamp|s|ms)?$/;
+/** Too short for an epoch time or a spreadsheet's serial date. */
+const ELAPSED_TIME = /^\d{1,7}([.,]\d{1,3})?$/;
+/** The time of day after a date. Spreadsheets write midnight there for a plain date. */
+const DATE_CLOCK = /[T\s](\d\d?:[\d:.]+).*$/;
 const BRACKETED_UNIT = /^(.+?)\s*[([{](.*)[)\]}]$/s;
 const TRAILING_UNIT = /^(.+)[\s_,.:]+([^\s_]+)$/s;
 
@@ -166,6 +170,34 @@ function takeUnitLine(columns: Column[], rows: Line[]): void {
   rows.shift();
 }
 
+/** A mapping goes by name, so the second "Flow Out" becomes "Flow Out #2". */
+function numberNamesakes(columns: readonly Column[]): Column[] {
+  const counts = new Map<string, number>();
+  return columns.map((column) => {
+    const { mnemonic } = column;
+    const count = (counts.get(mnemonic.toLowerCase()) ?? 0) + 1;
+    counts.set(mnemonic.toLowerCase(), count);
+    return count > 1 && mnemonic
+      ? { ...column, mnemonic: `${mnemonic} #${count}`, sharedName: mnemonic }
+      : column;
+  });
+}
+
+/** Of a time and a date column, returns the one that holds the instants, joining them where it takes both. */
+function settleTimeColumn(rows: readonly Line[], clockColumn: number, dateColumn: number): number {
+  if (clockColumn < 0 || dateColumn < 0) return Math.max(clockColumn, dateColumn);
+  const isElapsed = rows.some(({ cells }) => ELAPSED_TIME.test(cells[clockColumn] ?? ''));
+  const dateClocks = new Set(
+    rows.flatMap(({ cells }) => DATE_CLOCK.exec(cells[dateColumn] ?? '')?.[1] ?? []),
+  );
+  if (isElapsed && dateClocks.size > 1) return dateColumn;
+  for (const { cells } of rows) {
+    if (/^\d\d?:/.test(cells[clockColumn] ?? ''))
+      cells[clockColumn] = `${cells[dateColumn]?.replace(DATE_CLOCK, '')} ${cells[clockColumn]}`;
+  }
+  return clockColumn;
+}
+
 export interface CsvLog {
   table: Table;
   /** The first row's `wellId`, when there is such a column. */
@@ -186,13 +218,7 @@ export function readCsvLog(text: string, options: CsvOptions): CsvLog {
   takeUnitLine(columns, rows);
 
   const [clockColumn, dateColumn] = [findColumn(columns, TIME_NAME), findColumn(columns, DATE_NAME)];
-  const timeColumn = clockColumn >= 0 ? clockColumn : dateColumn;
-  if (clockColumn >= 0 && dateColumn >= 0) {
-    for (const { cells } of rows) {
-      if (/^\d\d?:/.test(cells[clockColumn] ?? ''))
-        cells[clockColumn] = `${cells[dateColumn]} ${cells[clockColumn]}`;
-    }
-  }
+  const timeColumn = settleTimeColumn(rows, clockColumn, dateColumn);
   const zone = /(UTC|GMT)[^)\]]*/i.exec(header.cells[timeColumn] ?? '')?.[0];
   const headingOffset = parseUtcOffset(zone ?? '');
   const readTime = createTimeReader(
@@ -213,7 +239,7 @@ export function readCsvLog(text: string, options: CsvOptions): CsvLog {
   );
   return {
     table: {
-      columns,
+      columns: numberNamesakes(columns),
       timeColumn,
       rowCount: rows.length,
       readCells: (row) => rows[row]?.cells ?? [],

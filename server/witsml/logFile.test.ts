@@ -141,6 +141,30 @@ describe('a CSV', () => {
     expect(read(text)).toEqual(expected);
   });
 
+  test.each([
+    ['Time,Flow Out (%),Flow Out (L/min)', '45,0', { flowOutPct: 45, flowOutGpm: 0 }],
+    ['Time,Depth (ft),Hole Depth (ft)', '2,1', { depthFt: 1 }],
+    ['Time,SPP (psi),SBP (psi),Flow In (gpm)', '-999.2,-999.3,6', { flowInGpm: 6 }],
+  ])('%s holding %s', (header, cells, values) => {
+    const text = `${header}\n${at(0)},${cells}`;
+    expect(read(text)).toEqual([[0, values]]);
+    expect(readLogText(text).warnings).toEqual([]);
+  });
+
+  test('two columns of one name and unit are named, and either can be chosen', () => {
+    const text = `Time,SPPA (psi),SPPA (psi)\n${at(0)},5,6`;
+    expect(read(text)).toEqual([[0, { sppPsi: 5 }]]);
+    expect(readLogText(text).warnings).toEqual([expect.stringContaining('--map "sppPsi=SPPA #2"')]);
+    expect(read(text, { map: { sppPsi: { mnemonic: 'SPPA #2' } } })).toEqual([[0, { sppPsi: 6 }]]);
+  });
+
+  test.each([
+    'Date,Time,sppPsi\n2026-01-02 00:00:00,10:00:00,1\n2026-01-02 00:00:00,10:00:05,2',
+    'Time (s),Date,sppPsi\n0,2026-01-02 10:00:00,1\n5,2026-01-02 10:00:05,2',
+  ])('a date column with a time of day is read: %j', (text) => {
+    expect(read(text).map(([seconds]) => seconds)).toEqual([0, 5]);
+  });
+
   test('an ambiguous date or number is refused until it is settled', () => {
     const dated = 'time,sppPsi\n01/02/2026 10:00,1234.5';
     expect(() => read(dated)).toThrow('--date-order');

@@ -4,6 +4,8 @@ import { parse as parsePath } from 'node:path';
 import {
   checkMapping,
   findCurve,
+  findCurveFactor,
+  isSameMnemonic,
   listMapped,
   suggestMapping,
   type Curve,
@@ -93,6 +95,24 @@ function listNames(curves: readonly Curve[]): string {
   return names.slice(0, MAX_NAMES_SHOWN).join(', ') + (names.length > MAX_NAMES_SHOWN ? ', …' : '');
 }
 
+/** Names the columns that neither name nor unit tells from one that was picked. */
+function listNamesakeWarnings(curves: readonly Curve[], picked: Mapping): string[] {
+  const nameOf = ({ sharedName, mnemonic }: Curve): string => sharedName ?? mnemonic;
+  return listMapped(picked).flatMap(([channel, { mnemonic }]) => {
+    const chosen = findCurve(curves, mnemonic);
+    const other = curves.find(
+      (curve) =>
+        chosen &&
+        !isSameMnemonic(curve.mnemonic, mnemonic) &&
+        isSameMnemonic(nameOf(curve), nameOf(chosen)) &&
+        findCurveFactor(channel, curve) !== null,
+    );
+    return other
+      ? `Several columns are named ${nameOf(other)}. ${channel} is read from "${mnemonic}"; to change that, add --map "${channel}=${other.mnemonic}".`
+      : [];
+  });
+}
+
 function chooseMapping({ tables, curves }: Source, asked: Mapping, warnings: string[]): Mapping {
   const chosen = listMapped(asked).filter(([, { mnemonic }]) => mnemonic !== '');
   const [fault] = Object.values(checkMapping(curves, Object.fromEntries(chosen)));
@@ -104,6 +124,8 @@ function chooseMapping({ tables, curves }: Source, asked: Mapping, warnings: str
     const fix = curve.unit === null ? ` Add --map "${channel}=${curve.mnemonic}:UNIT".` : '';
     warnings.push(`${channel} is refused: ${reason}${fix}`);
   }
+  const picked = listMapped(mapping).filter(([channel]) => !asked[channel]);
+  warnings.push(...listNamesakeWarnings(free, Object.fromEntries(picked)));
   const merged = listMapped({ ...mapping, ...asked }).filter(([, { mnemonic }]) => mnemonic !== '');
   if (merged.length === 0 && tables.length > 0) {
     const advice = `No curve could be mapped to a channel. Name one with --map sppPsi=NAME. The curves are: ${listNames(curves)}.`;

@@ -51,7 +51,17 @@ interface ColumnReader {
 }
 
 const USUAL_NULL = -999.25;
-const UNDECLARED_NULLS = new Set([USUAL_NULL, -999, -999.99, -9999, -9999.25, -99999, -999250]);
+const UNDECLARED_NULLS = new Set([
+  USUAL_NULL,
+  -999.2,
+  -999.3,
+  -999,
+  -999.99,
+  -9999,
+  -9999.25,
+  -99999,
+  -999250,
+]);
 /** Wide enough for a null that went through a 32-bit float, too narrow for a real value to land in. */
 const NULL_TOLERANCE = 2e-6;
 /** Above any rig measurement in any unit; loggers write the largest float for "bad value". */
