@@ -41,6 +41,8 @@ export function openSqlite(file: string | null): Promise<Database> {
   const database = new Sqlite(file ?? ':memory:');
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // A large push alone passes the default, and would then pay for a checkpoint in every request.
+  database.pragma('wal_autocheckpoint = 8000');
   return openWith(new TransactionalSqliteDialect({ database: keepStatements(database) }));
 }
 

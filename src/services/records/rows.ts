@@ -2,7 +2,7 @@ import type { Lookup, RecordRef } from '@domain/records/definition';
 import { keysOf, type AnyRecord, type Entity, type Stored } from '@domain/records/registry';
 import type { Sql } from '../database/queue';
 
-// The records table. Rows cross to SQLite as one JSON text, since every call costs milliseconds in a browser.
+// The records table. Rows cross to and from SQLite in bulk, since every call costs milliseconds in a browser.
 
 export interface RecordFilter {
   id?: string;
@@ -17,6 +17,8 @@ const FILTER_COLUMNS = {
   group: 'group_key',
   naturalKey: 'natural_key',
 } as const;
+
+const ROWS_PER_INSERT = 250;
 
 export interface LocalRow extends RecordRef {
   version: number;
@@ -86,19 +88,30 @@ export function listDoubtedRows(sql: Sql): Promise<HeldRow[]> {
 
 export async function putRows(sql: Sql, rows: LocalRow[]): Promise<void> {
   if (rows.length === 0) return;
-  const packed = rows.map(({ entity, id, version, foreignVersion, record }) => {
-    const { wellId, naturalKey, group } = keysOf(entity, record);
-    return [entity, id, wellId, naturalKey, group, version, foreignVersion, record];
-  });
-  await sql.run(
-    `insert into records (entity, id, well_id, natural_key, group_key, version, foreign_version, body)
-     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-     from json_each(?) where true
-     on conflict do update set well_id = excluded.well_id, natural_key = excluded.natural_key,
-       group_key = excluded.group_key, version = excluded.version, foreign_version = excluded.foreign_version,
-       body = excluded.body, is_doubted = 0`,
-    JSON.stringify(packed),
-  );
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+    const cells = chunk.flatMap(({ entity, id, version, foreignVersion, record }) => {
+      const { wellId, naturalKey, group } = keysOf(entity, record);
+      return [
+        entity,
+        id,
+        wellId,
+        naturalKey,
+        group,
+        version,
+        foreignVersion,
+        record && JSON.stringify(record),
+      ];
+    });
+    await sql.run(
+      `insert into records (entity, id, well_id, natural_key, group_key, version, foreign_version, body)
+       values ${chunk.map(() => '(?,?,?,?,?,?,?,?)').join()}
+       on conflict do update set well_id = excluded.well_id, natural_key = excluded.natural_key,
+         group_key = excluded.group_key, version = excluded.version, foreign_version = excluded.foreign_version,
+         body = excluded.body, is_doubted = 0`,
+      ...cells,
+    );
+  }
   await dropDisplacedSamples(sql, rows);
 }
 

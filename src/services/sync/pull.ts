@@ -22,6 +22,8 @@ export async function pullChanges(run: Run): Promise<void> {
     next = page.hasMore ? fetchPage(run, page.cursor) : null;
     // Its failure is met on the next turn; until then it must not count as unhandled.
     next?.catch(() => {});
+    // Lets that request leave, and the screen draw, before the long write.
+    if (next) await new Promise((resolve) => setTimeout(resolve));
     await takePage(run, page);
   }
 
