@@ -5,20 +5,18 @@ import type { Forecast } from '@domain/costs/forecast';
 import type { Ledger } from '@domain/costs/ledger';
 import type { Permission } from '@domain/permissions';
 import { api } from '@/services/api';
-import { loadLedger } from '@/services/costs/ledger';
+import { LEDGER_ENTITIES, loadLedger } from '@/services/costs/ledger';
 import { selectWellTotals, type WellTotals } from '@/services/costs/totals';
 import { useLocalQuery } from './records';
 import { useCan, useReadOnly } from './session';
 
-const LEDGER_ENTITIES = ['well', 'holeSection', 'categoryBudget', 'dailyCost', 'nptEvent'] as const;
-
 export function useLedger(wellId: string): UseQueryResult<Ledger | null> {
-  return useLocalQuery(['ledger', wellId], LEDGER_ENTITIES, ({ records }) => loadLedger(records, wellId));
+  return useLocalQuery(['ledger', wellId], LEDGER_ENTITIES, ({ database }) => loadLedger(database, wellId));
 }
 
 export function useLedgers(wellIds: readonly string[]): UseQueryResult<Ledger[]> {
-  return useLocalQuery(['ledgers', wellIds], LEDGER_ENTITIES, async ({ records }) => {
-    const ledgers = await Promise.all(wellIds.map((wellId) => loadLedger(records, wellId)));
+  return useLocalQuery(['ledgers', wellIds], LEDGER_ENTITIES, async ({ database }) => {
+    const ledgers = await Promise.all(wellIds.map((wellId) => loadLedger(database, wellId)));
     return ledgers.filter((ledger) => ledger !== null);
   });
 }

@@ -41,7 +41,7 @@ async function enterWell(fields, entity, records) {
   await writer.sync.run('full');
   await reader.sync.run('full');
   expect(await writer.notApplied()).toEqual([]);
-  return loadLedger(reader.records, wellId);
+  return loadLedger(reader.database, wellId);
 }
 
 describe('New Crown 1', () => {

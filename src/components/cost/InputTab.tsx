@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { describeRefusal } from '@domain/permissions';
 import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Notice, Panes } from '@/components/ui';
@@ -11,13 +11,17 @@ import { ReportList } from './ReportList';
 import { SampleData } from './SampleData';
 import type { TabProps } from './wording';
 
+const KeptNptForm = memo(NewNptForm);
+
 export function InputTab({ ledger }: TabProps): ReactElement {
   const { role } = useSession().actor;
   const isAllowed = useCan('enterCosts');
   const canEnter = useCanWrite('enterCosts');
+  // A saved report's row should not wait for a form that it leaves unchanged.
+  const nptLedger = useDeferredValue(ledger);
   const side = (
     <>
-      <NewNptForm ledger={ledger} />
+      <KeptNptForm ledger={nptLedger} />
       <SampleData ledger={ledger} />
     </>
   );

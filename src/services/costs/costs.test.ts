@@ -12,7 +12,7 @@ let engineer;
 let tablet;
 let wellId;
 
-const open = () => loadLedger(tablet.records, wellId);
+const open = () => loadLedger(tablet.database, wellId);
 const section = (name, topFt, bottomFt) => ({
   ...makeSection(name, topFt, bottomFt),
   id: `${wellId}-${name}`,

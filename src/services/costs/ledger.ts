@@ -2,19 +2,35 @@ import { buildLedger, isBudgeted, type Ledger } from '@domain/costs/ledger';
 import { orderSectionSteps, type WellSetup } from '@domain/drafts/wells';
 import { pickFields } from '@domain/records/decide';
 import type { BaseFields, RecordRef, Write } from '@domain/records/definition';
-import type { Entity } from '@domain/records/registry';
+import type { Entity, Stored } from '@domain/records/registry';
+import type { Sql } from '../database/queue';
+import { selectJson } from '../records/rows';
 import type { RecordStore } from '../records/store';
 
+const PARTS = ['holeSection', 'categoryBudget', 'dailyCost', 'nptEvent'] as const;
+export const LEDGER_ENTITIES = ['well', ...PARTS] as const;
+
+// One statement, since each waits its turn in the queue and costs milliseconds in a browser.
+const LEDGER_ROWS = `
+  select '[' || json_quote(entity) || ',' || body || ']' as json from (
+    select entity, body from records where entity = 'well' and id = ?
+    union all
+    select entity, body from records where entity in (${PARTS.map((part) => `'${part}'`).join(', ')}) and well_id = ?)`;
+
 /** Null when this tablet does not have the well, or has it without its money. */
-export async function loadLedger(records: RecordStore, wellId: string): Promise<Ledger | null> {
-  const [well, sections, budgets, reports, nptEvents] = await Promise.all([
-    records.get('well', wellId),
-    records.list('holeSection', { wellId }),
-    records.list('categoryBudget', { wellId }),
-    records.list('dailyCost', { wellId }),
-    records.list('nptEvent', { wellId }),
-  ]);
-  return well && isBudgeted(well) ? buildLedger({ well, sections, budgets, reports, nptEvents }) : null;
+export async function loadLedger(sql: Sql, wellId: string): Promise<Ledger | null> {
+  const rows = await selectJson<[Entity, unknown]>(sql, LEDGER_ROWS, wellId, wellId);
+  const list = <E extends Entity>(wanted: E): Stored<E>[] =>
+    rows.filter(([entity]) => entity === wanted).map(([, record]) => record as Stored<E>);
+  const [well] = list('well');
+  if (!well || !isBudgeted(well)) return null;
+  return buildLedger({
+    well,
+    sections: list('holeSection'),
+    budgets: list('categoryBudget'),
+    reports: list('dailyCost'),
+    nptEvents: list('nptEvent'),
+  });
 }
 
 /** Each keeps the version that the form opened with, by which the store refuses a stale edit. */
