@@ -49,6 +49,15 @@ export function useFeed(wellId: string): LiveFeed {
   };
 }
 
+/** The age of a followed well's newest reading, in words, so that a reading that leaves them alone draws nothing. */
+export function useReadingAge(wellId: string, format: (ageMs: number) => string): string | null {
+  const now = useServerTime();
+  return useAppSelector((state) => {
+    const rowTime = state.live.feeds[wellId]?.feed.rowTime ?? null;
+    return rowTime === null ? null : format(now - rowTime);
+  });
+}
+
 /** The readings of a well that is being followed. */
 export function useTrace(wellId: string): Trace {
   return useSyncExternalStore(onFeedChange, () => getTrace(wellId));

@@ -6,7 +6,7 @@ import { LiveBoard } from '@/components/live/LiveBoard';
 import { formatSpan } from '@/components/live/wording';
 import { ErrorState, LoadingState, useLayout } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
-import { useFeed, useKeepWatching, type LiveFeed } from '@/hooks/feed';
+import { useKeepWatching, useReadingAge } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
 import { useCan, useSession } from '@/hooks/session';
 
@@ -16,7 +16,7 @@ export default function LiveScreen(): ReactElement {
   const { compact } = useLayout();
   const canEdit = useCanWrite('editWells');
   const { isDemo } = useSession();
-  const live = useFeed(wellId);
+  const age = useReadingAge(wellId, formatSpan);
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
   if (!well) {
@@ -34,17 +34,17 @@ export default function LiveScreen(): ReactElement {
   return (
     <Screen
       title={well.name}
-      subtitle={`${isDemo ? 'Simulated · ' : ''}${describeWell(well, live, compact)}`}
+      subtitle={`${isDemo ? 'Simulated · ' : ''}${describeWell(well, age, compact)}`}
       actions={[canEdit && edit]}
       scroll={false}
       padded={false}
     >
-      <LiveBoard key={well.id} well={well} live={live} moment={Number(at) > 0 ? Number(at) : null} />
+      <LiveBoard key={well.id} well={well} moment={Number(at) > 0 ? Number(at) : null} />
     </Screen>
   );
 }
 
-function describeWell({ rig, status }: Well, { feed: { rowTime }, now }: LiveFeed, isBrief: boolean): string {
-  const age = rowTime !== null && `newest reading ${formatSpan(now - rowTime)} ago`;
-  return (isBrief && age) || [rig, status, age].filter(Boolean).join(' · ');
+function describeWell({ rig, status }: Well, age: string | null, isBrief: boolean): string {
+  const newest = age !== null && `newest reading ${age} ago`;
+  return (isBrief && newest) || [rig, status, newest].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPANS } from '@domain/chart/viewport';
 import { HOUR_MS } from '@domain/dates';
@@ -7,6 +7,7 @@ import { formatNumber } from '@domain/numbers';
 import { Button, Card, Chips, IconButton, Row, Text, useLayout } from '@/components/ui';
 import type { ChartView } from '@/hooks/chartView';
 import { useTrace, type LiveFeed } from '@/hooks/feed';
+import { useStableHandler } from '@/hooks/stableHandler';
 import { space } from '@/theme';
 import { StreamChart } from './StreamChart';
 import { useChartMarks } from './useChartMarks';
@@ -16,6 +17,10 @@ const MARK_REACH = 0.015;
 const MOST_MARKS_NAMED = 3;
 /** As many as fit on one line. */
 const PHONE_SPANS = SPANS.filter(({ value }) => value !== 12 * HOUR_MS);
+
+// The card is drawn for every reading, which seldom changes its controls.
+const KeptChips = memo(Chips<number>);
+const KeptIconButton = memo(IconButton);
 
 interface ChartCardProps {
   wellId: string;
@@ -29,6 +34,9 @@ export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement 
   const marks = useChartMarks(wellId);
   const { feed, now, freshness, setup } = live;
   const { cursorTime, spanMs, isLive } = view;
+  const setSpan = useStableHandler(view.setSpan);
+  const showEarlier = useStableHandler(() => view.panBy(-0.5));
+  const showLater = useStableHandler(() => view.panBy(0.5));
   const depthFt = feed.latest.depthFt?.value ?? null;
   const isDepthStale = depthFt !== null && readFreshValue(feed, 'depthFt', now) === null;
   const pointedAt =
@@ -37,20 +45,20 @@ export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement 
   return (
     <Card style={styles.card}>
       <Row wrap gap="xs" justify="space-between">
-        <Chips
+        <KeptChips
           label="Time shown"
           options={compact ? PHONE_SPANS : SPANS}
           value={spanMs}
-          onChange={view.setSpan}
+          onChange={setSpan}
         />
         <Row gap="none" style={styles.steering}>
-          <IconButton
+          <KeptIconButton
             icon="chevron-left"
             label="Earlier"
             disabled={view.isAtOldest}
-            onPress={() => view.panBy(-0.5)}
+            onPress={showEarlier}
           />
-          <IconButton icon="chevron-right" label="Later" disabled={isLive} onPress={() => view.panBy(0.5)} />
+          <KeptIconButton icon="chevron-right" label="Later" disabled={isLive} onPress={showLater} />
           <Row grow justify="flex-end">
             {isLive && cursorTime === null ? (
               <Text testID="hole-depth" variant="caption" align="right">

@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { TONES, useTheme, type Tone } from '@/theme';
-import { TIME_AXIS_HEIGHT, TITLE_HEIGHT, type ChartLayout, type TrackLayout } from './chartLayout';
+import { TIME_AXIS_HEIGHT, TITLE_HEIGHT, type ChartLayout, type Tick, type TrackLayout } from './chartLayout';
 
 const TIME_LABEL_WIDTH = 48;
 /** A steady channel's band is narrower than its line, and shows only by this edge. */
 const BAND_EDGE_WIDTH = 6;
 const MARK_SIZE = 6;
+
+/** In a long view, a reading leaves most paths as they were. */
+const KeptPath = memo(Path);
 
 /** An alert, or with a setpoint, a choke command. */
 export interface ChartMark {
@@ -38,7 +41,7 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
       <Svg width={width} height={height}>
         {tracks.map((track) => (
           <G key={track.spec.title}>
-            {pumpStops.length > 0 && <Path d={drawColumns(pumpStops, track)} fill={colors.muted} />}
+            {pumpStops.length > 0 && <KeptPath d={drawColumns(pumpStops, track)} fill={colors.muted} />}
             <Track track={track} width={width} />
           </G>
         ))}
@@ -48,10 +51,10 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
           return setpointPsi === undefined ? (
             <G key={id} testID="chart-alert">
               <Line x1={x} x2={x} y1={TITLE_HEIGHT} y2={bottom} stroke={color} strokeWidth={1.5} />
-              <Path d={drawFlag(x, TITLE_HEIGHT, tone)} fill={color} />
+              <KeptPath d={drawFlag(x, TITLE_HEIGHT, tone)} fill={color} />
             </G>
           ) : (
-            <Path
+            <KeptPath
               key={id}
               testID="chart-command"
               d={drawDiamond(x, backPressure.toY(setpointPsi))}
@@ -65,21 +68,21 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
       {timeTicks.map(
         ({ at, label }) =>
           at > TIME_LABEL_WIDTH / 3 &&
-          at < width - TIME_LABEL_WIDTH / 3 && (
-            <Text
-              key={at}
-              variant="caption"
-              align="center"
-              style={[
-                styles.label,
-                { left: at - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH, top: bottom + 4 },
-              ]}
-            >
-              {label}
-            </Text>
-          ),
+          at < width - TIME_LABEL_WIDTH / 3 && <TimeLabel key={at} at={at} label={label} top={bottom + 4} />,
       )}
     </View>
+  );
+});
+
+const TimeLabel = memo(function TimeLabel({ at, label, top }: Tick & { top: number }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      align="center"
+      style={[styles.label, { left: at - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH, top }]}
+    >
+      {label}
+    </Text>
   );
 });
 
@@ -90,7 +93,7 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
   return (
     <>
       {bandPath !== '' && (
-        <Path
+        <KeptPath
           testID="chart-band"
           d={bandPath}
           fill={colors.band}
@@ -99,7 +102,7 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
           strokeLinejoin="round"
         />
       )}
-      <Path d={rules} stroke={colors.divider} />
+      <KeptPath d={rules} stroke={colors.divider} />
       {limitY !== null && (
         <Line
           testID="chart-limit"
@@ -117,7 +120,7 @@ function Track({ track, width }: { track: TrackLayout; width: number }): ReactEl
         .map(
           ({ channel, path, color, isDashed }) =>
             path !== '' && (
-              <Path
+              <KeptPath
                 key={channel}
                 testID={`chart-line-${channel}`}
                 d={path}

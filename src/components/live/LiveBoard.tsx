@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findLiveEnd } from '@domain/chart/viewport';
 import type { Well } from '@domain/records/wells';
@@ -8,7 +8,8 @@ import { ChokePanel } from '@/components/choke/ChokePanel';
 import { Column, Panes, useLayout } from '@/components/ui';
 import { useChartView } from '@/hooks/chartView';
 import { useCanWrite } from '@/hooks/costs';
-import type { LiveFeed } from '@/hooks/feed';
+import { useFeed } from '@/hooks/feed';
+import { useStableHandler } from '@/hooks/stableHandler';
 import { space } from '@/theme';
 import { ChartCard } from './ChartCard';
 import { FeedNotices } from './FeedNotices';
@@ -18,15 +19,21 @@ import { WellTools } from './WellTools';
 
 const SIDE_WIDTH = 344;
 
+// The board is drawn for every reading and every second. These follow their own data.
+const KeptAlertList = memo(AlertList);
+const KeptChokePanel = memo(ChokePanel);
+const KeptFlowBalanceNote = memo(FlowBalanceNote);
+const KeptWellTools = memo(WellTools);
+
 interface LiveBoardProps {
   well: Well;
-  live: LiveFeed;
   /** A moment to open the chart at, such as an alert's. */
   moment: number | null;
 }
 
 /** The tiles, the chart, the choke and the alerts fill the first screen. The rest is a scroll away. */
-export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement {
+export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProps): ReactElement {
+  const live = useFeed(well.id);
   const { twoPane, compact } = useLayout();
   const canAdjust = useCanWrite('adjustMonitoring');
   const view = useChartView(findLiveEnd(live.feed, live.now), moment);
@@ -34,18 +41,21 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
   const firstScreenHeight = useRef(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
 
-  function showMoment(time: number): void {
+  const getRange = useStableHandler(() => view.range);
+  const showMoment = useStableHandler((time: number) => {
     view.showMoment(time);
     scroller.current?.scrollTo({ y: 0 });
-  }
-
-  const showWindow = (): void => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md });
+  });
+  const showWindow = useCallback(
+    () => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md }),
+    [],
+  );
 
   const monitor = (
     <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
       <FeedNotices well={well} live={live} />
       <LiveTiles wellId={well.id} live={live} onShowWindow={showWindow} />
-      <FlowBalanceNote wellId={well.id} />
+      <KeptFlowBalanceNote wellId={well.id} />
       <ChartCard wellId={well.id} live={live} view={view} />
     </Column>
   );
@@ -53,10 +63,10 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
   const controls = (
     <Column style={isSideInRow && styles.row}>
       <Column grow={isSideInRow}>
-        <ChokePanel wellId={well.id} />
+        <KeptChokePanel wellId={well.id} />
       </Column>
       <Column grow={isSideInRow}>
-        <AlertList wellId={well.id} onShowMoment={showMoment} />
+        <KeptAlertList wellId={well.id} onShowMoment={showMoment} />
       </Column>
     </Column>
   );
@@ -81,12 +91,12 @@ export function LiveBoard({ well, live, moment }: LiveBoardProps): ReactElement 
             canEdit={canAdjust}
           />
         }
-        side={<WellTools well={well} isPaused={live.isPaused} range={view.range} />}
+        side={<KeptWellTools well={well} isPaused={live.isPaused} getRange={getRange} />}
         sideWidth={SIDE_WIDTH}
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { padding: space.md, gap: space.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { measureChange } from '@domain/chart/series';
 import { MINUTE_MS } from '@domain/dates';
@@ -13,6 +13,8 @@ import { formatMoment, formatSigned } from './wording';
 
 /** Less than this in a minute is a standpipe gauge's ordinary wander. */
 const STEADY_PSI = 50;
+
+const KeptTile = memo(Tile);
 
 type TileProps = Parameters<typeof Tile>[0];
 type Shown = Pick<TileProps, 'value' | 'unit' | 'note' | 'stale' | 'tone'>;
@@ -41,10 +43,10 @@ export function LiveTiles({ wellId, live, onShowWindow }: LiveTilesProps): React
 
   return (
     <Row wrap>
-      <Tile testID="tile-sbp" label="Back pressure" style={styles.tile} {...backPressure} />
-      <Tile testID="tile-spp" label="Standpipe" style={styles.tile} {...standpipe} />
+      <KeptTile testID="tile-sbp" label="Back pressure" style={styles.tile} {...backPressure} />
+      <KeptTile testID="tile-spp" label="Standpipe" style={styles.tile} {...standpipe} />
       <FlowTile wellId={wellId} live={live} style={styles.tile} />
-      <Tile
+      <KeptTile
         testID="tile-bhp"
         label="Bottomhole"
         style={styles.tile}

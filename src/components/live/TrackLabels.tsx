@@ -1,11 +1,11 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findNearest } from '@domain/chart/series';
 import type { Trace } from '@domain/chart/trace';
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 import { Text } from '@/components/ui';
 import { space, useTheme } from '@/theme';
-import { TITLE_HEIGHT, type TrackLayout } from './chartLayout';
+import { TITLE_HEIGHT, type Tick, type TrackLayout, type TrackSpec } from './chartLayout';
 
 export const GUTTER_WIDTH = 52;
 const LINE_HEIGHT = 18;
@@ -47,21 +47,7 @@ export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: Trac
         accessible
         style={[styles.title, { top: top - TITLE_HEIGHT + TITLE_INSET, backgroundColor: colors.card }]}
       >
-        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.small, styles.strong]}>
-          {spec.title}, {spec.unit}
-          {spec.lines.map(({ name, color, isDashed }) => (
-            <Fragment key={color}>
-              {name !== undefined && (
-                <Text color={color} style={[styles.small, styles.strong]}>
-                  {` ${isDashed ? '╌' : '━'} ${name}`}
-                </Text>
-              )}
-            </Fragment>
-          ))}
-          {legend !== null && (
-            <Text color="secondary" style={[styles.small, styles.plain]}>{` · ${legend}`}</Text>
-          )}
-        </Text>
+        <TrackTitle spec={spec} legend={legend} />
         <Text
           color={cursorTime === null ? 'secondary' : 'text'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -71,16 +57,7 @@ export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: Trac
         </Text>
       </View>
       {ticks.map(({ at, label }) => (
-        <Text
-          key={at}
-          aria-hidden
-          color="secondary"
-          align="right"
-          allowFontScaling={false}
-          style={[styles.small, styles.tick, { top: at - LINE_HEIGHT / 2 }]}
-        >
-          {label}
-        </Text>
+        <ValueLabel key={at} at={at} label={label} />
       ))}
       {limitPsi !== null && extent && (
         <Text
@@ -94,6 +71,45 @@ export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: Trac
     </>
   );
 }
+
+interface TrackTitleProps {
+  spec: TrackSpec;
+  legend: string | null;
+}
+
+const TrackTitle = memo(function TrackTitle({ spec, legend }: TrackTitleProps): ReactElement {
+  return (
+    <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.small, styles.strong]}>
+      {spec.title}, {spec.unit}
+      {spec.lines.map(({ name, color, isDashed }) => (
+        <Fragment key={color}>
+          {name !== undefined && (
+            <Text color={color} style={[styles.small, styles.strong]}>
+              {` ${isDashed ? '╌' : '━'} ${name}`}
+            </Text>
+          )}
+        </Fragment>
+      ))}
+      {legend !== null && (
+        <Text color="secondary" style={[styles.small, styles.plain]}>{` · ${legend}`}</Text>
+      )}
+    </Text>
+  );
+});
+
+const ValueLabel = memo(function ValueLabel({ at, label }: Tick): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      color="secondary"
+      align="right"
+      allowFontScaling={false}
+      style={[styles.small, styles.tick, { top: at - LINE_HEIGHT / 2 }]}
+    >
+      {label}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   title: {

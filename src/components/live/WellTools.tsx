@@ -13,13 +13,14 @@ interface WellToolsProps {
   well: Well;
   isPaused: boolean;
   /** What the chart shows, which is what an export offers first. */
-  range: TimeRange;
+  getRange: () => TimeRange;
 }
 
-export function WellTools({ well, isPaused, range }: WellToolsProps): ReactElement {
+export function WellTools({ well, isPaused, getRange }: WellToolsProps): ReactElement {
   const canConnect = useCan('connectRig');
   const canPause = useCanWrite('adjustMonitoring');
-  const [dialog, setDialog] = useState<'pause' | 'export' | null>(null);
+  const [isPausing, setIsPausing] = useState(false);
+  const [exportRange, setExportRange] = useState<TimeRange | null>(null);
 
   const open = (screen: 'alerts' | 'commands' | 'handover' | 'feed' | 'plc') => (): void =>
     router.push(`/wells/${well.id}/${screen}`);
@@ -34,16 +35,16 @@ export function WellTools({ well, isPaused, range }: WellToolsProps): ReactEleme
         {tool('bell-outline', 'Alert history', open('alerts'))}
         {tool('format-list-checks', 'Command log', open('commands'))}
         {tool('account-switch-outline', 'Handover', open('handover'))}
-        {tool('tray-arrow-down', 'Export readings', () => setDialog('export'))}
+        {tool('tray-arrow-down', 'Export readings', () => setExportRange(getRange()))}
         {canPause &&
           !isPaused &&
           isMonitored(well) &&
-          tool('pause', 'Pause monitoring', () => setDialog('pause'))}
+          tool('pause', 'Pause monitoring', () => setIsPausing(true))}
         {canConnect && tool('access-point', 'WITSML feed', open('feed'))}
         {canConnect && tool('valve', 'Choke PLC', open('plc'))}
       </Row>
-      {dialog === 'pause' && <PauseDialog wellId={well.id} onClose={() => setDialog(null)} />}
-      {dialog === 'export' && <ExportDialog well={well} range={range} onClose={() => setDialog(null)} />}
+      {isPausing && <PauseDialog wellId={well.id} onClose={() => setIsPausing(false)} />}
+      {exportRange && <ExportDialog well={well} range={exportRange} onClose={() => setExportRange(null)} />}
     </Column>
   );
 }
