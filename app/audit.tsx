@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { AuditQuery } from '@domain/protocol/audit';
 import { Restricted } from '@/components/account/Restricted';
-import { Screen } from '@/components/frame';
+import { LongList, Screen } from '@/components/frame';
 import { AuditFilters, AuditLine } from '@/components/team/AuditParts';
 import { Button, Column, EmptyState, ErrorState, LoadingState, Notice, SectionLabel } from '@/components/ui';
 import { useAuditEvents } from '@/hooks/team';
@@ -54,14 +53,13 @@ function AuditTrail(): ReactElement {
 
   return (
     <Screen title="Audit trail" back="/team" scroll={false} padded={false}>
-      <FlashList
+      <LongList
         data={events}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AuditLine event={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmpty()}
         contentContainerStyle={{ padding: space.md }}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => void (hasNextPage && fetchNextPage({ cancelRefetch: false }))}
         onRefresh={refetch}
         refreshing={isRefetching}

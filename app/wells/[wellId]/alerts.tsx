@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { writeAlertsCsv } from '@domain/alerts/history';
 import { RULE_NAMES, RULES, type Rule } from '@domain/alerts/rules';
 import type { Alert } from '@domain/records/alerts';
 import { AlertCard } from '@/components/alerts/AlertCard';
-import { Screen } from '@/components/frame';
+import { LongList, Screen } from '@/components/frame';
 import { Chips, EmptyState, Notice, Select } from '@/components/ui';
 import { useWellAlerts } from '@/hooks/alerts';
 import { useRecord } from '@/hooks/records';
@@ -66,7 +65,7 @@ export default function AlertHistoryScreen(): ReactElement {
       toolbar={toolbar}
       actions={[{ icon: 'tray-arrow-down', label: 'Export as CSV', onPress: () => exporting.mutate() }]}
     >
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}

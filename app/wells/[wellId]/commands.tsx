@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeSending, sortNewestFirst, writeCommandLogCsv } from '@domain/choke/log';
 import { CommandOutcome, STATE_LOOKS } from '@/components/choke/CommandOutcome';
-import { Screen } from '@/components/frame';
+import { LongList, Screen } from '@/components/frame';
 import {
   Button,
   Card,
@@ -48,10 +47,9 @@ export default function CommandLogScreen(): ReactElement {
       );
     }
     return (
-      <FlashList
+      <LongList
         data={commands}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <Card stripe={STATE_LOOKS[item.state].tone} style={styles.card}>
             <CommandOutcome command={item}>

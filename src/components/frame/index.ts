@@ -1,3 +1,4 @@
 export { goBack, type HeaderAction } from './Header';
+export { LongList } from './LongList';
 export { Screen } from './Screen';
 export { UnsavedGuard } from './UnsavedGuard';

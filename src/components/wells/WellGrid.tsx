@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatClock } from '@domain/dates';
 import { clamp } from '@domain/numbers';
 import { isPaused } from '@domain/records/monitoring';
 import type { Well } from '@domain/records/wells';
 import { sortWells } from '@domain/wellList';
+import { LongList } from '@/components/frame';
 import { useLayout } from '@/components/ui';
 import { useStandingAlerts } from '@/hooks/alerts';
 import { useWellSummaries } from '@/hooks/feed';
@@ -33,8 +33,6 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
   const alerts = useStandingAlerts();
   const { data: pauses = [] } = useRecords('monitoringPause');
   const [refreshing, setRefreshing] = useState(false);
-  const [firstInView, setFirstInView] = useState(0);
-  const [hasSize, setHasSize] = useState(false);
 
   function refresh(): void {
     const finish = (): void => setRefreshing(false);
@@ -61,30 +59,19 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
     );
   }
 
-  // A browser gives a screen no size at start-up or while it is covered, and the list would then draw every card.
-  const canDraw = Platform.OS !== 'web' || (isFocused && hasSize);
-
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}>
-      {canDraw && (
-        <FlashList
-          data={sortWells(wells, ({ id }) => id in glances)}
-          initialScrollIndex={firstInView > 0 && firstInView < wells.length ? firstInView : undefined}
-          onViewableItemsChanged={({ viewableItems }) => setFirstInView(viewableItems[0]?.index ?? 0)}
-          numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
-          keyExtractor={({ id }) => id}
-          renderItem={renderCard}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          refreshing={refreshing}
-          onRefresh={refresh}
-          contentContainerStyle={styles.content}
-        />
-      )}
-    </View>
+    <LongList
+      data={sortWells(wells, ({ id }) => id in glances)}
+      numColumns={clamp(Math.floor(width / LEAST_CARD_WIDTH), 1, MOST_COLUMNS)}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, content: { padding: space.md / 2 } });
+const styles = StyleSheet.create({ content: { padding: space.md / 2 } });

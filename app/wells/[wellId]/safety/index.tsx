@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import {
   NO_FILTER,
 } from '@domain/safety/listing';
 import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
-import { Screen } from '@/components/frame';
+import { LongList, Screen } from '@/components/frame';
 import { ListFilters } from '@/components/safety/ListFilters';
 import { DocumentRow, IncidentRow } from '@/components/safety/ListRow';
 import { SafetyActions } from '@/components/safety/SafetyActions';
@@ -150,7 +149,7 @@ export default function SafetyScreen(): ReactElement {
     >
       <Row grow align="stretch" gap="none">
         <Column grow>
-          <FlashList
+          <LongList
             data={items ?? []}
             keyExtractor={({ id }) => id}
             getItemType={(item) => ('heading' in item ? 'heading' : 'row')}
@@ -159,8 +158,6 @@ export default function SafetyScreen(): ReactElement {
             ListEmptyComponent={renderEmpty()}
             refreshing={isRefreshing}
             onRefresh={refresh}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
           />
         </Column>
