@@ -6,13 +6,24 @@ interface Currency {
   symbol: string;
 }
 
+/**
+ * ISO 4217's currencies without two decimals. Intl's own count differs between engines, and a stored
+ * amount must mean the same on every tablet and on the server.
+ */
+const CODES_BY_DECIMALS = [
+  { decimals: 0, codes: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'.split(' ') },
+  { decimals: 3, codes: 'BHD IQD JOD KWD LYD OMR TND'.split(' ') },
+  { decimals: 4, codes: 'CLF UYW'.split(' ') },
+];
+const USUAL_DECIMALS = 2;
+
 const currencies = new Map<string, Currency>();
 
 function describeCurrency(code: string): Currency {
   let currency = currencies.get(code);
   if (!currency) {
     const format = new Intl.NumberFormat('en-US', { style: 'currency', currency: code });
-    const decimals = format.resolvedOptions().maximumFractionDigits ?? 2;
+    const decimals = CODES_BY_DECIMALS.find(({ codes }) => codes.includes(code))?.decimals ?? USUAL_DECIMALS;
     currency = { decimals, symbol: format.format(0).replace(/[\d.]/g, '') };
     currencies.set(code, currency);
   }
