@@ -114,6 +114,14 @@ test.each([
   expect(output).toContain(message);
 });
 
+test.each(['printedName', 'printed\\u004eame'])(
+  'refuses a second %s put before the sealed one',
+  async (key) => {
+    const forged = ORIGINAL.replace('"printedName"', `"${key}": "Tool\\"pusher: {", "printedName"`);
+    await expect(verify(forged)).rejects.toThrow('the key "printedName" twice');
+  },
+);
+
 test('no single value can change unnoticed', () => {
   const paths = [...listLeafPaths(JSON.parse(ORIGINAL))].filter(([key]) => !key.startsWith('format'));
   const unnoticed = paths.filter((path) => {

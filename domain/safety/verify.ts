@@ -26,6 +26,8 @@ const FIELD_NAMES: Record<string, string> = {
   'body.hazards': 'hazards and controls',
 };
 
+const STRING_BRACE_OR_COLON = /"[^"\\]*(?:\\.[^"\\]*)*"|[{}:]/g;
+
 const entrySchema = yup.object({ id: yup.string().required() }).required();
 const entriesSchema = yup.array(entrySchema).required();
 
@@ -71,7 +73,26 @@ export function parseEvidence(text: string): Evidence {
     const found = JSON.stringify(file.formatVersion ?? null);
     throw new Error(`Its formatVersion is ${found}, and this release reads ${EVIDENCE_VERSION}.`);
   }
+  const repeated = findRepeatedKey(text);
+  if (repeated !== null) throw new Error(`It has the key ${JSON.stringify(repeated)} twice in one object.`);
   return file as Evidence;
+}
+
+/** In valid JSON. `JSON.parse` keeps the last of two equal keys, while a reader may believe the first. */
+function findRepeatedKey(json: string): string | null {
+  const openObjects: Set<string>[] = [];
+  let previous = '';
+  for (const [token] of json.matchAll(STRING_BRACE_OR_COLON)) {
+    if (token === '{') openObjects.push(new Set());
+    if (token === '}') openObjects.pop();
+    if (token === ':') {
+      const key = JSON.parse(previous) as string;
+      if (openObjects.at(-1)?.has(key)) return key;
+      openObjects.at(-1)?.add(key);
+    }
+    previous = token;
+  }
+  return null;
 }
 
 /** Every difference between a file and what was sealed, in words. None means that it is intact. */
