@@ -99,6 +99,12 @@ export function totalLog(entries: readonly LogEntry[]): LogTotals {
   };
 }
 
+/** Days away, restricted or transferred. The outcome decides it, also before the case has a type. */
+export function countDartCases(entries: readonly LogEntry[]): number {
+  const outcomes = entries.map(({ incident }) => incident.form300.outcome);
+  return outcomes.filter((outcome) => outcome === 'daysAway' || outcome === 'restricted').length;
+}
+
 /** Cases for each 200,000 hours worked. */
 export function computeIncidentRate(cases: number, hoursWorked: number | null): number | null {
   return divide(cases * RATE_BASE_HOURS, hoursWorked ?? 0);

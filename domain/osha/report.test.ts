@@ -78,3 +78,10 @@ test('300A writes zeros out, and 22 cases in 645,089 hours give a TRIR of 6.8', 
   expect(text).toMatch(/TRIR .* 6\.8\n/);
   expect(render([], 'text')).toMatch(/TRIR .* —\n/);
 });
+
+test('DART counts a case by its outcome, also before it has a type', () => {
+  const incidents = ['daysAway', 'restricted', 'other', null].map((outcome, index) =>
+    makeIncident(`case-${index}`, {}, { outcome }),
+  );
+  expect(render(incidents, 'text', 200_000)).toMatch(/DART .* 2\.0\n/);
+});

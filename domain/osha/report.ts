@@ -5,6 +5,7 @@ import {
   CASE_OUTCOMES,
   CASE_TYPES,
   computeIncidentRate,
+  countDartCases,
   listLogEntries,
   totalLog,
   type LogEntry,
@@ -74,11 +75,11 @@ function buildForm300A(entries: LogEntry[], { averageEmployees, hoursWorked }: O
       ['Annual average number of employees', toFigure(averageEmployees)],
       ['Total hours worked', toFigure(hoursWorked)],
       ['TRIR (cases per 200,000 hours)', toRate(entries.length)],
-      ['DART (H and I per 200,000 hours)', toRate(byOutcome.daysAway + byOutcome.restricted)],
+      ['DART (H and I per 200,000 hours)', toRate(countDartCases(entries))],
     ],
     note:
       unclassified > 0
-        ? 'A case is counted under G to J and M once it has both an outcome and a type.'
+        ? 'A case is counted under G to J and M once it has both an outcome and a type. DART needs only its outcome.'
         : undefined,
   };
 }
