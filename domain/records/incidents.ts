@@ -104,6 +104,11 @@ function checkOutcome({
   return null;
 }
 
+function changesLogEntry(before: Incident, after: Incident): boolean {
+  const keys = Object.keys(BLANK_FORM_300) as (keyof Form300)[];
+  return !after.oshaRecordable || keys.some((key) => before.form300[key] !== after.form300[key]);
+}
+
 // There is no checkDelete: OSHA records are kept five years.
 const incident: RecordDefinition<Incident> = {
   label: 'Incident',
@@ -122,6 +127,11 @@ const incident: RecordDefinition<Incident> = {
       }
       if (before?.status === 'closed' || after.status === 'closed') {
         return forbidden('Only an HSE officer or an admin can close an incident or change a closed one.');
+      }
+      if (before?.oshaRecordable && changesLogEntry(before, after)) {
+        return forbidden(
+          'Only an HSE officer or an admin can take a case out of the OSHA log or change its Form 300.',
+        );
       }
     }
     return after.oshaRecordable ? checkOutcome(after) : null;

@@ -118,6 +118,17 @@ describe('incidents', () => {
     );
   });
 
+  test('once a case is recordable, its reporter can neither take it out of the log nor change Form 300', async () => {
+    const firstAid = await engineer.save('incident', incident({ oshaRecordable: false }));
+    const recordable = await engineer.save('incident', { ...firstAid, oshaRecordable: true });
+    const own = await engineer.save('incident', { ...recordable, description: 'Needed stitches.' });
+    for (const change of [{ oshaRecordable: false }, { form300: { ...own.form300, outcome: 'other' } }]) {
+      expect(await attempt(engineer, 'incident', { ...own, ...change })).toMatch(/^forbidden.*OSHA log/);
+    }
+    const hse = await server.as('hse');
+    expect((await hse.save('incident', { ...own, oshaRecordable: false })).oshaRecordable).toBe(false);
+  });
+
   test('a case is classified by its most serious outcome', async () => {
     expect(await attempt(engineer, 'incident', incident({}, { outcome: 'restricted', daysAway: 2 }))).toMatch(
       /Days away from work/,

@@ -21,7 +21,13 @@ import {
   TextField,
 } from '@/components/ui';
 
-export function IncidentFields({ disabled }: { disabled: boolean }): ReactElement {
+interface IncidentFieldsProps {
+  disabled: boolean;
+  /** The case is in the OSHA log, where this member may no longer change it. */
+  isLogLocked: boolean;
+}
+
+export function IncidentFields({ disabled, isLogLocked }: IncidentFieldsProps): ReactElement {
   const { values } = useFormikContext<IncidentDraft>();
   return (
     <>
@@ -51,11 +57,15 @@ export function IncidentFields({ disabled }: { disabled: boolean }): ReactElemen
         <SwitchField
           name="oshaRecordable"
           label="OSHA recordable"
-          hint="Puts the case in the OSHA log."
-          disabled={disabled}
+          hint={
+            isLogLocked
+              ? 'Only an HSE officer or an admin can now change this or Form 300.'
+              : 'Puts the case in the OSHA log.'
+          }
+          disabled={disabled || isLogLocked}
         />
       </Card>
-      {values.oshaRecordable && <Form300Fields disabled={disabled} />}
+      {values.oshaRecordable && <Form300Fields disabled={disabled || isLogLocked} />}
     </>
   );
 }
@@ -68,7 +78,7 @@ function Form300Fields({ disabled }: { disabled: boolean }): ReactElement {
       <Text color="secondary">
         {missing.length === 0
           ? 'This entry is complete.'
-          : `You can save now and finish later. The log still needs: ${missing.join(', ')}.`}
+          : `It can be finished after saving, by an HSE officer or an admin. The log still needs: ${missing.join(', ')}.`}
       </Text>
       <SwitchField
         name="form300.isPrivacyCase"

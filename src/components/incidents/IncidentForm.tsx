@@ -8,6 +8,7 @@ import { DraftForm } from '@/components/drafts/DraftForm';
 import { goBack, Screen, UnsavedGuard } from '@/components/frame';
 import { Card, ChipsField, Notice, SubmitButton } from '@/components/ui';
 import { useRecordWriter } from '@/hooks/records';
+import { useSafetyClock } from '@/hooks/safety';
 import { useCan, useReadOnly } from '@/hooks/session';
 import { createId } from '@/services/ids';
 import { IncidentFields } from './IncidentFields';
@@ -22,10 +23,11 @@ export function IncidentForm({ well, incident }: { well: Well; incident: Inciden
   const { save } = useRecordWriter();
   const isReadOnly = useReadOnly();
   const canClose = useCan('readAllIncidents');
+  const now = useSafetyClock();
   const [draft] = useState(() =>
     incident
       ? toIncidentDraft(incident)
-      : draftIncident({ id: createId(), wellId: well.id, date: dateIn(Date.now(), well.timeZone) }),
+      : draftIncident({ id: createId(), wellId: well.id, date: dateIn(now, well.timeZone) }),
   );
   const isLocked = incident?.status === 'closed' && !canClose;
   const disabled = isLocked || isReadOnly;
@@ -46,7 +48,7 @@ export function IncidentForm({ well, incident }: { well: Well; incident: Inciden
       >
         <ReadOnlyNotice />
         {isLocked && <Notice>This incident is closed. An HSE officer or an admin can reopen it.</Notice>}
-        <IncidentFields disabled={disabled} />
+        <IncidentFields disabled={disabled} isLogLocked={!!incident?.oshaRecordable && !canClose} />
         {incident && canClose && (
           <Card>
             <ChipsField
