@@ -139,6 +139,24 @@ describe('members', () => {
     expect((await change(crew, { isActive: true })).data.code).toBe('seatLimit');
   });
 
+  test.each([{ role: 'crew' }, { isActive: false }])(
+    'reset links and admin invites end when an admin gets %j',
+    async (body) => {
+      await start();
+      const leaving = await server.as('admin', 'leaving');
+      const issue = async (path, request) =>
+        (await leaving.http.post(`/api/team/${path}`, request)).data.code;
+      const code = await issue(`members/${admin.memberId}/reset`, {});
+      const asAdmin = await issue('invites', { email: 'a@rig.test', role: 'admin' });
+      const asCrew = await issue('invites', { email: 'b@rig.test', role: 'crew' });
+      await change(leaving, body);
+
+      expect((await anyone.post('/auth/reset', { code, password: NEW_PASSWORD })).data.code).toBe('badCode');
+      expect((await accept(asAdmin)).data.code).toBe('badCode');
+      expect((await accept(asCrew)).status).toBe(200);
+    },
+  );
+
   test('a reset link lifts a lock-out and signs the old devices out', async () => {
     await start();
     const crew = await server.as('crew');

@@ -64,7 +64,10 @@ export async function changeMember(
     const events = describeChanges(before, after);
     if (events.length === 0) return { member: before, isChanged: false };
 
-    if (isActiveAdmin(before) && !isActiveAdmin(after)) await requireAnotherAdmin(batch.db, before);
+    if (isActiveAdmin(before) && !isActiveAdmin(after)) {
+      await requireAnotherAdmin(batch.db, before);
+      await cancelTakeoverLinks(batch.db, orgId);
+    }
     if (after.isActive && !before.isActive) await requireFreeSeat(ctx, batch, orgId);
     if (!after.isActive) await shutOut(batch.db, before);
     for (const event of events) await recordAudit(batch.db, { ...actor, ...event, at: ctx.now() });
@@ -95,6 +98,13 @@ async function requireAnotherAdmin(db: Database, leaving: Member): Promise<void>
   const members = await listRecords(db, leaving.orgId, 'member');
   if (members.some((member) => member.id !== leaving.id && isActiveAdmin(member))) return;
   throw new HttpError(409, 'lastAdmin', 'This is the only admin. Make another member an admin first.');
+}
+
+/** A departing admin may have kept a link that leads back in. Codes do not name their issuer, so all go. */
+async function cancelTakeoverLinks(db: Database, orgId: string): Promise<void> {
+  const cancel = db.deleteFrom('codes').where('orgId', '=', orgId);
+  await cancel.where('purpose', '=', 'reset').execute();
+  await cancel.where('purpose', '=', 'invite').where('role', '=', 'admin').execute();
 }
 
 async function shutOut(db: Database, { id, orgId }: Member): Promise<void> {
