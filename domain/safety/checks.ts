@@ -37,19 +37,23 @@ export async function checkRevision({ after, actor }: Change<Revision>, lookup: 
   if (after.bodyHash !== hashBody(body)) return invalid('The hash does not match the text.');
   const numbers = (await lookup.inGroup('safetyRevision', after.docId)).map(({ number }) => number);
   if (after.number > Math.max(0, ...numbers) + 1) return invalid('The revision before this one is missing.');
-  if (body.kind === 'permit' && !(await lookup.get('member', body.approverId))) {
-    return invalid('Choose an approver from the team.', 'body.approverId');
-  }
-  return null;
+  if (body.kind !== 'permit') return null;
+  const approver = await lookup.get('member', body.approverId);
+  if (!approver) return invalid('Choose an approver from the team.', 'body.approverId');
+  return approver.displayName === body.approverName
+    ? null
+    : wrongName(approver.displayName, 'body.approverId');
 }
 
 export async function checkAttendee({ after, actor }: Change<Attendee>, lookup: Lookup): Verdict {
   const refusal = await checkAuthor(after, actor, lookup);
   if (refusal) return refusal;
-  const isMember = (await lookup.get('member', after.personId)) !== null;
+  const member = await lookup.get('member', after.personId);
+  const isMember = member !== null;
   if (isMember === after.isGuest) {
     return invalid(isMember ? 'A member cannot be listed as a guest.' : 'That person is not on the team.');
   }
+  if (member && member.displayName !== after.name) return wrongName(member.displayName, 'name');
   const listed = await lookup.inGroup('attendee', after.docId);
   if (listed.length < MAX_ATTENDEES) return null;
   return invalid(`A document can list at most ${MAX_ATTENDEES} people. Start a second one for the rest.`);
@@ -129,6 +133,13 @@ async function checkAuthor(part: Part, actor: Actor, lookup: Lookup): Verdict {
 async function findKind({ docId, wellId }: Part, lookup: Lookup): Promise<DocKind | null> {
   const doc = await lookup.get('safetyDoc', docId);
   return doc?.wellId === wellId ? doc.kind : null;
+}
+
+function wrongName(displayName: string, field: string): Problem {
+  return invalid(
+    `A member is listed under their own name. Choose ${displayName} from the team again.`,
+    field,
+  );
 }
 
 function missingDocument(): Problem {

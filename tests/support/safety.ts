@@ -44,7 +44,7 @@ export function guest(name, company = 'Service company') {
 }
 
 /** A member from `server.as(role)` as someone who can be listed. */
-export function asPerson({ memberId, role }, name = role) {
+export function asPerson({ memberId, role, tokens }, name = tokens.member.displayName) {
   return { personId: memberId, isGuest: false, name, company: '', job: role };
 }
 

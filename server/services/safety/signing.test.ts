@@ -165,6 +165,13 @@ describe('a document', () => {
     expect(await outcomeOf(hse, writes)).toMatchObject(refusal('invalid', /hash does not match/));
   });
 
+  test("names a member, as attendee or approver, only by that member's own name", async () => {
+    const renamed = asPerson(approver, 'Superintendent');
+    for (const writes of [draft(hse, meetingBody(), [renamed]), draft(hse, permitBody(renamed))]) {
+      expect(await outcomeOf(hse, writes)).toMatchObject(refusal('invalid', /their own name/));
+    }
+  });
+
   test('is written only by the roles for its kind', async () => {
     const statusOf = async (client, writes) => (await pushWrites(client, writes))[0].status;
     const jsa = await start(jsaBody());
