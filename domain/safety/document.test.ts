@@ -21,7 +21,14 @@ import {
   startDocument,
 } from './actions';
 import { hashBody } from './body';
-import { explainBlockedSave, findNextSigner, isClockInDoubt, listSigners, listUnsigned } from './document';
+import {
+  explainBlockedSave,
+  findNextSigner,
+  isClockInDoubt,
+  listSigners,
+  listUnsigned,
+  listWaiting,
+} from './document';
 import { blankBody, blankRow, findDraftProblems } from './draft';
 import { buildListing, NO_FILTER } from './listing';
 import { stageAt, summarizeDocument } from './summary';
@@ -89,6 +96,15 @@ describe('a meeting', () => {
     );
   });
 
+  test("takes no signature in the holder's name while the tablet is passed round", () => {
+    const holder = { ...guest('HSE officer'), personId: 'hse', isGuest: false };
+    const { signers } = assembleWrites(startDocument(DOC, meetingBody(), [holder, driller], moment));
+    const namesWaiting = (isPassedRound) =>
+      listWaiting(signers, { memberId: 'hse', role: 'hse' }, isPassedRound).map(({ name }) => name);
+    expect(namesWaiting(false)).toEqual(['HSE officer', 'Driller']);
+    expect(namesWaiting(true)).toEqual(['Driller']);
+  });
+
   test('passes the pen down the list, and then back to whoever was skipped', () => {
     const { signers } = assembleWrites(
       startDocument(DOC, meetingBody(), [driller, cementer, floorhand], moment),
@@ -123,6 +139,17 @@ describe('a permit', () => {
     const extended = [...approved, ...reviseDocument(assembleWrites(approved).current, longer, moment)];
     expect(stages(extended)).toEqual(['pending', 'pending', 'pending', 'pending']);
     expect(stages([...extended, ...sign(extended, approver)]).at(-1)).toBe('active');
+  });
+
+  test.each(['closedOut', 'voided'])('keeps its text when an edit arrives after it was %s', (action) => {
+    const signed = assembleWrites(approved);
+    const { current, revisions } = assembleWrites([
+      ...approved,
+      ...concludeDocument(signed, action, 'Done', moment),
+      ...reviseDocument(signed.current, permitBody(approver, { notes: 'Other words' }), later(1)),
+    ]);
+    expect(current).toEqual(signed.current);
+    expect(revisions.map(({ number }) => number)).toEqual([1, 2]);
   });
 
   test.each(['closedOut', 'voided'])('is never active once %s', (action) => {

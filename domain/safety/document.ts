@@ -44,12 +44,13 @@ export async function loadDocument(lookup: Lookup, docId: string): Promise<Safet
 }
 
 export function assembleDocument(unsorted: DocParts): SafetyDocument | null {
+  const events = sortByTime(unsorted.events, ({ at }) => at);
   const parts: DocParts = {
     doc: unsorted.doc,
-    revisions: [...unsorted.revisions].sort(comparePrecedence),
+    revisions: sortRevisions(unsorted.revisions, events),
     attendees: sortByTime(unsorted.attendees, ({ addedAt }) => addedAt),
     signatures: sortByTime(unsorted.signatures, ({ signedAt }) => signedAt),
-    events: sortByTime(unsorted.events, ({ at }) => at),
+    events,
   };
   const current = parts.revisions[0];
   if (!current) return null;
@@ -129,6 +130,13 @@ export function canTakeSignature(actor: Actor, signer: Pick<Signer, 'personId' |
     : isOwn || can(actor.role, 'runMeetings');
 }
 
+/** Whose signatures this tablet can take. Passed round, it takes none that would count as the holder's own. */
+export function listWaiting(signers: readonly Signer[], actor: Actor, isPassedRound: boolean): Signer[] {
+  return listUnsigned(signers).filter(
+    (signer) => canTakeSignature(actor, signer) && !(isPassedRound && signer.personId === actor.memberId),
+  );
+}
+
 /** Who signs after this person: the next one down the list who has yet to, going round to the top. */
 export function findNextSigner(
   waiting: readonly Signer[],
@@ -158,6 +166,16 @@ function judgeProgress(parts: DocParts, current: StoredRevision, signers: Signer
   }
   if (!findEvent(parts, 'saved', current.id)) return 'draft';
   return explainBlockedSave(signers) ? 'reopened' : 'saved';
+}
+
+/** The current one first. The text that was closed out or voided stays current, whatever edit syncs later. */
+function sortRevisions(
+  revisions: readonly StoredRevision[],
+  events: readonly SafetyEvent[],
+): StoredRevision[] {
+  const ending = events.find(({ action }) => action === 'closedOut' || action === 'voided');
+  const isFinal = ({ id }: StoredRevision): number => Number(id === ending?.subjectId);
+  return [...revisions].sort((a, b) => isFinal(b) - isFinal(a) || comparePrecedence(a, b));
 }
 
 /** The highest number comes first. Between equals the server wins: the one that it received first. */

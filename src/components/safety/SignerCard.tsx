@@ -7,11 +7,13 @@ interface SignerCardProps {
   signer: Signer;
   /** The document still takes signatures. */
   isOpen: boolean;
+  /** This is the member who is passing the tablet round. */
+  isHolder: boolean;
   aside: ReactNode;
 }
 
 /** The chosen person, when they have signed or cannot sign here. */
-export function SignerCard({ signer, isOpen, aside }: SignerCardProps): ReactElement {
+export function SignerCard({ signer, isOpen, isHolder, aside }: SignerCardProps): ReactElement {
   const { name, signature, removal } = signer;
   return (
     <Card title={name} aside={aside}>
@@ -21,13 +23,14 @@ export function SignerCard({ signer, isOpen, aside }: SignerCardProps): ReactEle
         </Text>
       )}
       {signature && <SignatureDetails signature={signature} />}
-      {!signature && !removal && <Text color="secondary">{explainUnsigned(signer, isOpen)}</Text>}
+      {!signature && !removal && <Text color="secondary">{explainUnsigned(signer, isOpen, isHolder)}</Text>}
     </Card>
   );
 }
 
-function explainUnsigned({ isApprover }: Signer, isOpen: boolean): string {
+function explainUnsigned({ isApprover }: Signer, isOpen: boolean, isHolder: boolean): string {
   if (!isOpen) return 'Did not sign.';
+  if (isHolder) return 'Signs after unlocking the tablet, so that nobody else can sign in their name.';
   return isApprover
     ? 'The approver signs off from their own session. Nobody can witness a sign-off.'
     : 'Has yet to sign. You can sign only for yourself.';

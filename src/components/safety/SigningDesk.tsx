@@ -4,10 +4,9 @@ import { can } from '@domain/permissions';
 import { removeSigner } from '@domain/safety/actions';
 import { KINDS } from '@domain/safety/body';
 import {
-  canTakeSignature,
   findNextSigner,
   hasEnded,
-  listUnsigned,
+  listWaiting,
   type SafetyDocument,
   type Signer,
 } from '@domain/safety/document';
@@ -60,11 +59,13 @@ export function SigningDesk({
 
   const summary = summarizeDocument(document);
   const isOpen = acceptsSignatures(summary, now) && !isReadOnly;
-  const waiting = listUnsigned(isOpen ? signers : []).filter(
-    (signer) => canTakeSignature(actor, signer) && !(isPassedRound && signer.isApprover),
-  );
+  const waiting = listWaiting(isOpen ? signers : [], actor, isPassedRound);
+  const unsignedHolder =
+    isOpen &&
+    isPassedRound &&
+    signers.find(({ personId, signature }) => personId === actor.memberId && !signature);
   const everyone = [...signers, ...removed];
-  const own = isPassedRound ? null : waiting.find(({ personId }) => personId === actor.memberId);
+  const own = waiting.find(({ personId }) => personId === actor.memberId);
   const selected = everyone.find(({ personId }) => personId === chosenId) ?? own ?? waiting[0] ?? null;
   const signing = selected && waiting.includes(selected) ? selected : null;
 
@@ -104,7 +105,14 @@ export function SigningDesk({
           contentContainerStyle={styles.stack}
         >
           <TextCard document={document} stage={stageAt(summary, now)} showsRevisions={!isPassedRound} />
-          {selected && !signing && <SignerCard signer={selected} isOpen={isOpen} aside={removeButton} />}
+          {selected && !signing && (
+            <SignerCard
+              signer={selected}
+              isOpen={isOpen}
+              isHolder={selected === unsignedHolder}
+              aside={removeButton}
+            />
+          )}
           {!signing && children}
         </ScrollView>
         {signing && (
@@ -131,6 +139,11 @@ export function SigningDesk({
         >
           {terms.people}
         </SectionLabel>
+        {unsignedHolder && (
+          <Text variant="caption">
+            {`${unsignedHolder.name} passed the tablet round, and signs after unlocking it.`}
+          </Text>
+        )}
         <SignerList signers={everyone} selected={selected} signing={signing} onChoose={choose} />
         <Row gap="sm" wrap>
           {mayManage && (
