@@ -74,7 +74,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
 
   await app.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: 512 * 1024 },
     globalDecompression: false,
   });
   // The browser build sends a content policy of its own.

@@ -72,9 +72,7 @@ export async function listSummaries(database: LocalDatabase, filter: SummaryFilt
 
 function toCondition(filter: SummaryFilter): string[] {
   if (filter === 'all') return ['true'];
-  if ('wellId' in filter) {
-    return [`doc_id in (select id from records where entity = 'safetyDoc' and well_id = ?)`, filter.wellId];
-  }
+  if ('wellId' in filter) return [`body ->> 'wellId' = ?`, filter.wellId];
   return [`? in (select value from json_each(body, '$.waitingIds'))`, filter.waitingFor];
 }
 

@@ -3,6 +3,7 @@ import type { SyncLog, SyncRow } from '@domain/protocol/sync';
 import type { RecordRef } from '@domain/records/definition';
 import { isEntity } from '@domain/records/registry';
 import { isAxiosError } from 'axios';
+import debounce from 'lodash.debounce';
 import { countWaiting } from '../records/outbox';
 import { keepClockSkew, readClockSkew } from './clock';
 import { logRun, uploadLogs } from './history';
@@ -11,6 +12,8 @@ import { pushOutbox, pushRecord } from './push';
 import { commitMerge, type Run, type SyncOptions } from './run';
 import { createTally, hasMoved } from './tally';
 
+/** Sync shares the database with the screen, which shows a save first. */
+const AFTER_WRITE_MS = 150;
 const FIRST_RETRY_MS = SECOND_MS;
 /** Also how often a tablet checks in when nothing prompts it. */
 const LONGEST_WAIT_MS = 30 * SECOND_MS;
@@ -143,14 +146,16 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     }));
   }
 
-  const unsubscribe = records.subscribe(({ isLocal }) => {
-    if (!isLocal) return;
+  function noticeWrites(): void {
     countWaiting(database).then(
       (waiting) => report({ waiting }),
       () => {},
     );
     if (isStarted) void request();
-  });
+  }
+
+  const noticeWritesSoon = debounce(noticeWrites, AFTER_WRITE_MS, { maxWait: SECOND_MS });
+  const unsubscribe = records.subscribe(({ isLocal }) => isLocal && noticeWritesSoon());
 
   return {
     request,
@@ -175,6 +180,7 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
       stopping.abort();
       clearTimeout(timer);
       unsubscribe();
+      noticeWritesSoon.cancel();
       await queue;
     },
     getStatus: () => status,
