@@ -37,11 +37,29 @@ export const NPT_CATEGORIES = Object.keys(NPT_CATEGORY_LABELS) as NptCategory[];
 
 export const HOURS_A_DAY = 24;
 
-async function checkAfterSpud(
-  { wellId, date }: DailyCost | NptEvent,
+/** The well's currency when the amounts were typed, which may change before they are sent. */
+const bookedCurrency = field.name('Currency').optional();
+
+interface Booking {
+  wellId: string;
+  date: string;
+  currency?: string;
+}
+
+async function stampCurrency<T extends Booking>(booking: T, lookup: Lookup): Promise<T> {
+  return { ...booking, currency: booking.currency ?? (await lookup.get('well', booking.wellId))?.currency };
+}
+
+async function checkAgainstWell(
+  { wellId, date, currency }: Booking,
   lookup: Lookup,
 ): Promise<Problem | null> {
   const well = await lookup.get('well', wellId);
+  if (well && well.currency !== currency) {
+    return conflict(
+      `It was entered in ${currency}, and the well is now kept in ${well.currency}. Enter it again.`,
+    );
+  }
   if (!well || date >= well.spudDate) return null;
   const spud = formatDate(well.spudDate);
   return invalid(`The date is before spud (${spud}). Book earlier costs on the spud day.`, 'date');
@@ -85,6 +103,7 @@ const dailyCostSchema = field.shape({
   sectionId: field.id().nullable(),
   amounts: field.shape(mapCategories((category) => field.money(COST_CATEGORY_LABELS[category]))),
   enteredBy: field.id(),
+  currency: bookedCurrency,
   isSample: yup.boolean(),
 });
 export type DailyCost = yup.InferType<typeof dailyCostSchema>;
@@ -101,12 +120,12 @@ const dailyCost: RecordDefinition<DailyCost> = {
     takenMessage: 'This well already has a report for that date. Edit that report instead.',
   },
   group: ({ wellId }) => wellId,
-  stamp: ({ after, actor }) => ({ ...after, enteredBy: actor.memberId }),
+  stamp: ({ after, actor }, lookup) => stampCurrency({ ...after, enteredBy: actor.memberId }, lookup),
   check({ after }, lookup) {
     if (after.depthEndFt < after.depthStartFt) {
       return invalid('Depth out cannot be less than depth in.', 'depthEndFt');
     }
-    return checkAfterSpud(after, lookup);
+    return checkAgainstWell(after, lookup);
   },
   checkDelete: () => null,
 };
@@ -121,6 +140,7 @@ const nptEventSchema = field.shape({
   cost: field.money('Cost'),
   category: field.choice('Category', NPT_CATEGORIES),
   description: field.text('Description'),
+  currency: bookedCurrency,
   isSample: yup.boolean(),
 });
 export type NptEvent = yup.InferType<typeof nptEventSchema>;
@@ -145,7 +165,8 @@ const nptEvent: RecordDefinition<NptEvent> = {
   read: 'viewMoney',
   write: 'enterCosts',
   group: ({ wellId }) => wellId,
-  check: async ({ after }, lookup) => (await checkAfterSpud(after, lookup)) ?? checkDayOfNpt(after, lookup),
+  stamp: ({ after }, lookup) => stampCurrency(after, lookup),
+  check: async ({ after }, lookup) => (await checkAgainstWell(after, lookup)) ?? checkDayOfNpt(after, lookup),
   checkDelete: () => null,
 };
 

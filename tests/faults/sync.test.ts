@@ -143,6 +143,16 @@ describe('conflicts', () => {
     expect((await tablet.history())[0].conflicts).toBe(1);
   });
 
+  test("a cost queued before its well's currency changed is not read in the new one", async () => {
+    const tablet = await scene.tablet();
+    await tablet.records.save('dailyCost', scene.report(1));
+    await scene.office.save('well', { ...scene.well, currency: 'JPY' });
+    await tablet.sync.request();
+
+    expect(await scene.office.pull('dailyCost')).toEqual([]);
+    expect(await tablet.notApplied()).toMatchObject([{ reason: expect.stringContaining('entered in USD') }]);
+  });
+
   test('NPT that merges to more than 24 hours is a conflict', async () => {
     const tablet = await scene.tablet();
     await tablet.records.save('nptEvent', makeNpt(1, 14, { wellId: scene.well.id }));
