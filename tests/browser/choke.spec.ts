@@ -17,7 +17,7 @@ test('an influx is seen and acknowledged, and back pressure follows a new setpoi
 
   const banner = page.getByTestId('alert-banner');
   await expect(banner).toBeVisible({ timeout: 70_000 });
-  await banner.getByRole('button', { name: 'Acknowledge' }).click();
+  await banner.getByRole('button', { name: 'Acknowledge', exact: true }).click();
   await expect(shown(page, /acknowledged/i).first()).toBeVisible();
 
   await choke.review(440);
