@@ -7,7 +7,6 @@ import * as field from './fields';
 import { ACTIVE_OPERATORS, type Member } from './team';
 
 export const ALERT_STATES = ['open', 'acknowledged', 'cleared'] as const;
-export type AlertState = (typeof ALERT_STATES)[number];
 
 const MAX_SOUNDINGS = 1e9;
 

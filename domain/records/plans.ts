@@ -40,7 +40,6 @@ const mudIntervalSchema = field.shape({
   minPpg: density('Lowest density'),
   maxPpg: density('Highest density'),
 });
-export type MudInterval = yup.InferType<typeof mudIntervalSchema>;
 
 const estimateSchema = field.shape({
   total: field.money('Estimate'),

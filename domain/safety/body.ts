@@ -110,7 +110,6 @@ export const BODY_SCHEMAS = {
 };
 
 export type Body = yup.InferType<(typeof BODY_SCHEMAS)[DocKind]>;
-export type PermitBody = Extract<Body, { kind: 'permit' }>;
 
 export const bodySchema: yup.ISchema<Body> = yup.lazy((body?: { kind?: unknown }) => {
   const kind = DOC_KINDS.find((known) => known === body?.kind) ?? 'meeting';

@@ -1,5 +1,5 @@
 import { createTestDatabase, wellFields } from '../../tests/support/server';
-import { waitUntil } from '../../tests/support/tablet';
+import { waitUntil } from '../../tests/support/wait';
 import { DEFAULT_CONFIG } from '../config';
 import { openContext } from '../start';
 import { requireLease } from './leases';

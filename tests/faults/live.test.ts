@@ -16,7 +16,7 @@ import {
 import { saveReadings, saveSetup } from '@/services/feed/stored';
 import { getServerTime, getSocketState, startSocket } from '@/services/socket';
 import { storeReadings } from '../../server/db/readings';
-import { waitUntil } from '../support/feed';
+import { waitUntil } from '../support/wait';
 import { startTestServer, wellFields } from '../support/server';
 
 let server, engineer, wellId, device, sql, stops;

@@ -15,7 +15,7 @@ import { listSummaries, readDocument } from '@/services/safety/documents';
 import { checkSeal } from '../../server/services/safety/sealKey';
 import { guest, holdMeeting, makeInk, meetingBody, momentOf } from '../support/safety';
 import { useSyncScene } from '../support/syncing';
-import { waitUntil } from '../support/tablet';
+import { waitUntil } from '../support/wait';
 
 const scene = useSyncScene();
 let docId, inkCount;

@@ -5,7 +5,7 @@ import { writeRecords } from '../../server/services/records';
 import { makeNpt } from '../support/costs';
 import { wellFields } from '../support/server';
 import { onPush, useSyncScene, withMud } from '../support/syncing';
-import { waitUntil } from '../support/tablet';
+import { waitUntil } from '../support/wait';
 
 const scene = useSyncScene();
 const mudOf = (reports) => reports.map(({ amounts }) => amounts.mud);

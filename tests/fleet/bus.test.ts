@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createPostgresBus } from '../../server/bus/postgres';
 import { createTestDatabase } from '../support/server';
-import { waitUntil } from '../support/tablet';
+import { waitUntil } from '../support/wait';
 
 test('events of any size and script reach the other nodes whole, once and in order', async () => {
   const url = await createTestDatabase();

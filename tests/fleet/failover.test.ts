@@ -13,7 +13,7 @@ import { startPostgres } from '../support/postgres';
 import { buildCommand, prepareDatabase, spawnServer } from '../support/serve';
 import { operation, signIn, wellFields } from '../support/server';
 import { connectAs } from '../support/socket';
-import { waitUntil } from '../support/tablet';
+import { waitUntil } from '../support/wait';
 
 const HANDOVER_LIMIT_MS = 15 * SECOND_MS;
 jest.setTimeout(120 * SECOND_MS);
@@ -115,7 +115,11 @@ test.each(['SIGKILL', 'SIGSTOP'])(
     const stranded = await prepareCommand(340);
     owner.child.kill(signal);
     socket.send(stranded);
-    await waitUntil(() => other.readOutput().includes('Monitoring a well'), HANDOVER_LIMIT_MS);
+    await waitUntil(
+      () => other.readOutput().includes('Monitoring a well'),
+      'the handover',
+      HANDOVER_LIMIT_MS,
+    );
     if (owner.child.kill('SIGCONT')) await waitUntil(() => owner.readOutput().includes('Gave a well up'));
 
     await askOutcome(first);

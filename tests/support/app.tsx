@@ -1,9 +1,7 @@
 // The app's real routes, under Jest's iOS and Android presets, against the real server on loopback.
 import { getMockContext } from 'expo-router/testing-library';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { Platform } from 'react-native';
 import { restoreSession, signIn } from '@/services/auth';
 import { store } from '@/store';
 import { sessionChanged } from '@/store/session';
@@ -62,19 +60,6 @@ export async function press(name, role = 'button') {
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** Sets a date field through the platform's own picker. */
-export async function pickDate(label, date) {
-  await press(new RegExp(`^${label}: `));
-  if (Platform.OS === 'ios') {
-    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
-    await press('Done');
-    return;
-  }
-  // Android asks for a date, then for a time if the field has one.
-  const { calls } = DateTimePickerAndroid.open.mock;
-  while (calls.length > 0) await act(async () => calls.shift()[0].onValueChange({}, date));
 }
 
 afterEach(async () => {

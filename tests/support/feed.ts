@@ -2,13 +2,6 @@ import { startWitsmlStore } from '../../rig/store';
 import { pageReadings } from '../../server/db/readings';
 import { wellFields } from './server';
 
-export async function waitUntil(isDone, what = 'a condition', timeoutMs = 40_000) {
-  for (const deadline = Date.now() + timeoutMs; !(await isDone());) {
-    if (Date.now() > deadline) throw new Error(`Gave up waiting for ${what}.`);
-    await new Promise((resolve) => setTimeout(resolve, 25));
-  }
-}
-
 export async function listStored(db, wellId) {
   const rows = [];
   for await (const page of pageReadings(db, wellId, { from: 0, to: 2 ** 50 })) rows.push(...page);

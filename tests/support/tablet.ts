@@ -83,13 +83,3 @@ export async function openTablet(serverUrl, member, { now = Date.now, name = ran
   await tablet.sync.request();
   return tablet;
 }
-
-/** Resolves to the first truthy answer. */
-export async function waitUntil(check, timeoutMs = 20_000) {
-  for (const deadline = Date.now() + timeoutMs; Date.now() < deadline;) {
-    const answer = await check();
-    if (answer) return answer;
-    await new Promise((resolve) => setTimeout(resolve, 20));
-  }
-  throw new Error(`Still waiting for: ${check}`);
-}

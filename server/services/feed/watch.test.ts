@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { HOUR_MS, MINUTE_MS } from '@domain/dates';
-import { addWellWithStore, listenToFeed, listStored, waitUntil } from '../../../tests/support/feed';
+import { addWellWithStore, listenToFeed, listStored } from '../../../tests/support/feed';
+import { waitUntil } from '../../../tests/support/wait';
 import { startTestServer } from '../../../tests/support/server';
 
 let server;

@@ -13,7 +13,7 @@ import {
   pushWrites,
 } from '../../../tests/support/safety';
 import { addTeam, operation, signIn, startTestServer, wellFields } from '../../../tests/support/server';
-import { waitUntil } from '../../../tests/support/tablet';
+import { waitUntil } from '../../../tests/support/wait';
 import { openContext, startServer } from '../../start';
 import { pushOperations } from '../sync/push';
 import { startSealing } from './sealing';

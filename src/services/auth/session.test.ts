@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@domain/dates';
 import { PASSWORD, startTestServer, wellFields } from '../../../tests/support/server';
-import { startLink, waitUntil } from '../../../tests/support/tablet';
+import { startLink } from '../../../tests/support/tablet';
+import { waitUntil } from '../../../tests/support/wait';
 
 const mockKeychain = { items: new Map(), isLocked: false };
 jest.mock('expo-secure-store', () => {

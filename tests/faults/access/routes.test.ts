@@ -5,7 +5,7 @@ import { startRig } from '../../../rig';
 import { buildApp } from '../../../server/app';
 import { holdMeeting, guest, momentOf, pushWrites } from '../../support/safety';
 import { addTeam, PASSWORD, signIn, startTestServer } from '../../support/server';
-import { waitUntil } from '../../support/tablet';
+import { waitUntil } from '../../support/wait';
 import {
   ADMIN,
   ADMIN_AND_ENGINEER,
