@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from '../support/accessibility';
 import { expect, signIn, SIZES, test } from '../support/browser';
 
 const WELL = '/wells/mesa-14-2h';
@@ -45,27 +45,6 @@ async function findDemoIds(demo) {
   return { docId: await firstId('safetyDoc'), incidentId: await firstId('incident') };
 }
 
-/** Text and controls that run past the side of the window, with no way to scroll to them. */
-function findClipped() {
-  const scrollsSideways = (node) =>
-    node !== null && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  return Array.from(document.querySelectorAll('[dir=auto], input, [role=button]'))
-    .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
-    .filter((node) => !node.closest('[aria-hidden=true]') && !scrollsSideways(node))
-    .map((node) => node.ariaLabel ?? node.textContent);
-}
-
-async function findViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-  );
-}
-
 for (const [role, paths] of Object.entries(TOURS)) {
   test(`the screens of ${role} are accessible and unclipped at three sizes, by day and night`, async ({
     page,
@@ -89,8 +68,7 @@ for (const [role, paths] of Object.entries(TOURS)) {
         await page.screenshot({
           path: testInfo.outputPath(`${path.replace(WELL, '').replace(/\W+/g, '-')}.${size}.png`.slice(1)),
         });
-        expect.soft(await findViolations(page), `${path}, ${size}`).toEqual([]);
-        expect.soft(await page.evaluate(findClipped), `${path}, ${size}`).toEqual([]);
+        await expectAccessible(page, `${path}, ${size}`);
       }
     }
   });
