@@ -226,6 +226,34 @@ test('backlog gives alerts at the time of the event, once, and leaves the live s
   expect(await well.listAlerts()).toHaveLength(4);
 });
 
+test('backlog is not judged for the time of any pause, even one resumed early, and is judged after it', async () => {
+  const well = await openWell();
+  const { wellId, engineer } = well;
+  const tablet = await connectAs(well.server.url, engineer);
+  await tablet.follow(wellId);
+  const from = well.now();
+  let pause = { id: pauseIdOf(wellId), wellId, reason: 'Test', pausedBy: 'x' };
+  for (const [lengthMs, waitSeconds] of [
+    [3_600_000, 120],
+    [0, 0],
+    [120_000, 120],
+    [3_600_000, 60],
+    [0, 0],
+  ]) {
+    const change = { until: well.now() + lengthMs, periods: [{ from: 0, until: 9e12 }] };
+    pause = await engineer.save('monitoringPause', { ...pause, ...change });
+    await tablet.next('setup');
+    well.wait(waitSeconds);
+  }
+
+  const backlog = Array.from({ length: 80 }, (_, row) =>
+    createReading(wellId, from + row * 5000, { ...STEADY, ...KICK }),
+  );
+  well.publish(backlog, true);
+  expect(await well.alert('flowGain')).toMatchObject({ time: from + 330_000, isBacklog: true });
+  expect((await well.listAlerts()).filter(({ time }) => time < from + 300_000)).toEqual([]);
+});
+
 test('an auxiliary flow is logged and counted, and cannot be raised while a flow alert stands', async () => {
   const well = await openWell();
   const { server, wellId } = well;

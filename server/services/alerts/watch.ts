@@ -9,7 +9,7 @@ import { STALE_AFTER_MS } from '@domain/freshness';
 import { NO_SETUP } from '@domain/protocol/live';
 import type { Reading } from '@domain/readings';
 import { UNSETTLED, withState, type Alert } from '@domain/records/alerts';
-import { isPaused } from '@domain/records/monitoring';
+import { isPaused, wasPaused } from '@domain/records/monitoring';
 import { isMonitored } from '@domain/records/wells';
 import type { Context } from '../../context';
 import { listReadings } from '../../db/readings';
@@ -113,11 +113,8 @@ export const watchAlerts: WellWorker = async (ctx, lease) => {
       setpointPsi: null,
       ...(!wasAdjusted && { auxFlowGpm: 0, meterZeroGpm: 0 }),
     };
-    const { pause } = wellSetup;
-    const wasPaused = ({ time }: Alert): boolean =>
-      isPaused(pause, time) && time >= (pause?.updatedAt ?? Infinity);
-    for (const alert of reviewBacklog(readings, setup, engine.getMemory()))
-      if (!wasPaused(alert)) keeper.keepAlert(alert);
+    const monitored = readings.filter(({ time }) => !wasPaused(wellSetup.pause, time));
+    reviewBacklog(monitored, setup, engine.getMemory()).forEach(keeper.keepAlert);
   }
 
   /** With nothing being judged they would never clear, and an old acknowledgement would cover a new event. */
