@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { startCrashReports } from './crashReports';
+import { reportCaughtError, startCrashReports } from './crashReports';
 
 // Crashlytics needs a device. Like the real module, this stand-in installs a handler that sends what it is given.
 const mockFirebase = { builtFor: {}, sent: [] };
@@ -10,6 +10,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: () => globalThis.ErrorUtils.setGlobalHandler((error) => mockFirebase.sent.push(error)),
+  recordError: (_crashlytics, error) => mockFirebase.sent.push(error),
 }));
 
 let handler;
@@ -21,7 +22,9 @@ beforeEach(() => {
 
 test("stays off without this platform's service file", async () => {
   await startCrashReports();
+  await reportCaughtError(new Error('Caught'));
   expect(handler).toBeNull();
+  expect(mockFirebase.sent).toEqual([]);
 });
 
 test("reports an error's type and place, and nothing that it quotes", async () => {
@@ -29,8 +32,10 @@ test("reports an error's type and place, and nothing that it quotes", async () =
   await startCrashReports();
   handler(Object.assign(new TypeError('Bad row\n    at secret well'), { token: 'secret token' }), true);
   handler('a secret string', true);
+  await reportCaughtError(new RangeError('A secret render'));
 
-  const [report] = mockFirebase.sent;
+  const [report, , caught] = mockFirebase.sent;
+  expect(caught.name).toBe('RangeError');
   expect(report.name).toBe('TypeError');
   expect(report.stack).toContain('crashReports.test.ts');
   expect(
