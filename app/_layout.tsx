@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
+import { SessionEndNotice } from '@/components/account/SessionEndNotice';
 import { SessionGate } from '@/components/account/SessionGate';
 import { AlertBanner } from '@/components/alerts/AlertBanner';
 import { TakeoverNotice } from '@/components/choke/Control';
@@ -17,7 +18,7 @@ import { useAlarm } from '@/hooks/alarm';
 import { useChokeLink } from '@/hooks/choke';
 import { useSocket } from '@/hooks/socket';
 import { useSyncRunner } from '@/hooks/sync';
-import { startCrashReports } from '@/services/crashReports';
+import { reportCaughtError, startCrashReports } from '@/services/crashReports';
 import { prepareOfflineStart } from '@/services/offlineStart';
 import { store } from '@/store';
 import { DAY } from '@/theme';
@@ -27,8 +28,12 @@ const BANNERS = (
     <AlertBanner />
     <LimitChangeNotice />
     <TakeoverNotice />
+    <SessionEndNotice isBanner />
   </>
 );
+
+// Not in an effect: those never run when the first render fails, and Crashlytics would start without redaction.
+void startCrashReports();
 
 /** An online-only call fails at once when there is no link, and its screen offers the retry. */
 function createQueryClient(): QueryClient {
@@ -39,7 +44,6 @@ function createQueryClient(): QueryClient {
 export default function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => void prepareOfflineStart(), []);
-  useEffect(() => void startCrashReports(), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -57,6 +61,7 @@ export default function RootLayout(): ReactElement {
 }
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => void reportCaughtError(error), [error]);
   return (
     <View style={styles.failure}>
       <ErrorState title="DrillOps has stopped, and is not showing alerts" error={error} onRetry={retry} />

@@ -77,6 +77,9 @@ export const changePasswordSchema = field.shape({
 });
 export type ChangePasswordRequest = yup.InferType<typeof changePasswordSchema>;
 
+export const extendSessionSchema = field.shape({ password: password('Password') });
+export type ExtendSessionRequest = yup.InferType<typeof extendSessionSchema>;
+
 // ─── Replies ───
 
 export interface Tokens {
@@ -98,6 +101,8 @@ export const grantSchema = yup
     organization: organizationSchema.noUnknown(false),
     /** The server is the demo, and its rig is simulated. */
     simulated: field.flag(),
+    /** When the session ends, unless its password is entered again. */
+    endsAt: yup.number(),
   })
   .required();
 export type Grant = yup.InferType<typeof grantSchema>;

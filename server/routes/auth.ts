@@ -4,12 +4,14 @@ import {
   acceptInviteSchema,
   changePasswordSchema,
   codeSchema,
+  extendSessionSchema,
   refreshSchema,
   resetPasswordSchema,
   setupSchema,
   signInSchema,
   type AcceptInviteRequest,
   type ChangePasswordRequest,
+  type ExtendSessionRequest,
   type ResetPasswordRequest,
   type ServerStatus,
   type SetupRequest,
@@ -24,7 +26,7 @@ import {
   resetPassword,
   setUpOrganization,
 } from '../services/auth/enrolment';
-import { refreshSession, signIn, signOutDevice } from '../services/sessions';
+import { extendSession, refreshSession, signIn, signOutDevice } from '../services/sessions';
 
 /** Anyone can send these, so they are kept small. */
 const MAX_BODY_BYTES = 8 * 1024;
@@ -91,6 +93,21 @@ export function authRoutes(app: FastifyInstance, ctx: Context): void {
     },
     async ({ caller, body, ip }, reply) => {
       await changePassword(ctx, caller, body, ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post<{ Body: ExtendSessionRequest }>(
+    '/auth/extend',
+    {
+      config: { permission: 'signedIn' },
+      schema: {
+        summary: "Start this session's 90 days again, with one's password",
+        body: extendSessionSchema,
+      },
+    },
+    async ({ caller, body, ip }, reply) => {
+      await extendSession(ctx, caller, body.password, ip);
       return reply.code(204).send();
     },
   );

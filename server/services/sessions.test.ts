@@ -144,6 +144,23 @@ describe('refresh tokens', () => {
     skewMs = 91 * DAY_MS;
     expect((await refresh(refreshToken)).status).toBe(401);
   });
+
+  test('say when they end, and the right password starts the 90 days again on that device only', async () => {
+    const [here, there] = [
+      await server.as('hse'),
+      await signIn(server.url, (await server.as('hse')).email, PASSWORD),
+    ];
+    const readEnd = async ({ tokens }) => (await refresh(tokens.refreshToken)).data.endsAt;
+    const [firstEnd, otherEnd] = [await readEnd(here), await readEnd(there)];
+    expect(Math.round((firstEnd - Date.now()) / DAY_MS)).toBe(90);
+
+    skewMs = 10 * MINUTE_MS;
+    expect((await here.http.post('/auth/extend', { password: 'not the one' })).status).toBe(400);
+    expect(await readEnd(here)).toBe(firstEnd);
+    expect((await here.http.post('/auth/extend', { password: PASSWORD })).status).toBe(204);
+    expect(await readEnd(here)).toBeGreaterThanOrEqual(firstEnd + skewMs);
+    expect(await readEnd(there)).toBe(otherEnd);
+  });
 });
 
 describe('ending sessions', () => {

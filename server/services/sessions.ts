@@ -14,7 +14,7 @@ import { limitGuessing } from './auth/guessing';
 import { verifyPassword } from './auth/passwords';
 import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './auth/tokens';
 
-/** However much it is used, a session ends this long after its sign-in. */
+/** However much it is used, a session ends this long after its password was last entered. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 /** Who is behind a request or a socket. */
@@ -101,7 +101,7 @@ export async function startSession(ctx: Context, { memberId, orgId }: Owner, ori
     const detail = `${deviceName}, from ${address}`;
     await recordAudit(db, { orgId, memberId, at, action: 'session.started', detail });
   });
-  return createGrant(ctx, session);
+  return createGrant(ctx, { ...session, startedAt: at });
 }
 
 /**
@@ -133,9 +133,46 @@ export async function refreshSession(ctx: Context, refreshToken: string, address
   return createGrant(ctx, { ...session, generation });
 }
 
+/** As good as signing in again, but the tablet's sockets and alerts carry on. */
+export async function extendSession(
+  ctx: Context,
+  { actor, sessionId }: Caller,
+  password: string,
+  address: string,
+): Promise<void> {
+  const { orgId, memberId } = actor;
+  await confirmPassword(ctx, actor, password, address);
+  const at = ctx.now();
+  await ctx.db.transaction().execute(async (db) => {
+    const { deviceName } = await db
+      .updateTable('sessions')
+      .set({ startedAt: at })
+      .where('id', '=', sessionId)
+      .returning('deviceName')
+      .executeTakeFirstOrThrow(describeEndedSession);
+    const detail = `${deviceName} stays signed in, from ${address}`;
+    await recordAudit(db, { orgId, memberId, at, action: 'session.started', detail });
+  });
+}
+
+/** Throws unless this is the signed-in member's password. Wrong tries count as they do at sign-in. */
+export async function confirmPassword(
+  ctx: Context,
+  actor: Actor,
+  password: string,
+  address: string,
+): Promise<AccountRow> {
+  const account = await requireAccount(ctx.db, actor.orgId, actor.memberId);
+  const isRight = await limitGuessing(ctx, account.email, address, () =>
+    verifyPassword(account.passwordHash, password),
+  );
+  if (!isRight) throw new HttpError(400, 'wrongPassword', 'The current password is wrong.');
+  return account;
+}
+
 async function createGrant(
   ctx: Context,
-  { id: sessionId, orgId, memberId, generation }: Omit<SessionRow, 'startedAt' | 'refreshedAt'>,
+  { id: sessionId, orgId, memberId, generation, startedAt }: Omit<SessionRow, 'refreshedAt'>,
 ): Promise<Grant> {
   const member = await findRecord(ctx.db, orgId, 'member', memberId);
   const organization = await findRecord(ctx.db, orgId, 'organization', orgId);
@@ -154,6 +191,7 @@ async function createGrant(
     member: { id: memberId, displayName, role, email },
     organization,
     simulated: ctx.config.simulated,
+    endsAt: startedAt + SESSION_LIFETIME_MS,
   };
 }
 

@@ -1,12 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { HOUR_MS } from '@domain/dates';
+import { HOUR_MS, MINUTE_MS } from '@domain/dates';
 import { can, type Permission } from '@domain/permissions';
 import {
   endSessionIfIdle,
+  findSessionEnd,
   restoreSession,
   subscribeToSession,
   type Session,
+  type SessionEnd,
   type SessionState,
 } from '@/services/auth';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -36,6 +38,21 @@ export function useReadOnly(): boolean {
   return useAppSelector(
     ({ session }) => session.status === 'signedIn' && session.session.organization.lapsedAt !== null,
   );
+}
+
+export const SESSION_END_KEY = ['sessionEnd'];
+
+/** When the session ends, if that is within `withinMs`. */
+export function useSessionEnd(withinMs: number): SessionEnd | null {
+  const { data } = useQuery({
+    queryKey: [...SESSION_END_KEY, withinMs],
+    queryFn() {
+      const end = findSessionEnd();
+      return end.at - Date.now() < withinMs ? end : null;
+    },
+    refetchInterval: MINUTE_MS,
+  });
+  return data ?? null;
 }
 
 /** Names a member from the synced records. Null stands for the server. */

@@ -13,13 +13,13 @@ import { findRecord } from '../../db/records';
 import type { Database } from '../../db/schema';
 import type { AccountRow, CodeRow } from '../../db/tables/accounts';
 import { HttpError } from '../../errors';
-import { addMember, addOrganization, describeMissingMember, findAccount, requireAccount } from '../accounts';
+import { addMember, addOrganization, describeMissingMember, findAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { writeRecords } from '../records';
-import { startSession, type Caller } from '../sessions';
+import { confirmPassword, startSession, type Caller } from '../sessions';
 import { findCode, useUpCode } from './codes';
-import { forgetTries, limitGuessing } from './guessing';
-import { hashPassword, refuseCommonPassword, verifyPassword } from './passwords';
+import { forgetTries } from './guessing';
+import { hashPassword, refuseCommonPassword } from './passwords';
 
 // The ways in which someone comes to have a password.
 
@@ -94,11 +94,7 @@ export async function changePassword(
   request: ChangePasswordRequest,
   address: string,
 ): Promise<void> {
-  const account = await requireAccount(ctx.db, actor.orgId, actor.memberId);
-  const isRight = await limitGuessing(ctx, account.email, address, () =>
-    verifyPassword(account.passwordHash, request.currentPassword),
-  );
-  if (!isRight) throw new HttpError(400, 'wrongPassword', 'The current password is wrong.');
+  const account = await confirmPassword(ctx, actor, request.currentPassword, address);
   await replacePassword(ctx, account, request.password, { keptSessionId: sessionId });
 }
 

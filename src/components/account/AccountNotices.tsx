@@ -4,12 +4,14 @@ import { Notice } from '@/components/ui';
 import { useCan } from '@/hooks/session';
 import { useTeam } from '@/hooks/team';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { SessionEndNotice } from './SessionEndNotice';
 
-/** What a member should learn about the organization on opening the app. Usually nothing. */
+/** What a member should learn about their account on opening the app. Usually nothing. */
 export function AccountNotices(): ReactElement {
   const isAdmin = useCan('manageTeam');
   return (
     <>
+      <SessionEndNotice />
       <ReadOnlyNotice />
       {isAdmin && <ReviewNotice />}
     </>

@@ -1,13 +1,14 @@
 import type {
   AcceptInviteRequest,
   ChangePasswordRequest,
+  ExtendSessionRequest,
   LinkDetails,
   ResetPasswordRequest,
   ServerStatus,
   SetupRequest,
   SignInRequest,
 } from '@domain/protocol/auth';
-import { api, createPublicApi, readGrant } from '../api';
+import { api, createPublicApi, readGrant, renewAccessToken } from '../api';
 import { getDeviceName, getOwnServerUrl } from '../device';
 import { loadRoster } from './profiles';
 import { beginSession } from './session';
@@ -48,4 +49,10 @@ export function resetPassword(serverUrl: string, request: ResetPasswordRequest):
 
 export async function changePassword(request: ChangePasswordRequest): Promise<void> {
   await api.post('/auth/password', request);
+}
+
+export async function extendSession(request: ExtendSessionRequest): Promise<void> {
+  await api.post('/auth/extend', request);
+  // The new end comes with the next tokens.
+  await renewAccessToken();
 }

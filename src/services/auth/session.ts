@@ -54,6 +54,20 @@ function isIdle({ reachedAt }: Profile): boolean {
   return Date.now() - reachedAt > SESSION_IDLE_MS;
 }
 
+export interface SessionEnd {
+  at: number;
+  /** What would put it off: the member's password, or any contact with the server. */
+  needs: 'password' | 'server';
+}
+
+export function findSessionEnd(): SessionEnd {
+  const { grant, reachedAt } = requireActive();
+  const idleAt = reachedAt + SESSION_IDLE_MS;
+  return grant.endsAt !== undefined && grant.endsAt < idleAt
+    ? { at: grant.endsAt, needs: 'password' }
+    : { at: idleAt, needs: 'server' };
+}
+
 // ─── Entering ───
 
 /** Opens the cached session, with or without a network. Storage that fails wipes nothing: call it again. */
