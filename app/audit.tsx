@@ -25,7 +25,7 @@ async function exportTrail(filter: AuditQuery): Promise<void> {
 
 function AuditTrail(): ReactElement {
   const [filter, setFilter] = useState<AuditQuery>({});
-  const { data: events, error, refetch, isRefetching, hasNextPage, fetchNextPage } = useAuditEvents(filter);
+  const { data: events, error, refetch, hasNextPage, fetchNextPage } = useAuditEvents(filter);
   const exporting = useMutation({ mutationFn: exportTrail });
 
   const failure = exporting.error ?? (events && error);
@@ -61,8 +61,6 @@ function AuditTrail(): ReactElement {
         ListEmptyComponent={renderEmpty()}
         contentContainerStyle={{ padding: space.md }}
         onEndReached={() => void (hasNextPage && fetchNextPage({ cancelRefetch: false }))}
-        onRefresh={refetch}
-        refreshing={isRefetching}
       />
     </Screen>
   );

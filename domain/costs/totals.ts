@@ -25,6 +25,16 @@ export interface CostSummary {
   nptPct: number | null;
 }
 
+/** How far a well has got, by its reports. It holds no money, so every role may know it. */
+export interface WellProgress {
+  /** Of the latest report or NPT event. */
+  latestDate: string | null;
+  /** At the end of the latest report. */
+  depthFt: number | null;
+}
+
+export const NO_PROGRESS: WellProgress = { latestDate: null, depthFt: null };
+
 export function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
   return sum(items.map(valueOf));
 }

@@ -31,6 +31,24 @@ async function attempt(client, entity, record, overrides) {
   return `${status}: ${message ?? ''}`;
 }
 
+test("crew learn a well's latest date and depth, and nothing of its costs or of other organizations", async () => {
+  const crew = await server.as('crew');
+  const ask = async (client = crew) => (await client.http.get('/api/progress')).data.wells[wellId];
+  expect(await ask()).toBeUndefined();
+
+  await engineer.save('nptEvent', npt(1, 2));
+  expect(await ask()).toEqual({ latestDate: report(1).date, depthFt: null });
+  const latest = await engineer.save('dailyCost', report(10, [500, 900]));
+  await engineer.save('dailyCost', report(9, [0, 500]));
+  expect(await ask()).toEqual({ latestDate: latest.date, depthFt: 900 });
+
+  await attempt(engineer, 'dailyCost', latest, { op: 'delete', payload: null });
+  expect(await ask()).toEqual({ latestDate: report(9).date, depthFt: 500 });
+  await engineer.save('nptEvent', npt(12, 2));
+  expect(await ask()).toEqual({ latestDate: report(12).date, depthFt: 500 });
+  expect(await ask(await (await addTeam(server, 'elsewhere.test')).as('admin'))).toBeUndefined();
+});
+
 describe('the forecast', () => {
   const ask = (client) => client.http.get(`/api/wells/${wellId}/forecast`);
 

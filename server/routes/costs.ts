@@ -4,9 +4,19 @@ import * as field from '@domain/records/fields';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { listRecords } from '../db/records';
+import { listWellProgress } from '../services/progress';
 import { requireWell } from '../services/records';
 
 export function costRoutes(app: FastifyInstance, { db }: Context): void {
+  app.get(
+    '/api/progress',
+    {
+      config: { permission: 'viewWells' },
+      schema: { summary: "Each well's latest report date and depth, without its costs" },
+    },
+    async ({ actor }) => ({ wells: await listWellProgress(db, actor.orgId) }),
+  );
+
   app.get<{ Params: { wellId: string } }>(
     '/api/wells/:wellId/forecast',
     {

@@ -3,12 +3,17 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { Forecast } from '@domain/costs/forecast';
 import type { Ledger } from '@domain/costs/ledger';
+import { MINUTE_MS } from '@domain/dates';
 import type { Permission } from '@domain/permissions';
 import { api } from '@/services/api';
 import { LEDGER_ENTITIES, loadLedger } from '@/services/costs/ledger';
+import { fetchProgress, readKeptProgress, type ProgressByWell } from '@/services/costs/progress';
 import { selectWellTotals, type WellTotals } from '@/services/costs/totals';
 import { useLocalQuery } from './records';
-import { useCan, useReadOnly } from './session';
+import { useCan, useReadOnly, useSession } from './session';
+import { useIsSocketOpen } from './socket';
+
+const PROGRESS_POLL_MS = 5 * MINUTE_MS;
 
 export function useLedger(wellId: string): UseQueryResult<Ledger | null> {
   return useLocalQuery(['ledger', wellId], LEDGER_ENTITIES, ({ database }) => loadLedger(database, wellId));
@@ -32,6 +37,22 @@ export function useWellTotals(wellId: string): WellTotals | null {
   const [latest, setLatest] = useState(data ?? null);
   if (data && data !== latest) setLatest(data);
   return latest;
+}
+
+/** For members who get no cost reports to count days from. Null for the others, and until the first answer. */
+export function useWellProgress(): ProgressByWell | null {
+  const { memberId } = useSession().actor;
+  const hasReports = useCan('viewMoney');
+  const isOnline = useIsSocketOpen();
+  const isFocused = useIsFocused();
+  const { data } = useQuery({
+    queryKey: ['wellProgress', memberId],
+    queryFn: () => fetchProgress(memberId),
+    initialData: () => readKeptProgress(memberId),
+    enabled: !hasReports && isOnline && isFocused,
+    refetchInterval: PROGRESS_POLL_MS,
+  });
+  return hasReports ? null : (data ?? null);
 }
 
 /** The role allows it, and the subscription has not lapsed. */

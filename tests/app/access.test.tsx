@@ -1,6 +1,21 @@
-import { launchApp, openApp, PASSWORD, press, startTestServer, type, wellFields } from '../support/app';
-import { screen } from '@testing-library/react-native';
+import {
+  closeApp,
+  launchApp,
+  openApp,
+  PASSWORD,
+  press,
+  startTestServer,
+  type,
+  wellFields,
+} from '../support/app';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { DAY_MS } from '@domain/dates';
 import { buildLink } from '@domain/protocol/auth';
+import { renewAccessToken } from '@/services/api';
+import { signIn } from '@/services/auth';
+import { loadProfile, loadRoster, saveProfile } from '@/services/auth/profiles';
+import { makeReport } from '../support/costs';
 
 test('a pasted invite finds its server and signs the new member in', async () => {
   const server = await startTestServer();
@@ -52,4 +67,51 @@ test('a cancelled or failed purchase changes nothing, and a lapse reaches the se
   expect(await admin.pull('organization')).toMatchObject([
     { planTier: 'team', lapsedAt: expect.any(Number) },
   ]);
+});
+
+test.each([
+  ['the Well List', 10, '/'],
+  ['every screen', 1, '/sync'],
+])('%s warns when the session has %i days left, until the password is entered', async (_, days, path) => {
+  const server = await startTestServer();
+  await openApp(server, 'mpdOperator');
+  await screen.findByText(/No wells yet/);
+  expect(screen.queryByText(/You will be signed out/)).toBeNull();
+
+  await server.ctx.db
+    .updateTable('sessions')
+    .set({ startedAt: Date.now() - (90 - days) * DAY_MS })
+    .execute();
+  await renewAccessToken();
+  await closeApp();
+  launchApp(path);
+  await press('Stay signed in');
+  await type('Password', PASSWORD);
+  await press('Confirm password');
+  await waitForElementToBeRemoved(() => screen.queryByText('Confirm password'));
+  expect(screen.queryByText(/You will be signed out/)).toBeNull();
+});
+
+test('a tablet that has been out of reach for four weeks is told to connect', async () => {
+  const server = await startTestServer();
+  const { email } = await server.as('crew');
+  await signIn(server.url, { email, password: PASSWORD });
+  const profile = await loadProfile((await loadRoster()).activeId);
+  await saveProfile({ ...profile, reachedAt: Date.now() - 29 * DAY_MS }, 'active');
+  launchApp();
+  expect(await screen.findByText(/Connect it to the server before that/)).toBeOnTheScreen();
+});
+
+test('a pull on the Well List brings crew the latest days on well', async () => {
+  const server = await startTestServer();
+  const admin = await server.as('admin');
+  const well = await admin.save('well', wellFields({ spudDate: '2026-03-01' }));
+  await admin.save('dailyCost', makeReport(7, [0, 500], { mud: 100 }, { wellId: well.id }));
+  await openApp(server, 'crew');
+  await screen.findByText('7');
+
+  await admin.save('dailyCost', makeReport(8, [500, 900], { mud: 100 }, { wellId: well.id }));
+  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+  expect(await screen.findByText('8')).toBeOnTheScreen();
+  expect(screen.getByText('900')).toBeOnTheScreen();
 });

@@ -145,8 +145,11 @@ test('shifts change offline by PIN, and the next member sees no money or unsent 
   }
   const listWells = async () => (await (await demo.as('admin')).pull('well')).map(({ name }) => name);
 
+  const finishedWell = page.getByRole('button', { name: 'Mesa 14-1H' });
+  const daysAndDepth = /\d+days on well[\d,]+depth/;
+
   await signIn(page, 'crew');
-  await expect(shown(page, /days on well/).first()).toBeVisible();
+  await expect(finishedWell).toContainText(daysAndDepth);
   await setPinAndSwitch('2468');
   await fill(page, { Email: emailOf('engineer'), Password: DEMO_PASSWORD });
   await press(page, 'Sign in');
@@ -161,7 +164,7 @@ test('shifts change offline by PIN, and the next member sees no money or unsent 
   await fill(page, { PIN: '2468' });
   await press(page, 'Unlock');
   await expect(wellsHeading(page)).toBeVisible();
-  await expect(shown(page, /days on well/).first()).toBeVisible();
+  await expect(finishedWell).toContainText(daysAndDepth);
   await expect(page.getByText(/Unsent 9|\$/)).toHaveCount(0);
 
   await context.setOffline(false);

@@ -11,6 +11,7 @@ import { PlanWizard } from '@/components/plan/PlanWizard';
 import { Chips, describeError, EmptyState, ErrorState, LoadingState, Notice } from '@/components/ui';
 import { usePlans } from '@/hooks/plans';
 import { useRecord, useRecordWriter } from '@/hooks/records';
+import { useRefresh } from '@/hooks/refresh';
 import { useCan, useReadOnly } from '@/hooks/session';
 import { createId } from '@/services/ids';
 
@@ -27,6 +28,7 @@ function PlanScreen(): ReactElement {
   const { data: well } = useRecord('well', wellId);
   const { data: plans, error, refetch } = usePlans(wellId);
   const { save } = useRecordWriter();
+  const refresh = useRefresh();
   const isReadOnly = useReadOnly();
   const canWrite = useCan('writePlans') && !isReadOnly;
   const [chosenRevision, setChosenRevision] = useState<number | null>(null);
@@ -65,6 +67,7 @@ function PlanScreen(): ReactElement {
     <Screen
       title={well?.name ?? 'Plan'}
       subtitle={plan ? `Plan · revision ${plan.revision} · ${plan.status}` : 'Plan'}
+      onRefresh={refresh}
     >
       <ReadOnlyNotice />
       {failure !== null && <Notice tone="critical">{failure}</Notice>}

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { hasSampleRows } from '@domain/costs/ledger';
 import { SyncPanel } from '@/components/sync/SyncPanel';
 import { Chip, Column, Notice, Row, TabStrip, useLayout } from '@/components/ui';
+import { usePullToRefresh, useRefresh } from '@/hooks/refresh';
 import { space } from '@/theme';
 import { BreakdownTab } from './BreakdownTab';
 import { CompareTab } from './CompareTab';
@@ -75,6 +76,7 @@ export function CostTabContent({
   // Once opened, Input stays mounted behind the other tabs, so that a half-typed report survives a look at them.
   const [hasOpenedInput, setOpenedInput] = useState(false);
   if (value === 'input' && !hasOpenedInput) setOpenedInput(true);
+  const pull = usePullToRefresh(useRefresh());
   const scroller = useRef<ScrollView>(null);
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [value]);
 
@@ -83,6 +85,7 @@ export function CostTabContent({
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={styles.content}
     >
       {value !== 'sync' && hasSampleRows(ledger) && (

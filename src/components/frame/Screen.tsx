@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '@/hooks/refresh';
 import { makeStyles, space } from '@/theme';
 import { FrameContext, TabBarContext } from './FrameContext';
 import { Header, type HeaderProps } from './Header';
@@ -32,13 +33,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   // Screens lower in the stack stay mounted; only the top one announces an alert.
   const focused = useIsFocused();
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh(): void {
-    const finish = (): void => setRefreshing(false);
-    setRefreshing(true);
-    onRefresh?.().then(finish, finish);
-  }
+  const pull = usePullToRefresh(onRefresh);
 
   const column = [styles.column, narrow && styles.narrow];
   const content = [column, padded && styles.padded];
@@ -60,7 +55,7 @@ export function Screen(props: ScreenProps): ReactElement {
               <ScrollView
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+                refreshControl={onRefresh && <RefreshControl {...pull} />}
                 contentContainerStyle={[content, styles.scrolled]}
               >
                 {children}

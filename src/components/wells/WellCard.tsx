@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countDaysOnWell } from '@domain/costs/totals';
+import { countDaysOnWell, type WellProgress } from '@domain/costs/totals';
 import type { Freshness } from '@domain/freshness';
 import { formatMoneyShort } from '@domain/money';
 import { countOf, formatNumber } from '@domain/numbers';
@@ -14,6 +14,8 @@ import { BudgetBar } from './BudgetBar';
 /** Plain values, so that a card is drawn again only when something on it changes. */
 interface WellCardProps {
   well: Well;
+  /** From the server, for a member who gets no cost reports. */
+  progress: WellProgress | null;
   openAlerts: number;
   hasCriticalAlert: boolean;
   /** Such as "Paused until 14:30: rig move". */
@@ -37,10 +39,9 @@ export const WellCard = memo(function WellCard(props: WellCardProps): ReactEleme
   const isDrilling = well.status === 'drilling';
   const alertTone = hasCriticalAlert ? 'critical' : 'warning';
   const restingTone: Tone = isDrilling ? 'info' : 'neutral';
-  // Days are counted from cost reports, which members without the AFE never receive.
-  const daysOnWell =
-    totals && well.afeTotal !== null ? countDaysOnWell(well.spudDate, totals.latestDate) : null;
-  const depthFt = (isDrilling ? liveDepthFt : null) ?? totals?.depthFt;
+  const progress = well.afeTotal === null ? props.progress : totals;
+  const daysOnWell = progress && countDaysOnWell(well.spudDate, progress.latestDate);
+  const depthFt = (isDrilling ? liveDepthFt : null) ?? progress?.depthFt;
   const place = [well.field, well.rig].filter(Boolean).join(' · ');
 
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { NO_PROGRESS } from '@domain/costs/totals';
 import { formatClock } from '@domain/dates';
 import { clamp } from '@domain/numbers';
 import { isPaused } from '@domain/records/monitoring';
@@ -9,8 +10,9 @@ import { sortWells } from '@domain/wellList';
 import { LongList } from '@/components/frame';
 import { useLayout } from '@/components/ui';
 import { useStandingAlerts } from '@/hooks/alerts';
+import { useWellProgress } from '@/hooks/costs';
 import { useWellSummaries } from '@/hooks/feed';
-import { useRecords, useWorkspace } from '@/hooks/records';
+import { useRecords } from '@/hooks/records';
 import { useServerTime } from '@/hooks/socket';
 import { space } from '@/theme';
 import { WellCard } from './WellCard';
@@ -26,19 +28,12 @@ interface WellGridProps {
 
 export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement {
   const { width } = useLayout();
-  const { sync } = useWorkspace();
   const isFocused = useIsFocused();
   const now = useServerTime(isFocused);
   const glances = useWellSummaries();
   const alerts = useStandingAlerts();
   const { data: pauses = [] } = useRecords('monitoringPause');
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh(): void {
-    const finish = (): void => setRefreshing(false);
-    setRefreshing(true);
-    sync.run('full').then(finish, finish);
-  }
+  const progress = useWellProgress();
 
   function renderCard({ item: well }: { item: Well }): ReactElement {
     const open = alerts.filter(({ wellId }) => wellId === well.id);
@@ -49,6 +44,7 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
         // A recycled card would slide its bar over from another well's value.
         key={well.id}
         well={well}
+        progress={progress && (progress[well.id] ?? NO_PROGRESS)}
         openAlerts={open.length}
         hasCriticalAlert={open.some(({ severity }) => severity === 'critical')}
         pauseNote={pause ? `Monitoring paused until ${formatClock(pause.until)}: ${pause.reason}` : null}
@@ -67,8 +63,6 @@ export function WellGrid({ wells, header, empty }: WellGridProps): ReactElement 
       renderItem={renderCard}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      refreshing={refreshing}
-      onRefresh={refresh}
       contentContainerStyle={styles.content}
     />
   );

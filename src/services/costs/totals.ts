@@ -1,13 +1,10 @@
+import type { WellProgress } from '@domain/costs/totals';
 import { COST_CATEGORIES } from '@domain/records/costs';
 import type { Sql } from '../database/queue';
 
 /** What a well's card shows of its costs. */
-export interface WellTotals {
+export interface WellTotals extends WellProgress {
   spent: number;
-  /** Of the latest report or NPT event. */
-  latestDate: string | null;
-  /** At the end of the latest report. */
-  depthFt: number | null;
   hasSamples: boolean;
 }
 

@@ -45,6 +45,7 @@ const plcSettings = () => toPlcSettings(rig.plc);
 /** Run in this order. `id` fills the path's parameter, which is otherwise the well. */
 const ROUTES = {
   'POST /auth/password': { roles: EVERYONE, body: () => ({ currentPassword: PASSWORD, password: PASSWORD }) },
+  'POST /auth/extend': { roles: EVERYONE, body: () => ({ password: PASSWORD }) },
   'POST /auth/logout': { roles: EVERYONE, isOnNewDevice: true },
   'POST /sync/push': { roles: EVERYONE, body: () => ({ operations: [] }) },
   'GET /sync/pull': { roles: EVERYONE },
@@ -64,6 +65,7 @@ const ROUTES = {
   'GET /api/safety/:docId/evidence': { roles: ALL_BUT_CREW, id: () => ours.docId },
   'GET /api/alerts/:alertId/explanation': { roles: EVERYONE, id: () => ours.alertId },
   'POST /wells/:id/estimate': { roles: ALL_BUT_CREW, mayLackData: true },
+  'GET /api/progress': { roles: EVERYONE },
   [`GET ${WELL}/forecast`]: { roles: ALL_BUT_CREW },
   [`GET ${WELL}/readings.csv`]: {
     roles: EVERYONE,
