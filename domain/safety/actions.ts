@@ -32,7 +32,7 @@ export interface Ink {
 export function startDocument(doc: DocRef, body: Body, people: readonly Person[], moment: Moment): Write[] {
   return [
     { entity: 'safetyDoc', record: { ...doc, kind: body.kind } },
-    writeRevision(doc, 1, body, moment),
+    writeRevision(doc, { number: 1 }, body, moment),
     ...addPeople(doc, people, moment),
   ];
 }
@@ -40,7 +40,8 @@ export function startDocument(doc: DocRef, body: Body, people: readonly Person[]
 /** Nothing, when no word changed: signatures are not cleared for that. */
 export function reviseDocument(edited: Revision, body: Body, moment: Moment): Write[] {
   if (hashBody(body) === edited.bodyHash) return [];
-  return [writeRevision({ id: edited.docId, wellId: edited.wellId }, edited.number + 1, body, moment)];
+  const place = { number: edited.number + 1, parentId: edited.id };
+  return [writeRevision({ id: edited.docId, wellId: edited.wellId }, place, body, moment)];
 }
 
 export function addPeople(doc: DocRef, people: readonly Person[], moment: Moment): Write[] {
@@ -99,11 +100,23 @@ export function concludeDocument(
   return [writeEvent(doc, action, current.id, reason, moment)];
 }
 
-function writeRevision(doc: DocRef, number: number, body: Body, moment: Moment): Write {
+function writeRevision(
+  doc: DocRef,
+  place: Pick<Revision, 'number' | 'parentId'>,
+  body: Body,
+  moment: Moment,
+): Write {
   const times = { writtenAt: moment.now, receivedAt: moment.now };
   return {
     entity: 'safetyRevision',
-    record: { ...newPart(doc, moment), number, body, bodyHash: hashBody(body), writtenByName: '', ...times },
+    record: {
+      ...newPart(doc, moment),
+      ...place,
+      body,
+      bodyHash: hashBody(body),
+      writtenByName: '',
+      ...times,
+    },
   };
 }
 

@@ -35,8 +35,11 @@ export async function checkRevision({ after, actor }: Change<Revision>, lookup: 
   if (refusal) return refusal;
   if (doc?.kind !== body.kind) return invalid('A document cannot change its kind.');
   if (after.bodyHash !== hashBody(body)) return invalid('The hash does not match the text.');
-  const numbers = (await lookup.inGroup('safetyRevision', after.docId)).map(({ number }) => number);
-  if (after.number > Math.max(0, ...numbers) + 1) return invalid('The revision before this one is missing.');
+  const hasParent = (await lookup.inGroup('safetyRevision', after.docId)).some(
+    ({ id, number }) => number === after.number - 1 && id === (after.parentId ?? id),
+  );
+  const isFirst = after.number === 1 && after.parentId === undefined;
+  if (!isFirst && !hasParent) return invalid('The revision before this one is missing.');
   if (body.kind !== 'permit') return null;
   const approver = await lookup.get('member', body.approverId);
   if (!approver) return invalid('Choose an approver from the team.', 'body.approverId');

@@ -87,6 +87,7 @@ describe('a meeting', () => {
     const first = assembleWrites(writes).current;
     writes.push(...reviseDocument(first, meetingBody({ notes: 'Second' }), later(2)));
     writes.push(...reviseDocument(first, meetingBody({ notes: 'First' }), later(1)));
+    writes.push(...reviseDocument(writes.at(-2).record, meetingBody({ notes: 'Third' }), later(2)));
     const expected = assembleWrites(writes);
     expect(expected.current.body.notes).toBe('First');
     const orders = fc.shuffledSubarray(writes, { minLength: writes.length });
@@ -94,6 +95,27 @@ describe('a meeting', () => {
       fc.property(orders, (order) => void expect(assembleWrites(order)).toEqual(expected)),
       { seed: 8, numRuns: 25 },
     );
+  });
+
+  test('whose revisions name no parent keeps the order that its seal covers: by number, then by receipt', () => {
+    const writes = startDocument(DOC, meetingBody({ notes: '1' }), [], moment);
+    const first = assembleWrites(writes).current;
+    const add = (notes, ms) => {
+      const [write] = reviseDocument(
+        { ...first, number: Number(notes[0]) - 1 },
+        meetingBody({ notes }),
+        later(ms),
+      );
+      writes.push({ ...write, record: { ...write.record, parentId: undefined } });
+    };
+    ['2a', '2b', '3b', '3a'].forEach((notes, index) => add(notes, index + 1));
+    expect(assembleWrites(writes).revisions.map(({ body }) => body.notes)).toEqual([
+      '3b',
+      '3a',
+      '2a',
+      '2b',
+      '1',
+    ]);
   });
 
   test("takes no signature in the holder's name while the tablet is passed round", () => {

@@ -2,13 +2,13 @@ import { MINUTE_MS } from '../dates';
 import { can, type Actor } from '../permissions';
 import type { Lookup } from '../records/definition';
 import { isApprover } from './body';
+import { sortRevisions, type StoredRevision } from './lineage';
 import type { DocParts, EventAction, Person, SafetyEvent, Signature } from './parts';
 
 // What a document's records add up to. The answer is the same in whatever order they arrived.
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
-export type StoredRevision = DocParts['revisions'][number];
 export type StoredSignature = DocParts['signatures'][number];
 
 export interface Signer extends Person {
@@ -166,22 +166,6 @@ function judgeProgress(parts: DocParts, current: StoredRevision, signers: Signer
   }
   if (!findEvent(parts, 'saved', current.id)) return 'draft';
   return explainBlockedSave(signers) ? 'reopened' : 'saved';
-}
-
-/** The current one first. The text that was closed out or voided stays current, whatever edit syncs later. */
-function sortRevisions(
-  revisions: readonly StoredRevision[],
-  events: readonly SafetyEvent[],
-): StoredRevision[] {
-  const ending = events.find(({ action }) => action === 'closedOut' || action === 'voided');
-  const isFinal = ({ id }: StoredRevision): number => Number(id === ending?.subjectId);
-  return [...revisions].sort((a, b) => isFinal(b) - isFinal(a) || comparePrecedence(a, b));
-}
-
-/** The highest number comes first. Between equals the server wins: the one that it received first. */
-function comparePrecedence(a: StoredRevision, b: StoredRevision): number {
-  const isUnsent = ({ version }: StoredRevision): number => Number(version === 0);
-  return b.number - a.number || isUnsent(a) - isUnsent(b) || a.receivedAt - b.receivedAt || compareIds(a, b);
 }
 
 function sortByTime<T extends { id: string }>(items: readonly T[], timeOf: (item: T) => number): T[] {

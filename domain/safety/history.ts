@@ -1,4 +1,5 @@
 import type { SafetyDocument } from './document';
+import { listUnapplied } from './lineage';
 import type { SafetyEvent } from './parts';
 
 export interface HistoryLine {
@@ -9,10 +10,11 @@ export interface HistoryLine {
 
 /** Who wrote, saved, removed, voided and closed out, oldest first. */
 export function listHistory(document: SafetyDocument): HistoryLine[] {
-  const revisions = document.revisions.map(({ id, number, writtenAt, writtenByName }) => ({
-    id,
-    at: writtenAt,
-    text: `${writtenByName} wrote revision ${number}`,
+  const unapplied = listUnapplied(document.revisions);
+  const revisions = document.revisions.map((revision) => ({
+    id: revision.id,
+    at: revision.writtenAt,
+    text: `${revision.writtenByName} wrote revision ${revision.number}${unapplied.includes(revision) ? ', which was not applied' : ''}`,
   }));
   const events = document.events.map((event) => ({
     id: event.id,

@@ -27,6 +27,8 @@ export const revisionSchema = field.shape({
   ...partFields,
   /** One more than the revision that was edited. Edits made apart can share a number. */
   number: field.number('Revision', 1, 10_000).integer(),
+  /** The revision that was edited. The first has none, and neither have those that release 0.1.0 writes. */
+  parentId: field.id().optional(),
   body: bodySchema,
   bodyHash: sha256Hex(),
   writtenAt: field.instant(),

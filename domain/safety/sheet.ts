@@ -7,12 +7,12 @@ import {
   listSigners,
   type SafetyDocument,
   type Signer,
-  type StoredRevision,
   type StoredSignature,
 } from './document';
 import { coversAll, type Site } from './evidence';
 import { formatFingerprint } from './hashing';
 import { listHistory } from './history';
+import { listUnapplied, type StoredRevision } from './lineage';
 import type { SafetySeal, SignatureImage } from './parts';
 import { STAGES, stageAt, summarizeDocument } from './summary';
 import { createWellClock } from './zonedTime';
@@ -50,9 +50,10 @@ export function renderSheet(source: SheetSource): string {
   const signedEarlier = document.revisions
     .slice(1)
     .filter(({ id }) => document.signatures.some(({ revisionId }) => revisionId === id));
+  const unapplied = listUnapplied(document.revisions);
   const earlier = signedEarlier.map(
     (revision) => `<section class="earlier">
-      <p class="flag">Replaced text. These signatures were given for the words on this page only.</p>
+      <p class="flag">${unapplied.includes(revision) ? 'An edit that was not applied' : 'Replaced text'}. These signatures were given for the words on this page only.</p>
       ${renderRevision(source, revision, formatTime)}</section>`,
   );
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">

@@ -1,6 +1,7 @@
 import { dateIn, type PlainDate } from '../dates';
 import type { DocKind } from './body';
 import { hasEnded, listUnsigned, type Progress, type SafetyDocument } from './document';
+import { listLostEdits } from './lineage';
 import type { Person } from './parts';
 
 /** All that a list needs of a document. It holds nothing that depends on the time of day. */
@@ -16,6 +17,7 @@ export interface DocSummary {
   signedCount: number;
   /** The members who have yet to sign. */
   waitingIds: string[];
+  lostEdits: { id: string; authorId: string | null }[];
   guests: Person[];
   searchText: string;
 }
@@ -50,6 +52,7 @@ export function summarizeDocument(document: SafetyDocument): DocSummary {
     signerCount: signers.length,
     signedCount: signers.length - unsigned.length,
     waitingIds: unsigned.filter(({ isGuest }) => !isGuest).map(({ personId }) => personId),
+    lostEdits: listLostEdits(document.revisions).map(({ id, createdBy }) => ({ id, authorId: createdBy })),
     guests: signers.filter(({ isGuest }) => isGuest).map(toPerson),
     searchText: foldForSearch([body.topic, body.leader, body.place, ...names].join('\n')),
   };

@@ -6,7 +6,8 @@ import { ROLE_LABELS } from '@domain/permissions';
 import type { Write } from '@domain/records/definition';
 import type { Moment } from '@domain/safety/actions';
 import type { AttendanceQuery } from '@domain/safety/attendance';
-import type { SafetyDocument } from '@domain/safety/document';
+import { KINDS } from '@domain/safety/body';
+import { hasEnded, type SafetyDocument } from '@domain/safety/document';
 import type { Person } from '@domain/safety/parts';
 import { type DocSummary, listEarlierGuests, toPerson } from '@domain/safety/summary';
 import { createId } from '@/services/ids';
@@ -17,9 +18,11 @@ import {
   type SummaryFilter,
 } from '@/services/safety/documents';
 import { readAttendance } from '@/services/safety/exports';
+import { listOwnLostEdits, type LostEdit } from '@/services/safety/lostEdits';
 import { readPassedDocId, writePassedDocId } from '@/services/safety/passing';
 import type { Workspace } from '@/services/workspace';
 import { useLocalQuery, useWorkspace } from './records';
+import { useCan, useReadOnly } from './session';
 
 /** How late a permit can be in showing that it has begun or expired. */
 const CLOCK_TICK_MS = 10 * SECOND_MS;
@@ -34,6 +37,16 @@ export function useSafetySummaries(filter: SummaryFilter): UseQueryResult<DocSum
   return useLocalQuery(['safetySummaries', filter], DOCUMENT_ENTITIES, ({ database }) =>
     listSummaries(database, filter),
   );
+}
+
+/** Whether this member can edit the document, change its list of people or end it. */
+export function useMayChange(document: SafetyDocument): boolean {
+  const isReadOnly = useReadOnly();
+  return useCan(KINDS[document.doc.kind].writtenBy) && !isReadOnly && !hasEnded(document);
+}
+
+export function useLostEdits(): LostEdit[] {
+  return useLocalQuery(['lostEdits'], ['safetyRevision', 'safetyEvent'], listOwnLostEdits).data ?? [];
 }
 
 export function useAttendance(wellId: string | null, query: AttendanceQuery): UseQueryResult<Cell[][]> {
@@ -120,7 +133,6 @@ export function usePassedTablet(): Passing {
   const query = useQuery({
     queryKey: ['passedTablet', memberId],
     queryFn: () => readPassedDocId(database),
-
     staleTime: Infinity,
   });
   const passOn = useCallback(

@@ -12,6 +12,7 @@ import { loadEvidence } from '@domain/safety/evidence';
 import { findChanges } from '@domain/safety/verify';
 import { createLookup } from '@/services/records/rows';
 import { listSummaries, readDocument } from '@/services/safety/documents';
+import { dismissLostEdit, listOwnLostEdits } from '@/services/safety/lostEdits';
 import { checkSeal } from '../../server/services/safety/sealKey';
 import { guest, holdMeeting, makeInk, meetingBody, momentOf } from '../support/safety';
 import { useSyncScene } from '../support/syncing';
@@ -45,11 +46,19 @@ function listSignedWords(document) {
   );
 }
 
+const readLostNotes = async (tablet) =>
+  (await listOwnLostEdits(tablet)).map(({ revision }) => revision.body.notes);
+
+async function addGuest(tablet, name) {
+  const person = guest(name);
+  await act(tablet, ({ doc }, moment) => addPeople(doc, [person], moment));
+  return person;
+}
+
 async function collect(tablet, crew, count) {
   const seen = {};
   for (let number = 1; number <= count; number++) {
-    const person = guest(`${crew} ${number}`);
-    await act(tablet, ({ doc }, moment) => addPeople(doc, [person], moment));
+    const person = await addGuest(tablet, `${crew} ${number}`);
     await sign(tablet, person);
     seen[person.name] = (await read(tablet)).current.body.notes;
   }
@@ -101,6 +110,66 @@ describe.each([
       expect(listSignedWords(document)).toEqual(seen);
       expect(document.current.body.notes).toBe(`Edit ${order[0]}`);
     }
+  });
+
+  /** The winner edits once and has it signed. The loser edits twice, and has only the second signed. */
+  async function editApart() {
+    const tablets = await goOfflineTogether();
+    const [winner, loser] = order.map((index) => tablets[index]);
+    await edit(winner, 'Hold 400 psi');
+    await collect(winner, 'Floor', 1);
+    await act(winner, (document, moment) => concludeDocument(document, 'saved', '', moment));
+    await edit(loser, 'Hold 500');
+    await edit(loser, 'Hold 500 psi');
+    await sign(loser, await addGuest(loser, 'Pits 1'));
+    await reconnect(winner, loser);
+    return [winner, loser];
+  }
+
+  test('keep the edit that arrived first over a longer run of edits, and tell only the author who lost', async () => {
+    const [winner, loser] = await editApart();
+    for (const tablet of [winner, loser]) {
+      const document = await read(tablet);
+      expect(document.current.body.notes).toBe('Hold 400 psi');
+      expect(listSignedWords(document)).toEqual({ 'Floor 1': 'Hold 400 psi', 'Pits 1': 'Hold 500 psi' });
+    }
+    expect([await readLostNotes(winner), await readLostNotes(loser)]).toEqual([[], ['Hold 500 psi']]);
+
+    await sign(
+      winner,
+      (await read(winner)).signers.find(({ signature }) => !signature),
+    );
+    const evidence = await waitUntil(async () => {
+      await winner.sync.request();
+      const found = await loadEvidence(createLookup(winner.database), docId);
+      return found?.signatures.length === 3 && found;
+    });
+    expect(evidence.document.currentRevisionId).toBe((await read(loser)).current.id);
+    expect(findChanges(evidence, checkSeal)).toEqual([]);
+  });
+
+  test('let the author who lost apply their edit again', async () => {
+    const [winner, loser] = await editApart();
+    await edit(loser, 'Hold 500 psi');
+    await reconnect(loser, winner);
+    for (const tablet of [winner, loser]) {
+      expect(await read(tablet)).toMatchObject({
+        progress: 'draft',
+        current: { body: { notes: 'Hold 500 psi' } },
+      });
+      expect(await readLostNotes(tablet)).toEqual([]);
+    }
+  });
+
+  test('go on telling the author who lost, through a restart and later edits, until they dismiss it', async () => {
+    const [winner, loser] = await editApart();
+    await edit(winner, 'Hold 450 psi');
+    await loser.restart();
+    await reconnect(winner, loser);
+    const [{ document, revision }] = await listOwnLostEdits(loser);
+    expect([document.current.body.notes, revision.body.notes]).toEqual(['Hold 450 psi', 'Hold 500 psi']);
+    await dismissLostEdit(loser, revision.id);
+    expect(await readLostNotes(loser)).toEqual([]);
   });
 });
 

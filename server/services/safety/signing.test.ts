@@ -165,6 +165,20 @@ describe('a document', () => {
     expect(await outcomeOf(hse, writes)).toMatchObject(refusal('invalid', /hash does not match/));
   });
 
+  test('is edited only from one of its own revisions, and by a tablet that does not say which', async () => {
+    const [{ current }, other] = [await start(meetingBody()), await start(meetingBody())];
+    const [{ entity, record }] = reviseDocument(
+      current,
+      meetingBody({ notes: 'Other words' }),
+      momentOf(hse),
+    );
+    const send = (change) => outcomeOf(hse, [{ entity, record: { ...record, ...change } }]);
+    for (const change of [{ parentId: other.current.id }, { number: 1 }, { number: 3 }]) {
+      expect(await send(change)).toMatchObject(refusal('invalid', /revision before this one/));
+    }
+    expect(await send({ parentId: undefined })).toMatchObject({ status: 'applied' });
+  });
+
   test("names a member, as attendee or approver, only by that member's own name", async () => {
     const renamed = asPerson(approver, 'Superintendent');
     for (const writes of [draft(hse, meetingBody(), [renamed]), draft(hse, permitBody(renamed))]) {

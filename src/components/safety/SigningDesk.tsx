@@ -1,22 +1,16 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { can } from '@domain/permissions';
 import { removeSigner } from '@domain/safety/actions';
 import { KINDS } from '@domain/safety/body';
-import {
-  findNextSigner,
-  hasEnded,
-  listWaiting,
-  type SafetyDocument,
-  type Signer,
-} from '@domain/safety/document';
+import { findNextSigner, listWaiting, type SafetyDocument, type Signer } from '@domain/safety/document';
 import { acceptsSignatures, stageAt, summarizeDocument } from '@domain/safety/summary';
 import { Button, Column, IconButton, Row, SectionLabel, Text, useLayout } from '@/components/ui';
-import { useSafetyClock, useSafetyWriter } from '@/hooks/safety';
+import { useMayChange, useSafetyClock, useSafetyWriter } from '@/hooks/safety';
 import { useReadOnly, useSession } from '@/hooks/session';
 import { space } from '@/theme';
 import { AddPeopleDialog } from './AddPeopleDialog';
 import { ConcludeBar } from './ConcludeBar';
+import { LostEdits } from './LostEdits';
 import { ReasonDialog } from './ReasonDialog';
 import { SignerCard } from './SignerCard';
 import { SHADOW_ROOM, SignerList } from './SignerList';
@@ -51,7 +45,7 @@ export function SigningDesk({
   const write = useSafetyWriter();
   const { doc, current, signers, removed } = document;
   const terms = KINDS[doc.kind];
-  const mayManage = can(actor.role, terms.writtenBy) && !hasEnded(document) && !isReadOnly;
+  const mayManage = useMayChange(document);
   const page = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [isAdding, setAdding] = useState(mayManage && document.attendees.length + signers.length === 0);
@@ -104,6 +98,7 @@ export function SigningDesk({
           style={styles.reading}
           contentContainerStyle={styles.stack}
         >
+          {!isPassedRound && <LostEdits docId={doc.id} />}
           <TextCard document={document} stage={stageAt(summary, now)} showsRevisions={!isPassedRound} />
           {selected && !signing && (
             <SignerCard

@@ -5,14 +5,24 @@ import { useRecords } from '@/hooks/records';
 import { useSafetyClock, useSafetySummaries } from '@/hooks/safety';
 import { useSession } from '@/hooks/session';
 import { DocumentRow } from './ListRow';
+import { LostEdits } from './LostEdits';
 
 /** More would push the wells off the screen. */
 const MAX_SHOWN = 3;
 
 export const WAITING_LABEL = 'Waiting for your signature';
 
-/** For the Well List: what the signed-in member has yet to sign, on any well. */
-export function WaitingSignatures(): ReactElement | null {
+/** For the Well List: the safety documents that need the signed-in member, on any well. */
+export function WaitingSignatures(): ReactElement {
+  return (
+    <>
+      <LostEdits />
+      <Unsigned />
+    </>
+  );
+}
+
+function Unsigned(): ReactElement | null {
   const { memberId } = useSession().actor;
   const now = useSafetyClock();
   const wells = useRecords('well').data;

@@ -1,10 +1,10 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { READING_TABLES } from './tables/readings';
 import { RECORD_TABLES } from './tables/records';
-import { SAFETY_TABLES } from './tables/safety';
+import { LOST_EDIT_TABLES, SAFETY_TABLES } from './tables/safety';
 
 /** `user_version` counts those that have run. A released migration never changes: append the next. */
-const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES];
+const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES, LOST_EDIT_TABLES];
 
 /** Large pages, because in a browser each one is a slow file call. Their size must be set first. */
 export const PRAGMAS =

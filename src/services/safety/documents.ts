@@ -59,7 +59,7 @@ export async function readManyDocuments(
   return documents;
 }
 
-export type SummaryFilter = { wellId: string } | { waitingFor: string } | 'all';
+export type SummaryFilter = { wellId: string } | { waitingFor: string } | { lostBy: string } | 'all';
 
 /** Newest first. */
 export async function listSummaries(database: LocalDatabase, filter: SummaryFilter): Promise<DocSummary[]> {
@@ -73,6 +73,8 @@ export async function listSummaries(database: LocalDatabase, filter: SummaryFilt
 function toCondition(filter: SummaryFilter): string[] {
   if (filter === 'all') return ['true'];
   if ('wellId' in filter) return [`body ->> 'wellId' = ?`, filter.wellId];
+  if ('lostBy' in filter)
+    return [`? in (select value ->> 'authorId' from json_each(body, '$.lostEdits'))`, filter.lostBy];
   return [`? in (select value from json_each(body, '$.waitingIds'))`, filter.waitingFor];
 }
 

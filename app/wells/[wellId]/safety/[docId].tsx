@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { concludeDocument } from '@domain/safety/actions';
 import { KINDS } from '@domain/safety/body';
-import { hasEnded, type SafetyDocument } from '@domain/safety/document';
+import type { SafetyDocument } from '@domain/safety/document';
 import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Screen } from '@/components/frame';
 import { DocumentLoader } from '@/components/safety/DocumentLoader';
@@ -12,8 +12,7 @@ import { RecordCard } from '@/components/safety/RecordCard';
 import { SigningDesk } from '@/components/safety/SigningDesk';
 import { Dialog } from '@/components/ui';
 import { useRecord } from '@/hooks/records';
-import { usePassedTablet, useSafetyWriter } from '@/hooks/safety';
-import { useCan, useReadOnly } from '@/hooks/session';
+import { useMayChange, usePassedTablet, useSafetyWriter } from '@/hooks/safety';
 
 export default function DocumentScreen(): ReactElement | null {
   const { wellId, docId } = useLocalSearchParams<{ wellId: string; docId: string }>();
@@ -28,11 +27,10 @@ export default function DocumentScreen(): ReactElement | null {
 
 function DocumentView({ document }: { document: SafetyDocument }): ReactElement {
   const { doc, current } = document;
-  const { title, noun, writtenBy } = KINDS[doc.kind];
+  const { title, noun } = KINDS[doc.kind];
   const well = useRecord('well', doc.wellId).data;
   const write = useSafetyWriter();
-  const isReadOnly = useReadOnly();
-  const mayChange = useCan(writtenBy) && !isReadOnly && !hasEnded(document);
+  const mayChange = useMayChange(document);
   const [dialog, setDialog] = useState<'record' | 'void' | null>(null);
   const close = (): void => setDialog(null);
 

@@ -13,6 +13,7 @@ import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { LongList, Screen } from '@/components/frame';
 import { ListFilters } from '@/components/safety/ListFilters';
 import { DocumentRow, IncidentRow } from '@/components/safety/ListRow';
+import { LostEdits } from '@/components/safety/LostEdits';
 import { SafetyActions } from '@/components/safety/SafetyActions';
 import { WAITING_LABEL } from '@/components/safety/WaitingSignatures';
 import {
@@ -118,6 +119,7 @@ export default function SafetyScreen(): ReactElement {
   const header = (
     <Column style={styles.item}>
       <ReadOnlyNotice />
+      <LostEdits wellId={wellId} />
       {!twoPane && <SafetyActions wellId={wellId} />}
       {!twoPane && exports}
       <Row align="flex-end" gap="sm">

@@ -17,3 +17,10 @@ export const SAFETY_TABLES = `
   -- Holds a row while the tablet is being passed round, so that a restart does not unlock it.
   create table passed_tablet (doc_id text not null);
 `;
+
+export const LOST_EDIT_TABLES = `
+  delete from safety_summaries;
+
+  -- Edits that were not applied, and whose author has chosen to leave it at that.
+  create table dismissed_edits (revision_id text primary key);
+`;
