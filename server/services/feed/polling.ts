@@ -6,7 +6,7 @@ import { mergeReading, orderReadings } from '../../witsml/table';
 import type { Recorder } from './recorder';
 
 /** How much of its past a newly connected log brings along. */
-const FIRST_HISTORY_MS = DAY_MS;
+export const FIRST_HISTORY_MS = DAY_MS;
 /** Rows this close to the newest are live; older ones are backlog. */
 const LIVE_SPAN_MS = MINUTE_MS;
 /** How long a channel that reaches the store later than the others is waited for. */

@@ -16,11 +16,22 @@ export interface Gap {
   to: Mark;
 }
 
+/** A stretch between two stored rows in which the store had none when it was read. */
+export interface Silence {
+  from: number;
+  to: number;
+  foundAt: number;
+  /** When to ask the store about it again. */
+  dueAt: number;
+}
+
 /** Everything before `cursor` is stored, or lies in a gap. It is saved with the rows that make it true. */
 export interface Progress {
   cursor: Mark | null;
   /** Oldest first. */
   gaps: Gap[];
+  /** The silences that may yet be filled, among the rows up to `surveyedTo`. */
+  watch?: { surveyedTo: number; silences: Silence[] };
 }
 
 export interface Recorder {
@@ -32,6 +43,7 @@ export interface Recorder {
   recordHistory(readings: Reading[]): void;
   /** Resolves once all that was recorded is stored, or after one last try when the feed stops. */
   flush(): Promise<void>;
+  pageStored(from: number, to: number): AsyncGenerator<Reading[]>;
   listStored(from: number, to: number): Promise<Reading[]>;
 }
 
@@ -124,8 +136,11 @@ export async function openRecorder(
     saving ??= Promise.resolve().then(saveAll);
   }
 
+  const pageStored: Recorder['pageStored'] = (from, to) => pageReadings(ctx.db, wellId, { from, to });
+
   return {
     progress,
+    pageStored,
     recordLive(readings) {
       publish(readings, false);
       keep(readings);
@@ -137,7 +152,7 @@ export async function openRecorder(
     flush: async () => void (await saving),
     async listStored(from, to) {
       const stored: Reading[] = [];
-      for await (const page of pageReadings(ctx.db, wellId, { from, to })) stored.push(...page);
+      for await (const page of pageStored(from, to)) stored.push(...page);
       return stored;
     },
   };

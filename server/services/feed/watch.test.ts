@@ -157,6 +157,51 @@ test('a deleted log is told apart from a quiet one', async () => {
   }
 });
 
+describe('a backlog that a rig inserts behind its newest rows', () => {
+  let skewMs;
+  let dataDir;
+  let own;
+  const now = () => Date.now() + skewMs;
+  beforeEach(async () => {
+    skewMs = 0;
+    dataDir = mkdtempSync(join(tmpdir(), 'drillops-feed-'));
+    own = await startTestServer({ dataDir, now });
+  });
+  afterEach(async () => {
+    await own.close();
+    rmSync(dataDir, { recursive: true });
+  });
+
+  test.each([
+    ['1.4.1.1', { maxRows: 50 }],
+    [
+      'a store that refuses large replies',
+      { versions: ['1.3.1.1'], maxRows: 100, refusesLargeReplies: true },
+    ],
+  ])('is read as history, part by part and across a restart: %s', async (_, quirks) => {
+    const { store, connect, heard, wellId } = await addWell({ quirks }, own);
+    const start = now();
+    const times = [...fill(store, 1, 1, start - HOUR_MS), ...fill(store, 2, 1000, start)];
+    const hurryUntil = (isDone) => waitUntil(() => ((skewMs += 10_000), isDone()));
+    const hasAll = async () => (await listStored(own.ctx.db, wellId)).length === times.length;
+    await connect();
+    await waitUntil(hasAll);
+    const liveCount = heard.live.length;
+
+    times.push(...fill(store, 179, 10_000, start - 30 * MINUTE_MS));
+    await hurryUntil(hasAll);
+    await own.close();
+    own = await startTestServer({ dataDir, now });
+    listenToFeed(own, wellId, heard);
+    times.push(...fill(store, 179, 10_000, start - 10_000));
+    await hurryUntil(hasAll);
+
+    await waitUntil(() => heard.live.length + heard.history.length >= times.length);
+    expect(timesOf([...heard.live, ...heard.history])).toEqual(times.sort((a, b) => a - b));
+    expect(heard.live).toHaveLength(liveCount);
+  });
+});
+
 describe('on a database file', () => {
   let dataDir;
   let own;

@@ -12,6 +12,7 @@ import { decryptPassword } from './passwords';
 import { pause } from './pause';
 import { createPoller, type Poller } from './polling';
 import { openRecorder } from './recorder';
+import { createSilenceCheck } from './silences';
 import { findFeed, openRigTransport, type SavedFeed, type WellOfOrg } from './stores';
 
 /** Short, because the choke stays disabled until the first poll after an outage. */
@@ -56,6 +57,7 @@ async function startFeed(
   const known = new Map(stored.map((reading) => [reading.time, reading]));
   const mapped = listMapped(view.mapping).map(([channel]) => channel);
   const fillSlice = createBackfill(recorder, stopped);
+  const checkSilences = createSilenceCheck(recorder, ctx.now);
   let transport: Transport | undefined;
   let link: { reader: LogReader; poller: Poller } | null = null;
   let filling: Promise<void> | null = null;
@@ -78,6 +80,7 @@ async function startFeed(
 
   async function fillGaps(): Promise<void> {
     try {
+      if (link) await checkSilences(link.reader);
       while (link && gaps.length > 0 && !stopped.aborted) await fillSlice(link.reader);
     } catch (err) {
       if (!stopped.aborted) ctx.log.warn({ err, wellId }, 'Could not fill a gap in the feed; trying again');
@@ -92,7 +95,7 @@ async function startFeed(
         link ??= await connect();
         report(await link.poller.poll());
         failureCount = 0;
-        if (gaps.length > 0) filling ??= fillGaps().finally(() => (filling = null));
+        filling ??= fillGaps().finally(() => (filling = null));
         await pause(dueAt - performance.now(), stopped);
       } catch (error) {
         if (stopped.aborted) return;
