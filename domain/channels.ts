@@ -134,6 +134,7 @@ export function suggestMapping<T extends Curve>(
 ): Suggestion {
   const mapping: Mapping = {};
   const taken = new Set<Curve>();
+  const fitsSome = new Set<Curve>();
   const misfits: Suggestion['refused'] = [];
   for (const channel of CHANNELS) {
     const named = curves
@@ -142,15 +143,20 @@ export function suggestMapping<T extends Curve>(
       .sort((a, b) => a.rank - b.rank)
       .map(({ curve }) => curve);
     const fitting = named.filter((curve) => findCurveFactor(channel, curve) !== null);
+    for (const curve of fitting) fitsSome.add(curve);
+    const misfit = named.find(
+      (curve) => lacksUnit(curve) || !VAGUE_NAMES.has(splitWords(curve.mnemonic).join('')),
+    );
     const chosen = (fitting.length > 1 && fitting.find(isAlive)) || fitting[0];
     if (chosen) {
       mapping[channel] = { mnemonic: chosen.mnemonic };
       taken.add(chosen);
-    } else if (named[0]) {
-      misfits.push({ channel, curve: named[0], reason: findUnitFault(channel, named[0]) ?? '' });
+    } else if (misfit && !misfits.some(({ curve }) => curve === misfit)) {
+      misfits.push({ channel, curve: misfit, reason: findUnitFault(channel, misfit) ?? '' });
     }
   }
-  return { mapping, refused: misfits.filter(({ curve }) => !taken.has(curve)) };
+  // A spare "Flow Out" in gpm is a second meter, not a paddle in the wrong unit.
+  return { mapping, refused: misfits.filter(({ curve }) => !fitsSome.has(curve)) };
 }
 
 export function listMapped(mapping: Mapping): [Channel, ChannelSource][] {

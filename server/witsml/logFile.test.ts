@@ -136,6 +136,12 @@ describe('a CSV', () => {
     'SPP_psi,Timestamp\n"1,234.5","Jan 2, 2026 10:00 AM"',
     'Time (UTC+2),SPPA [psi]\n02-Jan-26 12:00,1.2345e3',
     `sep=;\ntime;spp_psi\n${T0 / 1000};1234,5`,
+    'Time,SPPA\nUTC+2,psi\n2026-01-02 12:00:00,1234.5',
+    'Date,Time,sppPsi\n(GMT−06:00),hh:mm,\n2026-01-02,04:00,1234.5',
+    'Time UTC+5:30,SPPA (psi)\n2026-01-02 15:30,1234.5',
+    'Time (+01:00),SPPA (psi)\n,psig\n2026-01-02 11:00,1234.5',
+    `Time (CET),SPPA (psi)\n${at(0)},1234.5`,
+    `"time","sppPsi","Remark"\r\n${at(0)},1234.5,"two\r\nlines"\r\n,,`,
     'time,sppPsi\n46024.4166666667,1234.5',
   ])('%j is read', (text) => {
     expect(read(text)).toEqual(expected);
@@ -143,12 +149,30 @@ describe('a CSV', () => {
 
   test.each([
     ['Time,Flow Out (%),Flow Out (L/min)', '45,0', { flowOutPct: 45, flowOutGpm: 0 }],
+    ['Time,Mud Weight (out) (ppg),Mud Weight (in) (ppg)', '11,12', { mudWeightPpg: 12 }],
+    ['Time,Mud Weight (out),Mud Weight (in)\n,ppg,ppg', '11,12', { mudWeightPpg: 12 }],
+    ['Time,Flow (out) [gpm],SPP (kPa(g))', '5,0', { flowOutGpm: 5, sppPsi: 0 }],
+    ['Time,MFOA (gpm),Flow Out (gpm),Flow (gpm)', '5,6,7', { flowOutGpm: 5 }],
     ['Time,Depth (ft),Hole Depth (ft)', '2,1', { depthFt: 1 }],
     ['Time,SPP (psi),SBP (psi),Flow In (gpm)', '-999.2,-999.3,6', { flowInGpm: 6 }],
   ])('%s holding %s', (header, cells, values) => {
     const text = `${header}\n${at(0)},${cells}`;
     expect(read(text)).toEqual([[0, values]]);
     expect(readLogText(text).warnings).toEqual([]);
+  });
+
+  test('a flow out with no unit is warned of once', () => {
+    expect(readLogText(`Time,sppPsi,Flow Out\n${at(0)},1,2`).warnings).toEqual([
+      expect.stringContaining('flowOutGpm=Flow Out:UNIT'),
+    ]);
+  });
+
+  test('lines are numbered alike before and after a quoted cell', () => {
+    const rows = [`${at(0)},x,"a\r\nb"`, '', `${at(1)},y,`, `${at(2)},1,`];
+    expect(readLogText(['time,sppPsi,Remark', ...rows].join('\r\n')).warnings).toEqual([
+      expect.stringMatching(/^Line 3 has "x"/),
+      expect.stringMatching(/^Line 5 has "y"/),
+    ]);
   });
 
   test('two columns of one name and unit are named, and either can be chosen', () => {
@@ -183,6 +207,10 @@ describe('a CSV', () => {
 
   test.each([
     [`time,SPPA\n${at(0)},1`, '--map "sppPsi=SPPA:UNIT"'],
+    [`Time,SPPA (kPa)\n,psi\n${at(0)},1`, 'in kPa by its name, but in psi by the line below'],
+    ['Time (CST),sppPsi\n2026-01-02 04:00,1', /"CST".*--utc-offset/],
+    ['Time,SPPA\nUTC+5.5,psi\n2026-01-02 04:00,1', /"UTC\+5.5".*--utc-offset/],
+    [`time,sppPsi,Remark\n${at(0)},1,"never closed\n${at(1)},2,`, 'malformed CSV'],
     ['depth,sppPsi\n1,2', 'with a time column'],
     ['time,sppPsi\n1,2\n2,3', 'Line 2 has "1" for its time'],
     [`wellId,time,sppPsi\na,${at(0)},1\nb,${at(0)},2`, '2 wells'],
@@ -191,12 +219,15 @@ describe('a CSV', () => {
   });
 });
 
-test('a file is read with its byte order mark; an oversized or missing one is refused', async () => {
+test('a file is read with its byte order mark; a UTF-16, oversized or missing one is refused', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'drillops-log-'));
   const path = join(folder, 'tour.csv');
   try {
     writeFileSync(path, `\uFEFFtime,sppPsi\n${at(0)},1`);
     expect((await readLogFile(path)).readings).toMatchObject([{ wellId: 'tour', time: T0, sppPsi: 1 }]);
+    writeFileSync(path, `\uFEFFtime,sppPsi\n${at(0)},1`, 'utf16le');
+    await expect(readLogFile(path)).rejects.toThrow('not UTF-8');
+    await expect(readLogFile(folder)).rejects.toThrow('is a folder');
     truncateSync(path, 101 * 2 ** 20);
     await expect(readLogFile(path)).rejects.toThrow('larger than 100 MB');
     await expect(readLogFile(join(folder, 'none.xml'))).rejects.toThrow('no file');

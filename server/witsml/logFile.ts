@@ -23,6 +23,7 @@ import { findDescendant, listChildren, parseXml, type XmlElement } from './xml';
 const MAX_FILE_MB = 100;
 const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 const MAX_NAMES_SHOWN = 60;
+const OPENING_LENGTH = 100;
 
 export interface LogFileOptions extends CsvOptions {
   /** Replaces the suggested curve of each channel that it names. A blank mnemonic leaves the channel out. */
@@ -165,6 +166,11 @@ function isZoneAssumed({ tables: [table], hasZoneHeading }: Source, options: Log
 /** Reads the text of a WITSML log or a CSV. Throws a `WitsmlError` rather than guess. */
 export function readLogText(text: string, options: LogFileOptions = {}, defaultWellId = 'well'): LogFile {
   if (!/\S/.test(text)) refuse('The file is empty.');
+  if (text.slice(0, OPENING_LENGTH).includes('\0')) {
+    refuse(
+      'The file is not UTF-8 text: it may be UTF-16 ("Unicode text"), a workbook or an archive. Save the log as UTF-8 CSV or XML.',
+    );
+  }
   const source = /^\s*</.test(text) ? readWitsml(text, options) : readCsv(text, options);
   const warnings: string[] = [];
   const mapping = chooseMapping(source, options.map ?? {}, warnings);
@@ -196,6 +202,7 @@ async function readBytes(path: string): Promise<Buffer> {
   } catch (error) {
     if (error === tooLarge) throw error;
     const { code, message } = error as NodeJS.ErrnoException;
+    if (code === 'EISDIR') refuse(`${path} is a folder. Give one log file.`);
     refuse(code === 'ENOENT' ? `There is no file at ${path}.` : `${path} cannot be read: ${message}`);
   }
   return Buffer.concat(chunks);

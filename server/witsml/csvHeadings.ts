@@ -1,0 +1,87 @@
+import { CHANNEL_INFO, CHANNELS } from '@domain/readings';
+import { findFactor, findQuantity } from '@domain/units';
+import type { Line } from './csvLines';
+import { quote, WitsmlError } from './errors';
+import type { Column } from './table';
+import { parseUtcOffset } from './timestamps';
+
+/** The last bracket, which may hold the (g) of a gauge pressure. */
+const BRACKETED_UNIT = /^(.+?)\s*[([{]((?:[^()[\]{}]|\(\w\))*)[)\]}]$/s;
+const TRAILING_UNIT = /^(.+)[\s_,.:]+([^\s_]+)$/s;
+const OFFSET_ZONE = /(?:UTC|GMT)(?:\s*[-+−–]\s*[\d:.,]*)?|[-+−–]\d\d:?\d\d\b/i;
+/** CET, CST, MDT and the like. Several mean different offsets in different countries. */
+const NAMED_ZONE = /(?:^|[\s([])((?:[A-Z]{1,2}[SD]|[CEW]E|[EW]A)T|MSK)(?:$|[)\]])/;
+const TRAILING_ZONE = /^(.+?)[\s_]+((?:UTC|GMT)\s*[-+−–][\s\d:.]+)$/i;
+
+function simplify(name: string): string {
+  return name.toLowerCase().replace(/[^a-z\d]/g, '');
+}
+
+/** "Flow in" is not a flow measured in inches. */
+function isUnit(text: string): boolean {
+  return findQuantity(text) !== null && simplify(text) !== 'in';
+}
+
+function splitHeading(text: string): [name: string, unit: string | null] {
+  const field = CHANNELS.find((channel) => simplify(channel) === simplify(text));
+  if (field) return [text, CHANNEL_INFO[field].unit];
+  const [, name, unit] = BRACKETED_UNIT.exec(text) ?? TRAILING_ZONE.exec(text) ?? [];
+  if (name) return [name, unit?.trim() || null];
+  const [, stem, suffix = ''] = TRAILING_UNIT.exec(text) ?? [];
+  return stem && isUnit(suffix) ? [stem, suffix] : [text, null];
+}
+
+/** "SPPA (kPa)", "SPPA [kPa]" and "SPPA_kPa" are a name and a unit. A `Reading` field implies its own. */
+export function readHeading(heading: string, unitBelow = ''): Column {
+  const text = heading.replace(/^#\s*/, '').replace(/\s+/g, ' ');
+  const [mnemonic, unit] = splitHeading(text);
+  const column = { mnemonic, unit: unitBelow || unit, description: null, nullValue: null };
+  const quantity = findQuantity(unitBelow);
+  if (!quantity || !unit) return column;
+  // Above a unit, the (out) of "Mud Weight (out)" is part of the name.
+  if (!isUnit(unit)) return { ...column, mnemonic: text };
+  if (findFactor(unit, quantity) === findFactor(unitBelow, quantity)) return column;
+  throw new WitsmlError(
+    'unreadable',
+    `The column ${quote(text)} is in ${unit} by its name, but in ${unitBelow} by the line below. Correct one of them.`,
+  );
+}
+
+/** Units may stand on a line of their own under the names. */
+export function readColumns(header: Line, next?: Line): { columns: Column[]; unitLine: Line | null } {
+  const units = next?.cells.map((cell) => cell.replace(/^[([](.*)[)\]]$/, '$1')) ?? [];
+  const areUnits =
+    units.some((unit) => findQuantity(unit) || /^(UTC|GMT)/i.test(unit)) &&
+    !units.some((unit) => /^[-+]?\d[\d.,]*$/.test(unit));
+  const columns = header.cells.map((heading, index) => readHeading(heading, areUnits ? units[index] : ''));
+  while (columns.at(-1)?.mnemonic === '') columns.pop();
+  return { columns, unitLine: (areUnits && next) || null };
+}
+
+/** The first zone that the texts name, as in "Time (UTC+2)". */
+export function readZone(
+  texts: readonly (string | undefined)[],
+): { name: string; offsetMinutes: number | null } | null {
+  for (const text of texts) {
+    const name = OFFSET_ZONE.exec(text ?? '')?.[0] ?? NAMED_ZONE.exec(text ?? '')?.[1];
+    if (name) return { name, offsetMinutes: parseUtcOffset(name.replace(/[−–]/, '-').replaceAll(' ', '')) };
+  }
+  return null;
+}
+
+export function findColumn(columns: readonly Column[], name: RegExp): number {
+  return columns.findIndex((column) => name.test(simplify(column.mnemonic)));
+}
+
+/** A mapping goes by name, so the second "Flow Out" becomes "Flow Out #2". */
+export function numberNamesakes(columns: readonly Column[]): Column[] {
+  const counts = new Map<string, number>();
+  return columns.map((column) => {
+    const { mnemonic } = column;
+    const count = (counts.get(mnemonic.toLowerCase()) ?? 0) + 1;
+    counts.set(mnemonic.toLowerCase(), count);
+    return count > 1 && mnemonic
+      ? { ...column, mnemonic: `${mnemonic} #${count}`, sharedName: mnemonic }
+      : column;
+  });
+}
