@@ -23,7 +23,8 @@ import { findDescendant, listChildren, parseXml, type XmlElement } from './xml';
 const MAX_FILE_MB = 100;
 const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 const MAX_NAMES_SHOWN = 60;
-const OPENING_LENGTH = 100;
+/** UTF-16 text, workbooks and archives all have a NUL this near their start. */
+const OPENING_LENGTH = 16;
 
 export interface LogFileOptions extends CsvOptions {
   /** Replaces the suggested curve of each channel that it names. A blank mnemonic leaves the channel out. */
