@@ -7,14 +7,17 @@ const PAGE_ROWS = 1000;
 /** These describe running servers, not the data. */
 const TRANSIENT_TABLES = ['leases', 'nodes'];
 
+type Pages = AsyncGenerator<unknown[]>;
+
+async function listTables(db: Database): Promise<(keyof Schema)[]> {
+  return (await db.introspection.getTables())
+    .filter(({ name, schema }) => (!schema || schema === 'public') && !TRANSIENT_TABLES.includes(name))
+    .map(({ name }) => name as keyof Schema);
+}
+
 /** Replaces everything in `target`, a transaction, with one consistent snapshot of `source`. Either may be of either kind. */
 export async function copyTables(source: Database, target: Database): Promise<void> {
-  const tables = (await target.introspection.getTables()).filter(
-    ({ schema }) => !schema || schema === 'public',
-  );
-  const names = tables
-    .map(({ name }) => name as keyof Schema)
-    .filter((name) => !TRANSIENT_TABLES.includes(name));
+  const names = await listTables(target);
   const reading = isPostgres(source)
     ? source.transaction().setIsolationLevel('repeatable read')
     : source.transaction();
@@ -24,12 +27,56 @@ export async function copyTables(source: Database, target: Database): Promise<vo
     for (const name of names) {
       await target.deleteFrom(name).execute();
       const pages = isPostgres(source) ? readWithCursor(snapshot, name) : readWithStream(snapshot, name);
-      for await (const rows of pages) await insertMany(target, name, rows as never[]);
+      await writePages(target, name, pages);
     }
   });
 }
 
-async function* readWithCursor(db: Database, table: keyof Schema): AsyncGenerator<unknown[]> {
+/**
+ * Does the same between two SQLite databases of one version, then `finish`, in one transaction. SQLite moves
+ * the rows itself, which is many times faster.
+ */
+export async function copySqliteFile(
+  file: string,
+  db: Database,
+  finish: (target: Database) => Promise<void>,
+): Promise<void> {
+  const names = await listTables(db);
+  await sql`attach ${file} as source`.execute(db);
+  try {
+    await db.transaction().execute(async (target) => {
+      for (const name of names) {
+        await target.deleteFrom(name).execute();
+        await sql`insert into ${sql.id('main', name)} select * from ${sql.id('source', name)}`.execute(
+          target,
+        );
+      }
+      await finish(target);
+    });
+  } finally {
+    await sql`detach source`.execute(db);
+  }
+}
+
+/** Each page is read while the one before it is written, so that PostgreSQL and this process both work. */
+async function writePages(db: Database, table: keyof Schema, pages: Pages): Promise<void> {
+  try {
+    for (let page = await pages.next(); !page.done;)
+      [, page] = await Promise.all([writeRows(db, table, page.value), pages.next()]);
+  } finally {
+    await pages.return(null);
+  }
+}
+
+async function writeRows(db: Database, table: keyof Schema, rows: unknown[]): Promise<void> {
+  if (!isPostgres(db)) return insertMany(db, table, rows as never[]);
+  // PostgreSQL reads one JSON parameter faster than it plans a statement with thousands.
+  const name = sql.table(table);
+  const json = JSON.stringify(rows);
+  await sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${json})`.execute(db);
+}
+
+async function* readWithCursor(db: Database, table: keyof Schema): Pages {
   await sql`declare copying cursor for select * from ${sql.table(table)}`.execute(db);
   for (;;) {
     const { rows } = await sql`fetch ${sql.lit(PAGE_ROWS)} from copying`.execute(db);
@@ -39,7 +86,7 @@ async function* readWithCursor(db: Database, table: keyof Schema): AsyncGenerato
   await sql`close copying`.execute(db);
 }
 
-async function* readWithStream(db: Database, table: keyof Schema): AsyncGenerator<unknown[]> {
+async function* readWithStream(db: Database, table: keyof Schema): Pages {
   const page: unknown[] = [];
   for await (const row of db.selectFrom(table).selectAll().stream()) {
     if (page.push(row) === PAGE_ROWS) yield page.splice(0);

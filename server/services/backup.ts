@@ -1,10 +1,9 @@
-import { existsSync } from 'node:fs';
-import { copyFile, link, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { existsSync, statSync } from 'node:fs';
+import { chmod, copyFile, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { copyTables } from '../db/copy';
+import { copySqliteFile, copyTables } from '../db/copy';
 import { isPostgres, openSqlite } from '../db/open';
 import type { Database } from '../db/schema';
 import { disarmAllPlcs } from './choke/connections';
@@ -15,18 +14,23 @@ import { endAllSessions } from './sessions';
 
 /** Safe while servers are running. The file appears whole or not at all. */
 export async function writeBackup(db: Database, file: string): Promise<void> {
-  if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
-  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
+  requireNewFile(file);
+  if (!(await hasData(db)))
+    throw new Error("This database holds no organization. Give the server's --data-dir or --database-url.");
   await inScratchFolder(dirname(file), async (draft) => {
     if (isPostgres(db)) {
-      await using(openSqlite(draft), (copy) =>
-        copy.transaction().execute((target) => copyTables(db, target)),
-      );
+      await using(openSqlite(draft), async (copy) => {
+        // With a write-ahead log every page would be written twice.
+        await sql`pragma journal_mode = delete`.execute(copy);
+        await copy.transaction().execute((target) => copyTables(db, target));
+      });
     } else {
       await writeFile(draft, '', { mode: 0o600 });
       await sql`vacuum into ${draft}`.execute(db);
     }
-    await link(draft, file);
+    // A hard link would do both in one step, but memory sticks and many shares have none.
+    requireNewFile(file);
+    await rename(draft, file);
   });
 }
 
@@ -37,24 +41,24 @@ export async function restoreBackup(
   safetyFile: string,
   now: number,
 ): Promise<boolean> {
-  requireSoundBackup(file);
-  await requireStopped(db);
-  const hadData = await hasData(db);
-  if (hadData) await writeBackup(db, safetyFile);
+  return inScratchFolder(dirname(safetyFile), async (copy) => {
+    await prepareCopy(file, copy);
+    await requireStopped(db);
+    const hadData = await hasData(db);
+    if (hadData) await writeBackup(db, safetyFile);
 
-  // Opening an older backup migrates it, which must not happen to the original.
-  await inScratchFolder(tmpdir(), async (copy) => {
-    await copyFile(file, copy);
-    await using(openSqlite(copy), (backup) =>
-      db.transaction().execute(async (target) => {
-        await copyTables(backup, target);
-        await target.updateTable('sequences').set({ epoch: now }).execute();
-        await endAllSessions(target, now);
-        await disarmAllPlcs(target);
-      }),
-    );
+    async function finish(target: Database): Promise<void> {
+      await target.updateTable('sequences').set({ epoch: now }).execute();
+      await endAllSessions(target, now);
+      await disarmAllPlcs(target);
+    }
+    if (isPostgres(db)) {
+      await using(openSqlite(copy), (backup) =>
+        db.transaction().execute((target) => copyTables(backup, target).then(() => finish(target))),
+      );
+    } else await copySqliteFile(copy, db, finish);
+    return hadData;
   });
-  return hadData;
 }
 
 /** Unlike a restore this loses nothing, so sessions, cursors and armed PLCs all carry over. */
@@ -76,20 +80,35 @@ export async function using<T>(opening: Promise<Database>, work: (db: Database) 
   }
 }
 
-function requireSoundBackup(file: string): void {
+function requireNewFile(file: string): void {
+  if (file === '') throw new Error('Give the backup a file name.');
+  if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
+  if (!existsSync(`${dirname(file)}/`)) throw new Error(`There is no folder ${dirname(file)}.`);
+}
+
+/** Makes a checked copy in this release's format. The original is never opened, since that can change it. */
+async function prepareCopy(file: string, copy: string): Promise<void> {
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
-  const backup = new Sqlite(file, { readonly: true });
+  if (statSync(file).isDirectory()) throw new Error(`${file} is a folder. Give the backup file itself.`);
+  // The database of a server that was killed keeps its newest changes in a log beside it.
+  for (const suffix of ['', '-wal'].filter((each) => existsSync(file + each))) {
+    await copyFile(file + suffix, copy + suffix);
+    await chmod(copy + suffix, 0o600);
+  }
+  const backup = new Sqlite(copy);
   try {
     backup.prepare('select count(*) from records, sequences where 0').get();
     if (backup.pragma('quick_check', { simple: true }) !== 'ok') throw new Error('its pages do not add up');
   } catch (cause) {
     throw new Error(
-      `${file} is damaged or is not a drillops backup (${(cause as Error).message}). Nothing was changed.`,
+      `${file} is damaged, compressed or not a drillops backup (${(cause as Error).message}). Nothing was changed.`,
       { cause },
     );
   } finally {
     backup.close();
   }
+  // Opening migrates it.
+  await (await openSqlite(copy)).destroy();
 }
 
 async function requireStopped(db: Database): Promise<void> {
@@ -101,10 +120,10 @@ async function hasData(db: Database): Promise<boolean> {
   return (await db.selectFrom('sequences').select('orgId').limit(1).execute()).length > 0;
 }
 
-async function inScratchFolder(parent: string, work: (file: string) => Promise<void>): Promise<void> {
+async function inScratchFolder<T>(parent: string, work: (file: string) => Promise<T>): Promise<T> {
   const folder = await mkdtemp(join(parent, '.drillops-'));
   try {
-    await work(join(folder, 'draft.sqlite'));
+    return await work(join(folder, 'draft.sqlite'));
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
