@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import type { Mapping } from '@domain/channels';
+import { findCurve, lacksUnit, listMapped, type Mapping } from '@domain/channels';
+import { countOf } from '@domain/numbers';
 import { CHANNELS } from '@domain/readings';
 import { findQuantity } from '@domain/units';
 import { readLogFile, type LogFile, type LogFileOptions } from '../server/witsml/logFile';
@@ -44,12 +45,26 @@ export function addLogOptions(command: Command): Command {
     .addOption(new Option('--decimal-mark <mark>', 'how to read 1,234 in a CSV').choices(['point', 'comma']));
 }
 
-/** Reads the file, and tells standard error what was left out or assumed. */
+function describeMapping({ mapping, curves, readings }: LogFile): string {
+  const mapped = listMapped(mapping).map(([channel, source]) => {
+    const curve = findCurve(curves, source.mnemonic);
+    return `  ${channel}=${curve?.mnemonic} (${curve && !lacksUnit(curve) ? curve.unit : source.unit})`;
+  });
+  const unmapped = CHANNELS.filter((channel) => !mapping[channel]);
+  return [
+    `${countOf(readings.length, 'reading')}, mapped as:`,
+    ...mapped,
+    ...(unmapped.length > 0 ? [`  not mapped: ${unmapped.join(', ')}`] : []),
+  ].join('\n');
+}
+
+/** Reads the file, and tells standard error how it was mapped and what was left out or assumed. */
 export async function loadLog(
   path: string,
   { map, utcOffset, dateOrder, decimalMark, wellId }: LogFlags,
 ): Promise<LogFile> {
   const log = await readLogFile(path, { map, utcOffsetMinutes: utcOffset, dateOrder, decimalMark, wellId });
   for (const warning of log.warnings) console.error(warning);
+  console.error(describeMapping(log));
   return log;
 }

@@ -4,6 +4,7 @@ import { version } from '../package.json';
 import { addAlertsCommand } from './alerts';
 import { addBackupCommands } from './backup';
 import { addDemoCommand } from './demo';
+import { explainFailure } from './failures';
 import { addReadingsCommand } from './readings';
 import { addRigCommand } from './rig';
 import { addServeCommands } from './serve';
@@ -29,11 +30,7 @@ for (const addCommands of [
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 
-program.parseAsync().catch((error: Error & { code?: string; port?: number }) => {
-  const isBusyPort = error.code === 'EADDRINUSE';
-  const message = isBusyPort
-    ? `Port ${error.port} is in use. Stop the program that has it, or choose another port (PORT=… for the app).`
-    : error.message || error.code;
-  console.error(`drillops: ${message}`);
+program.parseAsync().catch((error: Error) => {
+  console.error(`drillops: ${explainFailure(error)}`);
   process.exit(1);
 });

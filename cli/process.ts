@@ -9,6 +9,14 @@ export function findWebDir(): string | null {
   return places.find((place) => existsSync(join(place, 'index.html'))) ?? null;
 }
 
+/** Makes an action whose module loads only when it runs: loading the server takes longer than most commands. */
+export function runLazily<Name extends string, Args extends unknown[]>(
+  load: () => Promise<Record<NoInfer<Name>, (...args: Args) => Promise<void>>>,
+  name: Name,
+): (...args: Args) => Promise<void> {
+  return async (...args) => (await load())[name](...args);
+}
+
 /** Resolves after Ctrl-C or SIGTERM, once `close` has finished. */
 export async function runUntilStopped(close: () => Promise<void>): Promise<void> {
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -1,7 +1,7 @@
 import { SUGGESTED_MAP, type PlcSettings } from '@domain/choke/plcSettings';
 import { isPlainDate, MINUTE_MS } from '@domain/dates';
 import { InvalidArgumentError, type Command } from 'commander';
-import { startRig, type Replay, type Rig } from '../rig';
+import type { Replay, Rig } from '../rig';
 import { addLogOptions, loadLog, type LogFlags } from './logOptions';
 import { runUntilStopped } from './process';
 
@@ -69,6 +69,7 @@ export function toPlcSettings({ host, port }: Rig['plc']): PlcSettings {
 }
 
 async function runRig(flags: RigFlags): Promise<void> {
+  const { startRig } = await import('../rig');
   const rig = await startRig({
     ports: { witsml: flags.witsmlPort, plc: flags.plcPort, control: flags.controlPort },
     password: process.env.DRILLOPS_RIG_PASSWORD || undefined,
@@ -91,7 +92,7 @@ async function runRig(flags: RigFlags): Promise<void> {
 export function addRigCommand(program: Command): void {
   const parsePort = parseWholeUpTo(MAX_PORT);
   addReplayOptions(program.command('rig'))
-    .description('run a simulated rig on loopback: a WITSML store, a choke PLC and their control page')
+    .description('Run a simulated rig on loopback: a WITSML store, a choke PLC and their control page.')
     .option('--witsml-port <port>', "the store's port; 0 takes any free one", parsePort, DEFAULT_PORTS.witsml)
     .option('--plc-port <port>', "the PLC's port", parsePort, DEFAULT_PORTS.plc)
     .option('--control-port <port>', "the control page's port", parsePort, DEFAULT_PORTS.control)

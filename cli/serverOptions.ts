@@ -1,10 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { parseServerUrl } from '@domain/protocol/auth';
 import { MAX_SEATS } from '@domain/records/team';
 import { DEFAULT_CONFIG, type Config } from '../server/config';
-import { sqliteFileIn } from '../server/db/open';
 import { findWebDir } from './process';
 
 const MAX_PORT = 65_535;
@@ -104,18 +103,11 @@ export function addServerOptions(command: Command): Command {
   return addDataOptions(command);
 }
 
-function readLocation({ dataDir, databaseUrl, publicUrl }: DataOptions): Config {
+export function readLocation({ dataDir, databaseUrl, publicUrl }: DataOptions): Config {
+  // SQLite would take a blank path for a database that vanishes when the server stops.
+  if (!databaseUrl && dataDir.trim() === '')
+    throw new Error('--data-dir or DRILLOPS_DATA_DIR is blank. Give a folder.');
   return { ...DEFAULT_CONFIG, dataDir, databaseUrl: databaseUrl || null, publicUrl: publicUrl ?? null };
-}
-
-/** Refuses a folder that holds no database, since a mistyped path would otherwise get a new, empty one. */
-export function readDataConfig(options: DataOptions): Config {
-  if (!options.databaseUrl && !existsSync(sqliteFileIn(options.dataDir))) {
-    throw new Error(
-      `There is no database in ${options.dataDir}. Give the server's --data-dir or --database-url.`,
-    );
-  }
-  return readLocation(options);
 }
 
 export function readServerConfig(options: ServerOptions): Config {
@@ -141,10 +133,15 @@ export function readServerConfig(options: ServerOptions): Config {
     port,
     webDir: findWebDir(),
     tls:
-      tlsCert && tlsKey ? { cert: readFileSync(tlsCert, 'utf8'), key: readFileSync(tlsKey, 'utf8') } : null,
+      tlsCert && tlsKey
+        ? {
+            cert: readPem('--tls-cert', tlsCert, 'CERTIFICATE'),
+            key: readPem('--tls-key', tlsKey, 'PRIVATE KEY'),
+          }
+        : null,
     trustProxy: trustProxy || null,
     rigHosts: options.rigHosts?.split(/[,\s]+/).filter(Boolean) ?? [],
-    rigCa: rigCa ? readFileSync(rigCa, 'utf8') : null,
+    rigCa: rigCa ? readPem('--rig-ca', rigCa, 'CERTIFICATE') : null,
     smtpUrl: smtpUrl || null,
     mailFrom: mailFrom || null,
     teamSeats,
@@ -152,6 +149,12 @@ export function readServerConfig(options: ServerOptions): Config {
     metricsToken: options.metricsToken || null,
     logLevel,
   };
+}
+
+function readPem(option: string, file: string, label: string): string {
+  const text = readFileSync(file, 'utf8');
+  if (text.includes(`${label}-----`)) return text;
+  throw new Error(`${option} needs a PEM file with a line "-----BEGIN ${label}-----", and ${file} has none.`);
 }
 
 function isLoopback(host: string): boolean {
