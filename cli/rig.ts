@@ -77,6 +77,7 @@ async function runRig(flags: RigFlags): Promise<void> {
     historyMs: flags.history * MINUTE_MS,
     seed: flags.seed,
   });
+  const stopped = runUntilStopped(rig.close);
   const { username, password } = rig.store.feed;
   console.log(
     [
@@ -86,7 +87,7 @@ async function runRig(flags: RigFlags): Promise<void> {
       `  Choke PLC     ${rig.plc.host}:${rig.plc.port}  (Modbus TCP, the register map that the app suggests)`,
     ].join('\n'),
   );
-  await runUntilStopped(rig.close);
+  await stopped;
 }
 
 export function addRigCommand(program: Command): void {
