@@ -8,15 +8,7 @@ const DEVICE_SQLITE = {
   '^\\./SQLiteDevToolsClient$': `${SUPPORT}/sqliteDevTools.ts`,
 };
 
-const ES_MODULES = [
-  '@noble/hashes',
-  'csv-stringify/dist/esm',
-  'd3-',
-  'internmap',
-  'expo',
-  '@reduxjs',
-  'immer',
-];
+const ES_MODULES = ['@noble/hashes', 'd3-', 'internmap', 'expo', '@reduxjs', 'immer'];
 const APP_ES_MODULES = [
   ...ES_MODULES,
   'react-native',
