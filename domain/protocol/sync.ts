@@ -44,6 +44,8 @@ export interface OperationResult {
 
 export interface PushReply {
   results: OperationResult[];
+  /** Present when the results hold every change between two cursors: a tablet at `from` can skip to `to`. */
+  covers?: { from: string; to: string };
 }
 
 export interface PullReply {

@@ -62,7 +62,8 @@ export async function decideSave(
     return { problems: [forbidden(`${definition.label} records cannot be changed once saved.`)] };
   }
 
-  const change: Change<BaseFields> = { ...attempt, before, after: pickFields(entity, payload) };
+  const { actor, now, madeAt } = attempt;
+  const change: Change<BaseFields> = { actor, now, madeAt, before, after: pickFields(entity, payload) };
   const [first, ...more] = findProblems(definition.schema, change.after);
   if (first) return { problems: [first, ...more] };
 

@@ -41,6 +41,8 @@ export function openSqlite(file: string | null): Promise<Database> {
   const database = new Sqlite(file ?? ':memory:');
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // An insert of many rows keeps the pages that it changes, to undo itself. They need not go to a file.
+  database.pragma('temp_store = MEMORY');
   // A large push alone passes the default, and would then pay for a checkpoint in every request.
   database.pragma('wal_autocheckpoint = 8000');
   return openWith(new TransactionalSqliteDialect({ database: keepStatements(database) }));

@@ -3,8 +3,9 @@ import type { AnyRecord, Entity, Stored } from '@domain/records/registry';
 import type { Database } from './schema';
 import type { RecordRow } from './tables/records';
 
-type KeyColumn = 'id' | 'naturalKey' | 'groupKey';
-const KEY_COLUMNS: KeyColumn[] = ['id', 'naturalKey', 'groupKey'];
+const LOOKUP_KEYS = ['naturalKey', 'groupKey'] as const;
+type LookupKey = (typeof LOOKUP_KEYS)[number];
+type KeyColumn = 'id' | LookupKey;
 
 export interface CachedRecord {
   row: RecordRow;
@@ -21,23 +22,39 @@ export interface RecordCache {
   set(cached: CachedRecord): void;
 }
 
+/** What is known of one kind of record. */
+interface Shelf {
+  records: Map<string, CachedRecord>;
+  /** The ids that have had each key. One may since have moved to another. */
+  idsBy: Record<LookupKey, Map<string, Set<string>>>;
+  /** The keys that the database has been asked for. */
+  loaded: Record<KeyColumn, Set<string>>;
+}
+
 export function createRecordCache(db: Database, orgId: string): RecordCache {
-  const records = new Map<string, CachedRecord>();
-  const idsByKey = new Map<string, Set<string>>();
-  const loaded = new Set<string>();
+  const shelves: Partial<Record<Entity, Shelf>> = {};
+
+  function shelfOf(entity: Entity): Shelf {
+    return (shelves[entity] ??= {
+      records: new Map(),
+      idsBy: { naturalKey: new Map(), groupKey: new Map() },
+      loaded: { id: new Set(), naturalKey: new Set(), groupKey: new Set() },
+    });
+  }
 
   function set(cached: CachedRecord): void {
     const { row } = cached;
-    records.set(`${row.entity} ${row.id}`, cached);
-    for (const column of KEY_COLUMNS) {
-      if (row[column] === null) continue;
-      const slot = `${row.entity} ${column} ${row[column]}`;
-      idsByKey.set(slot, (idsByKey.get(slot) ?? new Set<string>()).add(row.id));
+    const { records, idsBy } = shelfOf(row.entity);
+    records.set(row.id, cached);
+    for (const column of LOOKUP_KEYS) {
+      const key = row[column];
+      if (key !== null) idsBy[column].set(key, (idsBy[column].get(key) ?? new Set<string>()).add(row.id));
     }
   }
 
   async function preload(entity: Entity, column: KeyColumn, keys: string[]): Promise<void> {
-    const missing = keys.filter((key) => !loaded.has(`${entity} ${column} ${key}`));
+    const { records, loaded } = shelfOf(entity);
+    const missing = [...new Set(keys)].filter((key) => !loaded[column].has(key));
     if (missing.length === 0) return;
     const rows = await db
       .selectFrom('records')
@@ -47,32 +64,40 @@ export function createRecordCache(db: Database, orgId: string): RecordCache {
       .where(column, 'in', missing)
       .execute();
     for (const row of rows) {
-      if (records.has(`${entity} ${row.id}`)) continue;
+      if (records.has(row.id)) continue;
       set({ row, record: row.body === null ? null : (JSON.parse(row.body) as AnyRecord) });
     }
-    for (const key of missing) loaded.add(`${entity} ${column} ${key}`);
+    for (const key of missing) loaded[column].add(key);
   }
 
-  async function select<E extends Entity>(entity: E, column: KeyColumn, key: string): Promise<Stored<E>[]> {
-    await preload(entity, column, [key]);
-    const found: AnyRecord[] = [];
-    for (const id of idsByKey.get(`${entity} ${column} ${key}`) ?? []) {
-      const cached = records.get(`${entity} ${id}`);
-      if (cached?.record && cached.row.orgId === orgId && cached.row[column] === key)
-        found.push(cached.record);
+  async function find(entity: Entity, id: string): Promise<CachedRecord | undefined> {
+    const { records, loaded } = shelfOf(entity);
+    if (!loaded.id.has(id)) await preload(entity, 'id', [id]);
+    return records.get(id);
+  }
+
+  function readOwn<E extends Entity>(cached: CachedRecord | undefined): Stored<E> | null {
+    return cached?.row.orgId === orgId ? (cached.record as Stored<E> | null) : null;
+  }
+
+  async function select<E extends Entity>(entity: E, column: LookupKey, key: string): Promise<Stored<E>[]> {
+    const { records, idsBy, loaded } = shelfOf(entity);
+    if (!loaded[column].has(key)) await preload(entity, column, [key]);
+    const found: Stored<E>[] = [];
+    for (const id of idsBy[column].get(key) ?? []) {
+      const cached = records.get(id);
+      const record = readOwn<E>(cached);
+      if (record && cached?.row[column] === key) found.push(record);
     }
-    return found as Stored<E>[];
+    return found;
   }
 
   return {
     preload,
     set,
-    async find(entity, id) {
-      await preload(entity, 'id', [id]);
-      return records.get(`${entity} ${id}`);
-    },
+    find,
     lookup: {
-      get: async (entity, id) => (await select(entity, 'id', id))[0] ?? null,
+      get: async (entity, id) => readOwn(await find(entity, id)),
       withKey: async (entity, key) => (await select(entity, 'naturalKey', key))[0] ?? null,
       inGroup: (entity, group) => select(entity, 'groupKey', group),
     },

@@ -6,6 +6,7 @@ import { insertMany } from '../db/bulk';
 import { createRecordCache, type CachedRecord, type RecordCache } from '../db/recordCache';
 import { findRecord, toSyncRow } from '../db/records';
 import type { Database } from '../db/schema';
+import type { RecordRow } from '../db/tables/records';
 import { HttpError } from '../errors';
 
 /** One transaction on an organization's records. Reads see its earlier writes. */
@@ -19,6 +20,8 @@ export interface RecordBatch extends Lookup {
   commit(ref: RecordRef, fields: BaseFields | null, origin: Origin): Promise<CachedRecord>;
   /** Makes tablets pull a record again although it has not changed. */
   resend(ref: RecordRef): Promise<void>;
+  /** The stretch of the organization's sequence that this batch has filled so far, and the rows in it. */
+  listChanges(): { epoch: number; fromSeq: number; toSeq: number; rows: RecordRow[] };
 }
 
 interface Origin {
@@ -36,14 +39,16 @@ export async function writeRecords<T>(
   work: (batch: RecordBatch) => Promise<T>,
 ): Promise<T> {
   const changed = new Map<string, CachedRecord>();
+  const listRows = (): RecordRow[] => Array.from(changed.values(), ({ row }) => row);
 
   const outcome = await ctx.db.transaction().execute(async (db) => {
-    let seq = await lockSequence(db, orgId, ctx.now());
+    const { epoch, seq: fromSeq } = await lockSequence(db, orgId, ctx.now());
+    let seq = fromSeq;
     const cache = createRecordCache(db, orgId);
     const replaced = new Map<string, RecordRef>();
 
-    function stage({ row, record }: CachedRecord, isNew: boolean): CachedRecord {
-      const cached = { row: { ...row, seq: ++seq }, record };
+    function stage(cached: CachedRecord, isNew: boolean): CachedRecord {
+      const { row } = cached;
       const key = `${row.entity} ${row.id}`;
       if (!isNew && !changed.has(key)) replaced.set(key, row);
       changed.set(key, cached);
@@ -56,10 +61,11 @@ export async function writeRecords<T>(
       if (before && before.row.orgId !== orgId) throw new Error(`${entity} ${id} is another organization's.`);
       const version = (before?.row.version ?? 0) + 1;
       const createdBy = before?.record ? before.record.createdBy : memberId;
-      const record = fields && { ...fields, version, updatedAt: ctx.now(), createdBy };
+      // Several times quicker than a spread that adds fields, on Node 20.
+      const record = fields && Object.assign({}, fields, { version, updatedAt: ctx.now(), createdBy });
       const { wellId, naturalKey, group: groupKey } = keysOf(entity, record);
       const body = record && JSON.stringify(record);
-      const row = { entity, id, orgId, wellId, naturalKey, groupKey, version, seq, opId, body };
+      const row = { entity, id, orgId, wellId, naturalKey, groupKey, version, seq: ++seq, opId, body };
       return stage({ row, record }, !before);
     };
 
@@ -68,6 +74,7 @@ export async function writeRecords<T>(
       db,
       cache,
       commit,
+      listChanges: () => ({ epoch, fromSeq, toSeq: seq, rows: listRows() }),
       async put(entity, draft, createdBy) {
         const fields = pickFields(entity, draft);
         const [problem] = findProblems(definitionOf(entity).schema, fields);
@@ -80,7 +87,7 @@ export async function writeRecords<T>(
       },
       async resend({ entity, id }) {
         const cached = await cache.find(entity, id);
-        if (cached?.row.orgId === orgId) stage(cached, false);
+        if (cached?.row.orgId === orgId) stage({ ...cached, row: { ...cached.row, seq: ++seq } }, false);
       },
     });
 
@@ -89,17 +96,13 @@ export async function writeRecords<T>(
     for (const { entity, id } of replaced.values()) {
       await db.deleteFrom('records').where('entity', '=', entity).where('id', '=', id).execute();
     }
-    await insertMany(
-      db,
-      'records',
-      Array.from(changed.values(), ({ row }) => row),
-    );
+    await insertMany(db, 'records', listRows());
     await db.updateTable('sequences').set({ seq }).where('orgId', '=', orgId).execute();
     return result;
   });
 
   if (changed.size > 0) {
-    const rows = Array.from(changed.values(), ({ row }) => row);
+    const rows = listRows();
     ctx.bus.publish('records', {
       orgId,
       changed: rows.map(({ entity, id, wellId }) => ({ entity, id, wellId })),
@@ -109,14 +112,13 @@ export async function writeRecords<T>(
   return outcome;
 }
 
-async function lockSequence(db: Database, orgId: string, now: number): Promise<number> {
-  const { seq } = await db
+function lockSequence(db: Database, orgId: string, now: number): Promise<{ seq: number; epoch: number }> {
+  return db
     .insertInto('sequences')
     .values({ orgId, seq: 0, epoch: now })
     .onConflict((clash) => clash.column('orgId').doUpdateSet({ orgId }))
-    .returning('seq')
+    .returning(['seq', 'epoch'])
     .executeTakeFirstOrThrow();
-  return seq;
 }
 
 /** Another organization's well is as absent as one that never existed. */

@@ -85,13 +85,17 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
   }
 
   const rest: Omit<PullReply, 'rows'> = {
-    cursor: `${epoch}.${actor.role}.${seq}`,
+    cursor: writeCursor(epoch, seq, actor),
     hasMore: seq < newestSeq,
     reset,
     epoch,
     serverTime: ctx.now(),
   };
   return `{"rows":[${texts.join(',')}],${JSON.stringify(rest).slice(1)}`;
+}
+
+export function writeCursor(epoch: number, seq: number, { role }: Actor): string {
+  return `${epoch}.${role}.${seq}`;
 }
 
 function readCursor(

@@ -1,5 +1,10 @@
 import type { Actor } from '@domain/permissions';
-import { MAX_RECORD_CHARS, type Operation, type OperationResult } from '@domain/protocol/sync';
+import {
+  MAX_RECORD_CHARS,
+  type Operation,
+  type OperationResult,
+  type PushReply,
+} from '@domain/protocol/sync';
 import { checkWriter, decideDelete, decideSave } from '@domain/records/decide';
 import {
   conflict,
@@ -12,15 +17,16 @@ import {
 import { definitionOf, describeRecord, isEntity, type Entity } from '@domain/records/registry';
 import type { Context } from '../../context';
 import { insertMany } from '../../db/bulk';
+import type { RecordRow } from '../../db/tables/records';
 import { recordAudit } from '../audit';
 import { writeRecords, type RecordBatch } from '../records';
 import { createLapseCheck } from '../subscription';
-import { viewRow } from './pull';
+import { viewRow, writeCursor } from './pull';
 
 const ID = /^[\w:.-]{1,200}$/;
 
 /** Applies a tablet's operations in order, in one transaction. One that is refused does not stop the rest. */
-export function pushOperations(ctx: Context, actor: Actor, received: unknown[]): Promise<OperationResult[]> {
+export function pushOperations(ctx: Context, actor: Actor, received: unknown[]): Promise<PushReply> {
   const { orgId } = actor;
   const operations = new Set(received.filter(isOperation));
 
@@ -59,8 +65,18 @@ export function pushOperations(ctx: Context, actor: Actor, received: unknown[]):
     }
 
     await insertMany(batch.db, 'appliedOperations', newlyApplied);
-    return results;
+    return { results, covers: findCovered(batch, actor, results) };
   });
+}
+
+/** Spares the sender pulling back what it pushed, unless the push also changed records that the results lack. */
+function findCovered(batch: RecordBatch, actor: Actor, results: OperationResult[]): PushReply['covers'] {
+  const { epoch, fromSeq, toSeq, rows } = batch.listChanges();
+  const returned = new Map(results.map(({ id, row }) => [id, row]));
+  const isReturned = ({ opId, version }: RecordRow): boolean =>
+    opId !== null && returned.get(opId)?.version === version;
+  if (!rows.every(isReturned)) return undefined;
+  return { from: writeCursor(epoch, fromSeq, actor), to: writeCursor(epoch, toSeq, actor) };
 }
 
 async function apply(batch: RecordBatch, operation: Operation, attempt: Attempt): Promise<Problem | null> {
@@ -145,8 +161,13 @@ async function findApplied(
   return new Map(rows.map(({ id, version }) => [id, version]));
 }
 
-/** Two queries for each kind of record instead of two for each operation. */
+/** A few queries for each kind of record instead of a few for each operation. */
 async function preload({ cache }: RecordBatch, operations: Operation[]): Promise<void> {
+  await cache.preload(
+    'well',
+    'id',
+    operations.flatMap(({ payload }) => guessKey(payload, ({ wellId }) => wellId)),
+  );
   for (const entity of new Set(operations.map(({ entity }) => entity))) {
     const ofEntity = operations.filter((operation) => operation.entity === entity);
     await cache.preload(
@@ -157,15 +178,15 @@ async function preload({ cache }: RecordBatch, operations: Operation[]): Promise
     await cache.preload(
       entity,
       'naturalKey',
-      ofEntity.flatMap(({ payload }) => guessNaturalKey(entity, payload)),
+      ofEntity.flatMap(({ payload }) => guessKey(payload, definitionOf(entity).naturalKey?.of)),
     );
   }
 }
 
 /** The payload has not been checked yet, so its key may be unreadable. */
-function guessNaturalKey(entity: Entity, payload: object | null): string[] {
+function guessKey(payload: object | null, readKey?: (record: BaseFields) => unknown): string[] {
   try {
-    const key = payload && definitionOf(entity).naturalKey?.of(payload as BaseFields);
+    const key = payload && readKey?.(payload as BaseFields);
     return typeof key === 'string' && ID.test(key) ? [key] : [];
   } catch {
     return [];

@@ -6,9 +6,14 @@ import { LOST_EDIT_TABLES, SAFETY_TABLES } from './tables/safety';
 /** `user_version` counts those that have run. A released migration never changes: append the next. */
 const MIGRATIONS = [RECORD_TABLES, READING_TABLES, SAFETY_TABLES, LOST_EDIT_TABLES];
 
-/** Large pages, because in a browser each one is a slow file call. Their size must be set first. */
-export const PRAGMAS =
-  'pragma page_size = 32768; pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -32000';
+export const PRAGMAS = `
+  -- Large pages, because in a browser each one is a slow file call. Their size must be set first.
+  pragma page_size = 32768;
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma cache_size = -32000;
+  -- An insert of many rows keeps the pages that it changes, to undo itself. They need not go to a file.
+  pragma temp_store = memory`;
 
 export async function migrate(connection: SQLiteDatabase): Promise<void> {
   const row = await connection.getFirstAsync<{ user_version: number }>('pragma user_version');

@@ -1,7 +1,7 @@
 import type { RecordRef } from '@domain/records/definition';
 import type { Entity } from '@domain/records/registry';
 import type { Sql } from '../database/queue';
-import { selectJson } from './rows';
+import { packRefs, selectJson } from './rows';
 
 /** A write that the server has yet to answer, without its payload. */
 export interface Waiting {
@@ -34,13 +34,17 @@ export function refOf({ entity, recordId }: Pick<Waiting, 'entity' | 'recordId'>
   return { entity, id: recordId };
 }
 
-export function listWaiting(sql: Sql): Promise<Waiting[]> {
+/** The outbox in order: all of it, or the edits of some records. */
+export function listWaiting(sql: Sql, refs?: RecordRef[]): Promise<Waiting[]> {
+  const isWanted = '(outbox.entity, record_id) in (select value ->> 0, value ->> 1 from json_each(?))';
   return selectJson(
     sql,
     `select json_object('id', outbox.id, 'entity', outbox.entity, 'recordId', record_id, 'title', title,
        'op', iif(payload is null, 'delete', 'upsert'), 'createdAt', created_at, 'baseVersion', ifnull(version, 0),
        'orgVersion', ifnull(org_version, 0), 'naturalKey', natural_key, 'payloadChars', ifnull(length(payload), 0)) as json
-     from outbox left join records on records.entity = outbox.entity and records.id = record_id order by position`,
+     from outbox left join records on records.entity = outbox.entity and records.id = record_id
+     ${refs ? `where ${isWanted}` : ''} order by position`,
+    ...(refs ? [packRefs(refs)] : []),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Lookup, RecordRef } from '@domain/records/definition';
 import { keysOf, type AnyRecord, type Entity, type Stored } from '@domain/records/registry';
+import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Sql } from '../database/queue';
 
 // The records table. Rows cross to and from SQLite in bulk, since every call costs milliseconds in a browser.
@@ -18,6 +19,8 @@ const FILTER_COLUMNS = {
   naturalKey: 'natural_key',
 } as const;
 
+const KEY_COLUMNS = ['well_id', 'natural_key', 'group_key'];
+const CONTENT_COLUMNS = ['version', 'foreign_version', 'body'];
 const ROWS_PER_INSERT = 250;
 
 export interface LocalRow extends RecordRef {
@@ -32,6 +35,11 @@ export interface HeldRow extends LocalRow {
 
 export function refKey({ entity, id }: RecordRef): string {
   return `${entity} ${id}`;
+}
+
+/** As one parameter for `json_each`: a list of `[entity, id]`. */
+export function packRefs(refs: RecordRef[]): string {
+  return JSON.stringify(refs.map(({ entity, id }) => [entity, id]));
 }
 
 /** Runs a query whose one column, `json`, is JSON text. */
@@ -78,7 +86,7 @@ async function selectHeld(sql: Sql, from: string, ...params: string[]): Promise<
 /** The rows held for these records, tombstones included, by `refKey`. */
 export async function findRows(sql: Sql, refs: RecordRef[]): Promise<Map<string, HeldRow>> {
   const from = `json_each(?) cross join records on entity = value ->> 0 and records.id = value ->> 1`;
-  const rows = await selectHeld(sql, from, JSON.stringify(refs.map(({ entity, id }) => [entity, id])));
+  const rows = await selectHeld(sql, from, packRefs(refs));
   return new Map(rows.map((row) => [refKey(row), row]));
 }
 
@@ -86,40 +94,55 @@ export function listDoubtedRows(sql: Sql): Promise<HeldRow[]> {
   return selectHeld(sql, 'records indexed by doubted_records where is_doubted order by records.rowid');
 }
 
-export async function putRows(sql: Sql, rows: LocalRow[]): Promise<void> {
-  if (rows.length === 0) return;
+/** `stored` is what `findRows` gave for them in this transaction. */
+export async function putRows(
+  sql: Sql,
+  rows: LocalRow[],
+  stored: ReadonlyMap<string, LocalRow>,
+): Promise<void> {
+  const withNewKeys: SQLiteBindValue[][] = [];
+  const withSameKeys: SQLiteBindValue[][] = [];
+  for (const row of rows) {
+    const { entity, id, version, foreignVersion, record } = row;
+    const { wellId, naturalKey, group } = keysOf(entity, record);
+    const before = stored.get(refKey(row));
+    const old = before && keysOf(entity, before.record);
+    const hasSameKeys = old?.wellId === wellId && old.naturalKey === naturalKey && old.group === group;
+    const body = record && JSON.stringify(record);
+    (hasSameKeys ? withSameKeys : withNewKeys).push([
+      entity,
+      id,
+      wellId,
+      naturalKey,
+      group,
+      version,
+      foreignVersion,
+      body,
+    ]);
+  }
+  // SQLite rewrites the indexes of every column that is set, changed or not, and those are most of a write.
+  await upsertRows(sql, withSameKeys, CONTENT_COLUMNS);
+  await upsertRows(sql, withNewKeys, [...KEY_COLUMNS, ...CONTENT_COLUMNS]);
+  await dropDisplacedSamples(sql, rows);
+}
+
+async function upsertRows(sql: Sql, rows: SQLiteBindValue[][], replaced: string[]): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const chunk = rows.slice(start, start + ROWS_PER_INSERT);
-    const cells = chunk.flatMap(({ entity, id, version, foreignVersion, record }) => {
-      const { wellId, naturalKey, group } = keysOf(entity, record);
-      return [
-        entity,
-        id,
-        wellId,
-        naturalKey,
-        group,
-        version,
-        foreignVersion,
-        record && JSON.stringify(record),
-      ];
-    });
     await sql.run(
-      `insert into records (entity, id, well_id, natural_key, group_key, version, foreign_version, body)
+      `insert into records (entity, id, ${KEY_COLUMNS.join()}, ${CONTENT_COLUMNS.join()})
        values ${chunk.map(() => '(?,?,?,?,?,?,?,?)').join()}
-       on conflict do update set well_id = excluded.well_id, natural_key = excluded.natural_key,
-         group_key = excluded.group_key, version = excluded.version, foreign_version = excluded.foreign_version,
-         body = excluded.body, is_doubted = 0`,
-      ...cells,
+       on conflict do update set ${replaced.map((column) => `${column} = excluded.${column}`).join()}, is_doubted = 0`,
+      ...chunk.flat(),
     );
   }
-  await dropDisplacedSamples(sql, rows);
 }
 
 export async function dropRows(sql: Sql, refs: RecordRef[]): Promise<void> {
   if (refs.length === 0) return;
   await sql.run(
     'delete from records where (entity, id) in (select value ->> 0, value ->> 1 from json_each(?))',
-    JSON.stringify(refs.map(({ entity, id }) => [entity, id])),
+    packRefs(refs),
   );
 }
 

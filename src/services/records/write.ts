@@ -37,8 +37,8 @@ export async function writeLocally(
   const lapse = await checkNotLapsed(entity, actor, lookup);
   if (lapse) throw new RecordError([lapse]);
 
-  const held = (await findRows(sql, [write])).get(refKey(write));
-  const { version = 0, foreignVersion = 0, record: before = null } = held ?? {};
+  const stored = await findRows(sql, [write]);
+  const { version = 0, foreignVersion = 0, record: before = null } = stored.get(refKey(write)) ?? {};
   let fields: BaseFields | null = null;
 
   if (draft) {
@@ -68,7 +68,7 @@ export async function writeLocally(
   const isSample = (record ?? before)?.isSample;
 
   if (isSample && !record) await dropRows(sql, [write]);
-  else await putRows(sql, [{ entity, id, version, foreignVersion, record }]);
+  else await putRows(sql, [{ entity, id, version, foreignVersion, record }], stored);
   if (isSample) return record;
 
   await sql.run(

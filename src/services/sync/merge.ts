@@ -6,14 +6,13 @@ import { definitionOf, describeRecord, keysOf, type Entity } from '@domain/recor
 import type { Sql } from '../database/queue';
 import {
   addNotApplied,
-  listWaiting,
   refOf,
   removeWaiting,
   turnDown,
   type NotApplied,
   type Waiting,
 } from '../records/outbox';
-import { dropRows, findRows, putRows, refKey, type HeldRow, type LocalRow } from '../records/rows';
+import { dropRows, putRows, refKey, type HeldRow, type LocalRow } from '../records/rows';
 import type { Tally } from './tally';
 
 const OVERRIDDEN = 'It was changed on the server first.';
@@ -27,16 +26,21 @@ export interface Merge {
   /** The server, restored from a backup, does not have this record at all. */
   takeLoss(row: HeldRow): void;
   /** Writes what was decided, and returns the kinds of record that changed. */
-  finish(): Promise<Set<Entity>>;
+  finish(sql: Sql): Promise<Set<Entity>>;
 }
 
-/** Reads what is needed to judge these records. Begin and finish it in one transaction. */
-export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tally: Tally): Promise<Merge> {
-  const held = await findRows(sql, refs);
+/** Read `stored` and `waiting`, and finish the merge, in one transaction. */
+export function beginMerge(
+  stored: ReadonlyMap<string, HeldRow>,
+  waiting: Waiting[],
+  actor: Actor,
+  tally: Tally,
+): Merge {
+  const held = new Map(stored);
   const operations = new Map<string, Waiting>();
   const edits = new Map<string, Waiting[]>();
   const editsByNaturalKey = new Map<string, RecordRef>();
-  for (const operation of await listWaiting(sql)) {
+  for (const operation of waiting) {
     const ref = refOf(operation);
     operations.set(operation.id, operation);
     edits.set(refKey(ref), [...(edits.get(refKey(ref)) ?? []), operation]);
@@ -128,11 +132,11 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
     if (rival && rival.id !== id && reason) reject(rival, 'conflict', reason, null);
   }
 
-  return {
+  const merge: Merge = {
     takeResult({ id, status, version = 0, message = '', row }) {
       const operation = operations.get(id);
-      // The socket may have delivered the outcome before the reply did.
-      if (!operation) return;
+      // The socket may have settled it before the reply came. The row still counts, as no pull may bring it.
+      if (!operation) return void (row && merge.takeRow(row));
       if (status === 'applied') accept(operation, version, row);
       else reject(refOf(operation), status, message, row);
     },
@@ -165,8 +169,8 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
       dropped.push(row);
     },
 
-    async finish() {
-      await putRows(sql, [...kept.values()]);
+    async finish(sql) {
+      await putRows(sql, [...kept.values()], stored);
       await dropRows(sql, dropped);
       await removeWaiting(sql, accepted);
       await addNotApplied(sql, lost);
@@ -174,4 +178,5 @@ export async function beginMerge(sql: Sql, refs: RecordRef[], actor: Actor, tall
       return new Set([...kept.values(), ...dropped].map(({ entity }) => entity));
     },
   };
+  return merge;
 }

@@ -5,7 +5,7 @@ import { accessTo } from '@domain/records/visibility';
 import type { Role } from '@domain/permissions';
 import type { Sql } from '../database/queue';
 import { listDoubtedRows } from '../records/rows';
-import { commitMerge, requireReply, type Run } from './run';
+import { commitMerge, letLeave, requireReply, type Run } from './run';
 
 const TIMEOUT_MS = 120_000;
 
@@ -20,10 +20,7 @@ export async function pullChanges(run: Run): Promise<void> {
   while (next) {
     const page: PullReply = await next;
     next = page.hasMore ? fetchPage(run, page.cursor) : null;
-    // Its failure is met on the next turn; until then it must not count as unhandled.
-    next?.catch(() => {});
-    // Lets that request leave, and the screen draw, before the long write.
-    if (next) await new Promise((resolve) => setTimeout(resolve));
+    if (next) await letLeave(next);
     await takePage(run, page);
   }
 

@@ -1,20 +1,21 @@
-import {
-  MAX_PUSH_OPERATIONS,
-  type Operation,
-  type OperationResult,
-  type PushReply,
-} from '@domain/protocol/sync';
+import { MAX_PUSH_OPERATIONS, type Operation, type PushReply } from '@domain/protocol/sync';
 import type { RecordRef } from '@domain/records/definition';
 import { isAxiosError } from 'axios';
 import { listWaiting, loadPayloads, refOf, type Waiting } from '../records/outbox';
 import { refKey } from '../records/rows';
-import { commitMerge, requireReply, type Run } from './run';
+import { commitMerge, letLeave, requireReply, type Run } from './run';
 
 /** Small enough to cross a slow satellite link within the time-out. */
 const BATCH_CHARS = 600_000;
 const TIMEOUT_MS = 60_000;
 /** When this many operations each fail alone, it is the server that is at fault. */
 const MAX_SET_ASIDE = 3;
+
+/** A batch as it goes over the wire, less any operations that have left the outbox since it was listed. */
+interface Parcel {
+  operations: Waiting[];
+  body: string;
+}
 
 /** Sends the outbox in order. An operation that the server cannot answer stays queued while the rest go on. */
 export async function pushOutbox(run: Run): Promise<void> {
@@ -23,24 +24,20 @@ export async function pushOutbox(run: Run): Promise<void> {
 
   for (;;) {
     const waiting = await listWaiting(run.database);
-    const batch = takeBatch(
-      waiting.filter((operation) => !setAside.has(refKey(refOf(operation)))),
-      size,
-    );
-    const [first] = batch;
-    if (!first) return;
+    const sendable = waiting.filter((operation) => !setAside.has(refKey(refOf(operation))));
+    if (sendable.length === 0) return;
+    const failure = await sendBatches(run, cutBatches(sendable, size));
+    if (!failure) continue;
 
-    try {
-      await takeResults(run, batch, await send(run, batch));
-    } catch (error) {
-      if (!mayBeOneOperation(error) || setAside.size >= MAX_SET_ASIDE) throw error;
-      size = Math.ceil(batch.length / 2);
-      if (batch.length > 1) continue;
-      size = MAX_PUSH_OPERATIONS;
-      setAside.add(refKey(refOf(first)));
-      run.tally.failed++;
-      run.tally.notes.push(`${first.title}: failed, and stays queued. ${(error as Error).message}`);
-    }
+    const { error, operations } = failure;
+    const [first] = operations;
+    if (!first || !mayBeOneOperation(error) || setAside.size >= MAX_SET_ASIDE) throw error;
+    size = Math.ceil(operations.length / 2);
+    if (operations.length > 1) continue;
+    size = MAX_PUSH_OPERATIONS;
+    setAside.add(refKey(refOf(first)));
+    run.tally.failed++;
+    run.tally.notes.push(`${first.title}: failed, and stays queued. ${(error as Error).message}`);
   }
 }
 
@@ -50,60 +47,113 @@ export async function pushRecord(run: Run, ref: RecordRef): Promise<void> {
     const waiting = await listWaiting(run.database);
     const operation = waiting.find((candidate) => refKey(refOf(candidate)) === refKey(ref));
     if (!operation) return;
-    const results = await send(run, [operation]);
-    if (results[0]?.status !== 'applied' && operation !== waiting[0]) {
+    const reply = await send(run, await pack(run, [operation]));
+    const [result] = reply.results;
+    if (result?.status !== 'applied' && operation !== waiting[0]) {
       run.tally.failed++;
       run.tally.notes.push(
-        `${operation.title}: stays queued, as it may need the changes before it. ${results[0]?.message}`,
+        `${operation.title}: stays queued, as it may need the changes before it. ${result?.message}`,
       );
       return;
     }
-    await takeResults(run, [operation], results);
+    await takeResults(run, [operation], reply);
   }
 }
 
-/** A record's next edit needs the version that its last one makes, so a batch ends where a record repeats. */
-function takeBatch(waiting: Waiting[], size: number): Waiting[] {
-  const batch = new Map<string, Waiting>();
+/** A record's next edit needs the version that its last one makes, so the batches end where a record repeats. */
+function cutBatches(waiting: Waiting[], size: number): Waiting[][] {
+  const records = new Set<string>();
+  const batches: Waiting[][] = [];
+  let batch: Waiting[] = [];
   let chars = 0;
   for (const operation of waiting) {
     const key = refKey(refOf(operation));
-    if (batch.has(key) || batch.size >= size || chars >= BATCH_CHARS) break;
-    batch.set(key, operation);
+    if (records.has(key)) break;
+    records.add(key);
+    if (batch.length >= size || chars >= BATCH_CHARS) {
+      batches.push(batch);
+      [batch, chars] = [[], 0];
+    }
+    batch.push(operation);
     chars += operation.payloadChars;
   }
-  return [...batch.values()];
+  return [...batches, batch];
 }
 
-async function send(
-  { api, database, actor, signal, onReply }: Run,
-  batch: Waiting[],
-): Promise<OperationResult[]> {
+/**
+ * One request at a time keeps the server's order. While the server works on a batch, the tablet stores the
+ * answer to the one before and packs the one after. It stops at the first request that fails.
+ */
+async function sendBatches(
+  run: Run,
+  [first = [], ...later]: Waiting[][],
+): Promise<{ error: unknown; operations: Waiting[] } | null> {
+  let parcel: Parcel | null = await pack(run, first);
+  let storeAnswer: (() => Promise<void>) | null = null;
+
+  while (parcel) {
+    const { operations }: Parcel = parcel;
+    const request = send(run, parcel);
+    await letLeave(request);
+    await storeAnswer?.();
+    const next = later.shift();
+    parcel = next ? await pack(run, next) : null;
+    try {
+      const reply = await request;
+      storeAnswer = () => takeReply(run, operations, reply);
+    } catch (error) {
+      return { error, operations };
+    }
+  }
+  await storeAnswer?.();
+  return null;
+}
+
+async function pack({ database, actor }: Run, batch: Waiting[]): Promise<Parcel> {
   const payloads = await loadPayloads(
     database,
     batch.map(({ id }) => id),
   );
-  const operations = batch.flatMap(
-    ({ id, entity, recordId, op, baseVersion, createdAt, orgVersion }): Operation[] => {
-      const payload = payloads.get(id);
-      return payload === undefined
-        ? []
-        : [{ id, entity, recordId, op, payload, baseVersion, createdAt, orgVersion }];
+  const operations = batch.filter(({ id }) => payloads.has(id));
+  const sent = operations.map(
+    ({ id, entity, recordId, op, baseVersion, createdAt, orgVersion }): Operation => {
+      return {
+        id,
+        entity,
+        recordId,
+        op,
+        payload: payloads.get(id) ?? null,
+        baseVersion,
+        createdAt,
+        orgVersion,
+      };
     },
   );
-  const body = { memberId: actor.memberId, operations };
-  const { data } = await api.post<Partial<PushReply> | null>('/sync/push', body, {
-    signal,
-    timeout: TIMEOUT_MS,
-  });
-  const results = Array.isArray(data?.results) ? data.results : null;
-  requireReply(results !== null && operations.every(({ id }, index) => results[index]?.id === id));
-  onReply();
-  return results ?? [];
+  return { operations, body: JSON.stringify({ memberId: actor.memberId, operations: sent }) };
 }
 
-function takeResults(run: Run, batch: Waiting[], results: OperationResult[]): Promise<void> {
-  return commitMerge(run, batch.map(refOf), { take: (merge) => results.forEach(merge.takeResult) });
+async function send({ api, signal, onReply }: Run, { operations, body }: Parcel): Promise<PushReply> {
+  const { data } = await api.post<PushReply>('/sync/push', body, {
+    signal,
+    timeout: TIMEOUT_MS,
+    headers: { 'Content-Type': 'application/json' },
+    // Left to itself, axios would parse the text again.
+    transformRequest: [],
+  });
+  requireReply(Array.isArray(data?.results) && operations.every(({ id }, at) => data.results[at]?.id === id));
+  onReply();
+  return data;
+}
+
+function takeReply(run: Run, operations: Waiting[], { results, covers }: PushReply): Promise<void> {
+  const refs = operations.map(refOf);
+  return commitMerge(run, refs, {
+    listEdits: (sql) => listWaiting(sql, refs),
+    take: (merge) => results.forEach(merge.takeResult),
+    after:
+      covers &&
+      ((sql) => sql.run('update sync_state set cursor = ? where cursor = ?', covers.to, covers.from)),
+  });
 }
 
 function mayBeOneOperation(error: unknown): boolean {

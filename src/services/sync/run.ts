@@ -1,6 +1,8 @@
 import type { RecordRef } from '@domain/records/definition';
 import type { AxiosInstance } from 'axios';
 import type { Sql } from '../database/queue';
+import { listWaiting, type Waiting } from '../records/outbox';
+import { findRows } from '../records/rows';
 import type { RecordStore, StoreOptions } from '../records/store';
 import { beginMerge, type Merge } from './merge';
 import type { Tally } from './tally';
@@ -20,6 +22,8 @@ export interface Run extends SyncOptions {
 
 export interface MergeSteps {
   before?(sql: Sql): Promise<void>;
+  /** The waiting edits that the merge can affect. A pulled row can displace any, so it is all of them by default. */
+  listEdits?(sql: Sql): Promise<Waiting[]>;
   take(merge: Merge): void;
   after?(sql: Sql): Promise<void>;
 }
@@ -28,17 +32,24 @@ export interface MergeSteps {
 export async function commitMerge(
   { database, records, actor, tally }: SyncOptions & Pick<Run, 'tally'>,
   refs: RecordRef[],
-  { before, take, after }: MergeSteps,
+  { before, listEdits = listWaiting, take, after }: MergeSteps,
 ): Promise<void> {
   const entities = await database.transaction(async (sql) => {
     await before?.(sql);
-    const merge = await beginMerge(sql, refs, actor, tally);
+    const merge = beginMerge(await findRows(sql, refs), await listEdits(sql), actor, tally);
     take(merge);
-    const changed = await merge.finish();
+    const changed = await merge.finish(sql);
     await after?.(sql);
     return changed;
   });
   if (entities.size > 0) records.announce({ subjects: new Set(['sync', ...entities]), isLocal: false });
+}
+
+/** Lets a request leave, and the screen draw, before a long write. The caller awaits the request afterwards. */
+export function letLeave(request: Promise<unknown>): Promise<void> {
+  // Until then, its failure must not count as unhandled.
+  request.catch(() => {});
+  return new Promise((resolve) => setTimeout(resolve));
 }
 
 /** A Wi-Fi login page answers 200 to anything. */
