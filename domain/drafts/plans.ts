@@ -36,6 +36,8 @@ export const PART_COLUMNS: Record<Part, Column[]> = {
   ],
 };
 
+export const PARTS = Object.keys(PART_COLUMNS) as Part[];
+
 export type RowDraft = Record<string, string>;
 export type DesignDraft = Record<Part, RowDraft[]> & { maxSurfacePsi: string };
 

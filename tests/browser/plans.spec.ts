@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 import { approvePlan, enterPlan, submitPlan } from '../support/planning';
 import { wellFields } from '../support/server';
@@ -15,12 +16,17 @@ test('check 11: a rejected plan returns to Draft, and the engineer sees the comm
   await approver.getByRole('button', { name: 'Reject', exact: true }).click();
   await approver.getByRole('button', { name: 'Reject plan' }).click();
   await expect(shown(approver, 'Say why the plan is rejected.')).toBeVisible();
+  await expectAccessible(approver, 'Reject dialog');
   await approver.getByLabel('Comment').fill('Set the intermediate string deeper.');
   await approver.getByRole('button', { name: 'Reject plan' }).click();
 
   await expect(shown(page, 'Set the intermediate string deeper.')).toBeVisible();
   await expect(shown(page, 'revision 1 · draft')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Formation' }).first()).toBeEditable();
+
+  await expect(shown(approver, 'If you change this draft, another approver must decide')).toBeVisible();
+  await approver.getByRole('button', { name: 'Edit the draft' }).click();
+  await expect(approver.getByRole('textbox', { name: 'Formation' }).first()).toBeEditable();
 });
 
 test.describe('on a new well', () => {
@@ -39,6 +45,7 @@ test.describe('on a new well', () => {
     await enterPlan(page, 650);
     await page.getByRole('button', { name: 'Get estimate' }).click();
     await expect(shown(page, 'Estimate unavailable')).toBeVisible();
+    await expectAccessible(page, 'Failed estimate');
 
     await context.setOffline(false);
     await page.getByRole('button', { name: 'Retry' }).click();
@@ -54,5 +61,17 @@ test.describe('on a new well', () => {
     await page.getByRole('textbox', { name: 'Pore gradient' }).fill('0.61');
     await page.getByRole('button', { name: 'Save and continue' }).click();
     await expect(shown(page, 'To convert psi/ft')).toBeVisible();
+
+    await page.setViewportSize({ width: 390, height: 560 });
+    await page.getByRole('textbox', { name: 'Pore gradient' }).fill('11.9');
+    await page.getByRole('button', { name: 'Save and continue' }).click();
+    await expect(page.getByRole('tab', { name: 'Casing', selected: true })).toBeInViewport();
+    await page.getByRole('tab', { name: 'Review and submit' }).click();
+    await expect(shown(page, 'Formation Lower Mesa, pore gradient: 11.7 → 11.9 ppg')).toBeVisible();
+    await page.getByRole('button', { name: 'Submit for approval' }).click();
+    await expectAccessible(page, 'Submit dialog');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('radio', { name: 'Revision 1 · approved' }).click();
+    await expect(page.getByTestId('plan-status')).toHaveText('approved');
   });
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { expectAccessible } from './accessibility';
 
 const STEPS = [
   { Formation: 'Lower Mesa', Top: '0', 'Pore gradient': '11.7', 'Fracture gradient': '12.8' },
@@ -36,6 +37,7 @@ export async function submitPlan(page) {
 export async function approvePlan(page) {
   await page.getByRole('button', { name: 'Review plan' }).click();
   await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await expectAccessible(page, 'Approve dialog');
   await page.getByRole('button', { name: 'Approve plan' }).click();
   await expect(page.getByTestId('plan-status')).toHaveText('approved');
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { draftRevision } from '@domain/plans/approval';
+import { draftRevision, findDecisionRefusal } from '@domain/plans/approval';
 import { EMPTY_DESIGN } from '@domain/plans/design';
 import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Restricted } from '@/components/account/Restricted';
@@ -12,7 +12,7 @@ import { Chips, describeError, EmptyState, ErrorState, LoadingState, Notice } fr
 import { usePlans } from '@/hooks/plans';
 import { useRecord, useRecordWriter } from '@/hooks/records';
 import { useRefresh } from '@/hooks/refresh';
-import { useCan, useReadOnly } from '@/hooks/session';
+import { useCan, useReadOnly, useSession } from '@/hooks/session';
 import { createId } from '@/services/ids';
 
 export default function PlanRoute(): ReactElement {
@@ -28,14 +28,32 @@ function PlanScreen(): ReactElement {
   const { data: well } = useRecord('well', wellId);
   const { data: plans, error, refetch } = usePlans(wellId);
   const { save } = useRecordWriter();
+  const { actor } = useSession();
   const refresh = useRefresh();
   const isReadOnly = useReadOnly();
   const canWrite = useCan('writePlans') && !isReadOnly;
   const [chosenRevision, setChosenRevision] = useState<number | null>(null);
+  const [editedId, setEditedId] = useState<string | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
 
   const newest = plans?.[0];
   const plan = plans?.find(({ revision }) => revision === chosenRevision) ?? newest;
+  const isOpenDraft = plan?.status === 'draft' && canWrite;
+  // An approver who edits a draft may no longer decide on it, so they read it until they choose to.
+  const wouldLoseSay = plan !== undefined && findDecisionRefusal(plan, actor) === null;
+  const isEditing = isOpenDraft && (!wouldLoseSay || editedId === plan.id);
+
+  const revisionPicker = plan && plans && plans.length > 1 && (
+    <Chips
+      label="Revision"
+      options={plans.map(({ revision, status }) => ({
+        value: revision,
+        label: `Revision ${revision} · ${status}`,
+      }))}
+      value={plan.revision}
+      onChange={setChosenRevision}
+    />
+  );
 
   function startRevision(): void {
     const draft = draftRevision(createId(), wellId, newest ?? EMPTY_DESIGN, (newest?.revision ?? 0) + 1);
@@ -56,10 +74,16 @@ function PlanScreen(): ReactElement {
         />
       );
     }
-    if (plan.status === 'draft' && canWrite) return <PlanWizard key={plan.id} well={well} plan={plan} />;
+    if (isEditing)
+      return <PlanWizard key={plan.id} well={well} plan={plan} revisionPicker={revisionPicker} />;
+    const onEdit = isOpenDraft ? () => setEditedId(plan.id) : undefined;
     const onRevise = canWrite && plan === newest ? startRevision : undefined;
     return (
-      <PlanReview well={well} plan={plan} action={<PlanDecisionCard plan={plan} onRevise={onRevise} />} />
+      <PlanReview
+        well={well}
+        plan={plan}
+        action={<PlanDecisionCard plan={plan} onRevise={onRevise} onEdit={onEdit} />}
+      />
     );
   }
 
@@ -71,17 +95,7 @@ function PlanScreen(): ReactElement {
     >
       <ReadOnlyNotice />
       {failure !== null && <Notice tone="critical">{failure}</Notice>}
-      {plan && plans && plans.length > 1 && !(plan.status === 'draft' && canWrite) && (
-        <Chips
-          label="Revision"
-          options={plans.map(({ revision, status }) => ({
-            value: revision,
-            label: `Revision ${revision} · ${status}`,
-          }))}
-          value={plan.revision}
-          onChange={setChosenRevision}
-        />
-      )}
+      {!isEditing && revisionPicker}
       {renderPlan()}
     </Screen>
   );

@@ -18,3 +18,6 @@ export const FrameContext = createContext<Frame>({
 
 /** True above a tab bar, which then keeps clear of the home bar in the screen's place. */
 export const TabBarContext = createContext(false);
+
+/** Scrolls the screen back to its top, for content that is replaced as a whole, such as a wizard's step. */
+export const ScrollToTopContext = createContext(() => {});

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useContext, useRef } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/refresh';
 import { makeStyles, space } from '@/theme';
-import { FrameContext, TabBarContext } from './FrameContext';
+import { FrameContext, ScrollToTopContext, TabBarContext } from './FrameContext';
 import { Header, type HeaderProps } from './Header';
 
 const NARROW_WIDTH = 760;
@@ -33,6 +33,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   // Screens lower in the stack stay mounted; only the top one announces an alert.
   const focused = useIsFocused();
+  const scroller = useRef<ScrollView>(null);
+  const scrollToTop = useCallback(() => scroller.current?.scrollTo({ y: 0, animated: false }), []);
   const pull = usePullToRefresh(onRefresh);
 
   const column = [styles.column, narrow && styles.narrow];
@@ -53,12 +55,13 @@ export function Screen(props: ScreenProps): ReactElement {
             {toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
             {scroll ? (
               <ScrollView
+                ref={scroller}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={onRefresh && <RefreshControl {...pull} />}
                 contentContainerStyle={[content, styles.scrolled]}
               >
-                {children}
+                <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>
               </ScrollView>
             ) : (
               <View style={[content, styles.fill]}>{children}</View>

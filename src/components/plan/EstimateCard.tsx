@@ -11,6 +11,7 @@ import {
   Fact,
   Icon,
   LoadingState,
+  Panes,
   Row,
   SectionLabel,
   Text,
@@ -34,10 +35,12 @@ export function EstimateStep({ well, plan }: { well: Well; plan: Stored<'wellPla
     );
   }
   return (
-    <>
-      <EstimateCard well={well} estimate={plan.aiEstimate} />
-      <RisksCard risks={plan.aiEstimate.risks} />
-    </>
+    <Panes
+      sideFirst
+      sideWidth={420}
+      side={<EstimateCard well={well} estimate={plan.aiEstimate} />}
+      main={<RisksCard risks={plan.aiEstimate.risks} />}
+    />
   );
 }
 

@@ -12,9 +12,10 @@ import { PlanCard } from './SubmitCard';
 interface PlanDecisionCardProps {
   plan: WellPlan;
   onRevise?: () => void;
+  onEdit?: () => void;
 }
 
-export function PlanDecisionCard({ plan, onRevise }: PlanDecisionCardProps): ReactElement {
+export function PlanDecisionCard({ plan, onRevise, onEdit }: PlanDecisionCardProps): ReactElement {
   const { actor } = useSession();
   const isApprover = useCan('decidePlans');
   const isReadOnly = useReadOnly();
@@ -27,7 +28,7 @@ export function PlanDecisionCard({ plan, onRevise }: PlanDecisionCardProps): Rea
     <PlanCard plan={plan}>
       {isUnsent && (
         <Notice tone="warning">
-          Not sent yet. The live limits change only once the server accepts an approval.
+          {`Not sent yet. ${plan.status === 'approved' ? 'The live limits change only once the server accepts it.' : 'Others see it after the next sync.'}`}
         </Notice>
       )}
       {plan.status === 'draft' && plan.decisionComment !== '' && (
@@ -49,6 +50,12 @@ export function PlanDecisionCard({ plan, onRevise }: PlanDecisionCardProps): Rea
           />
           <Button large label="Approve" disabled={isReadOnly} onPress={() => setDecision('approved')} />
         </Row>
+      )}
+      {onEdit && (
+        <>
+          <Text color="secondary">If you change this draft, another approver must decide on it.</Text>
+          <Button kind="tint" icon="pencil-outline" label="Edit the draft" onPress={onEdit} />
+        </>
       )}
       {plan.status === 'approved' && onRevise && (
         <Button kind="tint" icon="content-copy" label="New revision" onPress={onRevise} />

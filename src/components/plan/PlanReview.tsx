@@ -1,18 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatInstant } from '@domain/dates';
-import { PART_COLUMNS, type Part } from '@domain/drafts/plans';
+import { PART_COLUMNS, PARTS, type Part } from '@domain/drafts/plans';
+import { formatCell, listDesignChanges } from '@domain/plans/changes';
 import { listRisks } from '@domain/plans/risks';
 import type { WellPlan } from '@domain/records/plans';
 import type { Well } from '@domain/records/wells';
 import { Card, Column, Panes, Table, Text } from '@/components/ui';
+import { usePlans } from '@/hooks/plans';
 import { useRecords } from '@/hooks/records';
 import { useMemberName } from '@/hooks/session';
 import { EstimateCard, RisksCard } from './EstimateCard';
 import { PART_WORDS } from './PartEditor';
 import { WindowChart } from './WindowChart';
-
-const PARTS = Object.keys(PART_COLUMNS) as Part[];
-const AS_ENTERED = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
 
 interface PlanReviewProps {
   well: Well;
@@ -25,6 +24,7 @@ export function PlanReview({ well, plan, action }: PlanReviewProps): ReactElemen
   const side = (
     <>
       {action}
+      <Changes plan={plan} />
       <RisksCard risks={listRisks(plan, well.plannedTdFt)} />
       {plan.aiEstimate && <EstimateCard well={well} estimate={plan.aiEstimate} />}
       <Decisions wellId={well.id} />
@@ -47,10 +47,10 @@ export function PlanReview({ well, plan, action }: PlanReviewProps): ReactElemen
 
 function PartTable({ part, rows }: { part: Part; rows: Record<string, string | number>[] }): ReactElement {
   const { title } = PART_WORDS[part];
-  const columns = PART_COLUMNS[part].map(({ key, label, unit }) => ({
-    title: unit ? `${label}, ${unit}` : label,
-    numeric: unit !== undefined,
-    cell: (row: (typeof rows)[number]) => (unit ? AS_ENTERED.format(Number(row[key])) : row[key]),
+  const columns = PART_COLUMNS[part].map((column) => ({
+    title: column.unit ? `${column.label}, ${column.unit}` : column.label,
+    numeric: column.unit !== undefined,
+    cell: (row: (typeof rows)[number]) => formatCell(row, column),
   }));
   return (
     <Card title={title}>
@@ -59,6 +59,21 @@ function PartTable({ part, rows }: { part: Part; rows: Record<string, string | n
       ) : (
         <Table label={title} columns={columns} rows={rows} rowKey={(_, index) => index} />
       )}
+    </Card>
+  );
+}
+
+function Changes({ plan }: { plan: WellPlan }): ReactElement | null {
+  const previous = usePlans(plan.wellId).data?.find(({ revision }) => revision === plan.revision - 1);
+  if (!previous) return null;
+  const changes = listDesignChanges(previous, plan);
+
+  return (
+    <Card title={`Changes from revision ${previous.revision}`}>
+      {changes.length === 0 && <Text color="secondary">None.</Text>}
+      {changes.map((change, index) => (
+        <Text key={index}>{change}</Text>
+      ))}
     </Card>
   );
 }

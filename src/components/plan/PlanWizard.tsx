@@ -1,10 +1,11 @@
 import { setIn, useFormikContext, type FormikErrors, type FormikHelpers } from 'formik';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { readDesignDraft, toDesignDraft, type DesignDraft } from '@domain/drafts/plans';
 import { isSameDesign } from '@domain/plans/design';
 import type { Stored } from '@domain/records/registry';
 import type { Well } from '@domain/records/wells';
 import { UnsavedGuard } from '@/components/frame';
+import { ScrollToTopContext } from '@/components/frame/FrameContext';
 import { Button, Form, hasUnsavedInput, Notice, Row, SubmitButton, TabStrip } from '@/components/ui';
 import { usePlans } from '@/hooks/plans';
 import { useRecordWriter } from '@/hooks/records';
@@ -27,6 +28,8 @@ type Step = (typeof STEPS)[number]['value'];
 interface PlanWizardProps {
   well: Well;
   plan: Stored<'wellPlan'>;
+  /** Leads to the other revisions. It shows on the last step, where nothing is left unsaved. */
+  revisionPicker: ReactNode;
 }
 
 /** The draft, and the version of the plan that it was opened at. */
@@ -44,10 +47,11 @@ function validate(values: Values): FormikErrors<Values> {
 }
 
 /** One form spans the steps, and moving to another step saves the draft. */
-export function PlanWizard({ well, plan }: PlanWizardProps): ReactElement {
+export function PlanWizard({ well, plan, revisionPicker }: PlanWizardProps): ReactElement {
   const { save } = useRecordWriter();
   const nameOf = useMemberName();
   const [step, setStep] = useState<Step>('formations');
+  const scrollToTop = useContext(ScrollToTopContext);
   const chosenStep = useRef<Step | null>(null);
   const inForce = usePlans(well.id).data?.find(({ status }) => status === 'approved');
   const index = STEPS.findIndex(({ value }) => value === step);
@@ -55,11 +59,10 @@ export function PlanWizard({ well, plan }: PlanWizardProps): ReactElement {
 
   async function saveDraft(values: Values, { resetForm }: FormikHelpers<Values>): Promise<void> {
     const design = readDesignDraft(values).value;
-    if (!isSameDesign(design, plan)) {
-      // An estimate holds only for the design that it was made for.
-      const edited = { ...plan, ...design, aiEstimate: null, version: values.version };
-      resetForm({ values: toValues(await save('wellPlan', edited)) });
-    }
+    // An estimate holds only for the design that it was made for.
+    const edited = { ...plan, ...design, aiEstimate: null, version: values.version };
+    resetForm({ values: toValues(isSameDesign(design, plan) ? plan : await save('wellPlan', edited)) });
+    scrollToTop();
     setStep(chosenStep.current ?? STEPS[index + 1]?.value ?? step);
   }
 
@@ -83,6 +86,7 @@ export function PlanWizard({ well, plan }: PlanWizardProps): ReactElement {
               <Notice>{`Revision ${inForce.revision} stays in force until this draft is approved.`}</Notice>
             )}
             {step === 'estimate' && <EstimateStep well={well} plan={plan} />}
+            {step === 'review' && revisionPicker}
             {step === 'review' && <PlanReview well={well} plan={plan} action={<SubmitCard plan={plan} />} />}
             {step !== 'estimate' && step !== 'review' && <PartEditor part={step} />}
             {step === 'mudProgram' && <MaximumCard />}

@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
+import { spreadLabels } from '@domain/plans/labels';
 import { formatNumber } from '@domain/numbers';
 import { listLayers, type Layer } from '@domain/plans/design';
 import type { Design } from '@domain/records/plans';
@@ -9,9 +10,9 @@ import { Column, Row, Text } from '@/components/ui';
 import { useTheme } from '@/theme';
 
 const HEIGHT = 380;
-const MARGIN = { top: 26, right: 14, bottom: 10, left: 56 };
+const MARGIN = { top: 26, right: 110, bottom: 10, left: 56 };
 const LABEL = { width: 48, height: 18 };
-const SHOE_SIZE = 12;
+const SHOE_SIZE = 10;
 
 /** Pore and fracture gradients against depth, with the planned mud and the casing shoes. */
 export function WindowChart({ design }: { design: Design }): ReactElement {
@@ -26,12 +27,17 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
   ];
   const right = width - MARGIN.right;
   const x = scaleLinear(
-    [Math.floor(Math.min(...densities) - 0.3), Math.ceil(Math.max(...densities) + 1)],
+    [Math.floor(Math.min(...densities) - 0.3), Math.ceil(Math.max(...densities) + 0.3)],
     [MARGIN.left, right],
   );
   const y = scaleLinear([0, layers.at(-1)?.bottomFt ?? 1], [MARGIN.top, HEIGHT - MARGIN.bottom]);
-  const xTicks = x.ticks(width / 90);
+  const xTicks = x.ticks(Math.max(2, (right - MARGIN.left) / 70));
   const yTicks = y.ticks(6);
+  const labelYs = spreadLabels(
+    casings.map(({ setDepthFt }) => y(setDepthFt)),
+    LABEL.height,
+    HEIGHT - LABEL.height / 2,
+  );
 
   const trace = (key: keyof Pick<Layer, 'porePpg' | 'fracPpg'>): string =>
     `M${layers.map((layer) => `${x(layer[key])},${y(layer.topFt)}V${y(layer.bottomFt)}`).join('L')}`;
@@ -98,7 +104,7 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
                 strokeWidth={2.5}
                 strokeDasharray="7 4"
               />
-              {casings.map(({ setDepthFt }) => (
+              {casings.map(({ setDepthFt }, index) => (
                 <G key={setDepthFt}>
                   <Line
                     x1={MARGIN.left}
@@ -111,6 +117,13 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
                   <Path
                     d={`M${right},${y(setDepthFt)}h-${SHOE_SIZE}l${SHOE_SIZE},-${SHOE_SIZE}z`}
                     fill={colors.text}
+                  />
+                  <Line
+                    x1={right}
+                    y1={y(setDepthFt)}
+                    x2={right + SHOE_SIZE}
+                    y2={labelYs[index]}
+                    stroke={colors.border}
                   />
                 </G>
               ))}
@@ -135,20 +148,23 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
                 {formatNumber(tick)}
               </Text>
             ))}
-            {casings.map(({ string, setDepthFt }) => (
+            {casings.map(({ string, setDepthFt }, index) => (
               <Text
                 key={setDepthFt}
                 variant="caption"
                 color="text"
-                style={[styles.shoe, { top: y(setDepthFt) - LABEL.height }]}
+                numberOfLines={1}
+                style={[styles.shoe, { top: (labelYs[index] ?? 0) - LABEL.height / 2 }]}
               >
-                {`${string} shoe`}
+                {string}
               </Text>
             ))}
           </>
         )}
       </View>
-      <Text variant="caption">Across: equivalent mud weight, ppg. Down: true vertical depth, ft.</Text>
+      <Text variant="caption">
+        Across: equivalent mud weight, ppg. Down: true vertical depth, ft. Triangles are casing shoes.
+      </Text>
     </Column>
   );
 }
@@ -156,5 +172,5 @@ export function WindowChart({ design }: { design: Design }): ReactElement {
 const styles = StyleSheet.create({
   plot: { height: HEIGHT },
   tick: { position: 'absolute', width: LABEL.width },
-  shoe: { position: 'absolute', right: MARGIN.right + SHOE_SIZE + 4 },
+  shoe: { position: 'absolute', right: 0, width: MARGIN.right - SHOE_SIZE - 2 },
 });
