@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 
 const REPORT_SECTIONS = [
@@ -115,6 +116,7 @@ test.describe('on an empty server', () => {
 
     await button(page, 'Edit the report of 1 Mar 2026').click();
     await fill(page.getByRole('dialog'), { Mud: '12,000.50' });
+    await expectAccessible(page, 'Edit dialog');
     await button(page, 'Save changes').click();
     await expect(page.getByRole('table', { name: 'Daily reports' })).toContainText('$52,000.50');
     await button(page, 'Edit the report of 1 Mar 2026').click();
@@ -140,6 +142,7 @@ test('check 7: Compare takes two or three wells and names one winner', async ({ 
   await toggle('Coyote 7-1');
   await button(page, 'Compare').click();
   await expect(page.getByRole('table', { name: 'Rankings' }).getByRole('row')).toHaveCount(7);
+  await expectAccessible(page, 'Comparison');
   await expect(shown(page, 'Overall winner')).toHaveCount(1);
 });
 
@@ -155,6 +158,7 @@ test('check 8: the CSV preview lists seven sections and is shared as a .csv file
   await page.getByRole('radio', { name: 'CSV' }).click();
   await button(page, 'Preview').click();
   await expect(page.getByTestId('report-preview').getByRole('heading')).toHaveText(REPORT_SECTIONS);
+  await expectAccessible(page, 'Report preview');
   const { name, content } = await download(page);
   expect(name).toMatch(/^Mesa 14-1H cost report .*\.csv$/);
   const titles = parse(content, { bom: true }).map(([first]) => first);
@@ -191,6 +195,7 @@ test("an admin moves a boundary between a well's sections, then archives it", as
 
   await button(page, 'Edit well').click();
   await button(page, 'Archive well').click();
+  await expectAccessible(page, 'Archive dialog');
   await button(page, 'Archive').click();
   await expect(button(page, 'Coyote 7-1')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Archived 1' }).click();

@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 import { dollars, makeReport } from '../support/costs';
 import { wellFields } from '../support/server';
@@ -73,7 +74,9 @@ test('check 6: a record edited on the server replaces the local one, and the his
   await page.getByRole('button', { name: 'Full sync' }).click();
 
   await expect(page.getByTestId('sync-log').first()).toContainText('conflicts 1');
-  await expect(page.getByTestId('not-applied')).toContainText('$25,000');
+  await expect(page.getByTestId('not-applied')).toContainText(/Mud\$25,000\$[\d,]+/);
+  await expect(page.getByTestId('not-applied')).not.toContainText('Depth in');
+  await expectAccessible(page, 'Not applied');
   await openTab(page, 'Overview');
   await expect(shown(page, '$11,000').first()).toBeVisible();
 

@@ -6,6 +6,7 @@ import { COST_CATEGORY_LABELS } from '@domain/records/costs';
 import { BarChart } from '@/components/charts/BarChart';
 import { Card, Panes, Table, useLayout } from '@/components/ui';
 import { fitColumns } from './columns';
+import { NothingEntered } from './NothingEntered';
 import { formatPct, formatsFor, type TabProps } from './wording';
 
 export function BreakdownTab({ ledger }: TabProps): ReactElement {
@@ -13,6 +14,7 @@ export function BreakdownTab({ ledger }: TabProps): ReactElement {
   const { money, shortMoney, signedMoney } = formatsFor(ledger);
   const rows = sumByCategory(ledger).map((row) => ({ ...row, name: COST_CATEGORY_LABELS[row.category] }));
   const total = { name: 'Total', actual: sumBy(rows, (row) => row.actual), budget: null, variance: null };
+  if (ledger.reports.length === 0 && rows.every(({ budget }) => budget === null)) return <NothingEntered />;
 
   const chart = (
     <Card title="Spend against budget">

@@ -42,7 +42,10 @@ export function CompareTab({ ledger }: TabProps): ReactElement {
         <Row justify="space-between">
           <Text color={picked.length > MAX_COMPARED_WELLS ? 'criticalText' : 'secondary'} aria-live="polite">
             {`${countOf(picked.length, 'well')} selected.`}
-            {!canCompare(picked.length) && ` Pick ${MIN_COMPARED_WELLS} or ${MAX_COMPARED_WELLS}.`}
+            {!canCompare(picked.length) &&
+              (wells.length === 1
+                ? ' There is no other well yet.'
+                : ` Pick ${MIN_COMPARED_WELLS} or ${MAX_COMPARED_WELLS}.`)}
           </Text>
           <Button
             icon="compare-horizontal"

@@ -15,7 +15,18 @@ import { formatNumber } from '@domain/numbers';
 import { COST_CATEGORY_LABELS } from '@domain/records/costs';
 import { type Bar, BarChart } from '@/components/charts/BarChart';
 import { LineChart } from '@/components/charts/LineChart';
-import { Badge, Card, Icon, Notice, Row, Table, type TableColumn, Text } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  Notice,
+  Row,
+  Table,
+  type TableColumn,
+  Text,
+  useLayout,
+} from '@/components/ui';
 import { DAY_AXIS, formatHours, formatPct, formatsFor, formatSignedPct } from './wording';
 
 const TRACES = [
@@ -29,6 +40,7 @@ interface Props {
 }
 
 export function ComparisonView({ comparison }: Props): ReactElement {
+  const { compact } = useLayout();
   const { winner, winnerWins, hasOneCurrency } = comparison;
   return (
     <>
@@ -45,7 +57,7 @@ export function ComparisonView({ comparison }: Props): ReactElement {
           These wells use different currencies. Amounts are not converted, and money is not ranked.
         </Notice>
       )}
-      <Rankings comparison={comparison} />
+      {compact ? <RankingList comparison={comparison} /> : <Rankings comparison={comparison} />}
       <Bars comparison={comparison} />
       <BurnRate comparison={comparison} />
       <Categories comparison={comparison} />
@@ -64,22 +76,53 @@ function formatMetric({ key, isMoney }: Metric, { ledger, summary }: ComparedWel
   return key === 'variancePct' ? formatSignedPct(summary[key]) : formatPct(summary[key]);
 }
 
+function Figure({
+  ranking: { metric, winners },
+  well,
+}: {
+  ranking: Ranking;
+  well: ComparedWell;
+}): ReactElement {
+  const isBest = winners.includes(well.ledger.well);
+  return (
+    <Row gap="xs">
+      {isBest && <Icon name="check-circle" size={16} color="goodText" />}
+      <Text variant={isBest ? 'strong' : 'body'} color={isBest ? 'goodText' : 'text'}>
+        {formatMetric(metric, well)}
+      </Text>
+    </Row>
+  );
+}
+
+function nameWinners({ winners }: Ranking): string {
+  return winners.map(({ name }) => name).join(', ') || 'Not ranked';
+}
+
+/** A phone has no room for a column for each well. */
+function RankingList({ comparison: { wells, rankings } }: Props): ReactElement {
+  return (
+    <Card title="Rankings">
+      {rankings.map((ranking) => (
+        <Column key={ranking.metric.key} gap="xs">
+          <Text variant="label">{`${ranking.metric.label}: ${nameWinners(ranking)}`}</Text>
+          {wells.map((well) => (
+            <Row key={well.ledger.well.id} justify="space-between">
+              <Text>{nameOf(well)}</Text>
+              <Figure ranking={ranking} well={well} />
+            </Row>
+          ))}
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
 function Rankings({ comparison: { wells, rankings } }: Props): ReactElement {
   const wellColumns = wells.map((well): TableColumn<Ranking> => ({
     title: nameOf(well),
     numeric: true,
     width: 140,
-    cell: ({ metric, winners }) =>
-      winners.includes(well.ledger.well) ? (
-        <Row gap="xs">
-          <Icon name="check-circle" size={16} color="goodText" />
-          <Text variant="strong" color="goodText">
-            {formatMetric(metric, well)}
-          </Text>
-        </Row>
-      ) : (
-        formatMetric(metric, well)
-      ),
+    cell: (ranking) => <Figure ranking={ranking} well={well} />,
   }));
   return (
     <Card title="Rankings">
@@ -92,7 +135,7 @@ function Rankings({ comparison: { wells, rankings } }: Props): ReactElement {
           {
             title: 'Best',
             width: 140,
-            cell: ({ winners }) => winners.map(({ name }) => name).join(', ') || 'Not ranked',
+            cell: nameWinners,
           },
           ...wellColumns,
         ]}

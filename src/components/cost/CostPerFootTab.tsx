@@ -4,12 +4,12 @@ import { formatNumber } from '@domain/numbers';
 import { BarChart } from '@/components/charts/BarChart';
 import { Card, Notice, Table, useLayout } from '@/components/ui';
 import { fitColumns } from './columns';
-import { NoReports } from './NoReports';
+import { NothingEntered } from './NothingEntered';
 import { formatsFor, type TabProps } from './wording';
 
 export function CostPerFootTab({ ledger }: TabProps): ReactElement {
   const { compact } = useLayout();
-  if (ledger.reports.length === 0) return <NoReports />;
+  if (ledger.reports.length === 0) return <NothingEntered />;
   const { money } = formatsFor(ledger);
   const wholeWell = sumWholeWell(ledger);
   const rows = [...sumBySection(ledger), wholeWell];

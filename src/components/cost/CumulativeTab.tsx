@@ -4,7 +4,7 @@ import { formatNumber } from '@domain/numbers';
 import { LineChart } from '@/components/charts/LineChart';
 import { Card, Text, useLayout } from '@/components/ui';
 import { fitColumns } from './columns';
-import { NoReports } from './NoReports';
+import { NothingEntered } from './NothingEntered';
 import { PagedTable } from './PagedTable';
 import { DAY_AXIS, formatRowDate, formatsFor, type TabProps } from './wording';
 
@@ -13,7 +13,7 @@ export function CumulativeTab({ ledger }: TabProps): ReactElement {
   const { money, round, shortMoney, signedMoney } = formatsFor(ledger);
   const days = listCostDays(ledger);
   const latest = days.at(-1);
-  if (!latest) return <NoReports />;
+  if (!latest) return <NothingEntered />;
 
   return (
     <>

@@ -17,6 +17,7 @@ export function NptList({ ledger }: TabProps): ReactElement {
     <Column gap="none" style={{ maxWidth: '100%' }}>
       <Text>{`${NPT_CATEGORY_LABELS[event.category]} · ${formatRowDate(event)}`}</Text>
       {event.description !== '' && <Text variant="caption">{event.description}</Text>}
+      {compact && <Text variant="caption">{money(event.cost)}</Text>}
     </Column>
   );
   return (
@@ -27,9 +28,11 @@ export function NptList({ ledger }: TabProps): ReactElement {
           rows={ledger.nptEvents}
           rowKey={({ id }) => id}
           columns={[
-            { title: 'Event', width: compact ? 124 : 320, cell: describe },
+            { title: 'Event', width: compact ? 208 : 320, cell: describe },
             { title: 'Hours', numeric: true, width: 60, cell: ({ hours }) => formatHours(hours) },
-            { title: 'Cost', numeric: true, width: 84, cell: ({ cost }) => money(cost) },
+            ...(compact
+              ? []
+              : [{ title: 'Cost', numeric: true, width: 84, cell: ({ cost }: NptEvent) => money(cost) }]),
             ...(canEnter
               ? [editColumn(({ date }: NptEvent) => `NPT event of ${formatDate(date)}`, setEditing)]
               : []),

@@ -4,20 +4,13 @@ import { summarizeCosts } from '@domain/costs/totals';
 import { countOf } from '@domain/numbers';
 import { NPT_CATEGORY_LABELS } from '@domain/records/costs';
 import { BarChart } from '@/components/charts/BarChart';
-import { Card, EmptyState, Panes, Row, Tile } from '@/components/ui';
+import { Card, Panes, Row, Tile } from '@/components/ui';
+import { NothingEntered } from './NothingEntered';
 import { NptList } from './NptList';
 import { formatHours, formatPct, formatsFor, type TabProps } from './wording';
 
 export function NptTab({ ledger }: TabProps): ReactElement {
-  if (ledger.nptEvents.length === 0) {
-    return (
-      <EmptyState
-        icon="timer-sand"
-        message="No NPT on this well"
-        detail="Non-productive time is entered on the Input tab."
-      />
-    );
-  }
+  if (ledger.nptEvents.length === 0) return <NothingEntered kind="npt" />;
   const { money } = formatsFor(ledger);
   const summary = summarizeCosts(ledger);
 

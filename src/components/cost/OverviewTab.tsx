@@ -6,6 +6,7 @@ import { countOf, formatNumber } from '@domain/numbers';
 import { LineChart } from '@/components/charts/LineChart';
 import { Card, Column, Row, Text, Tile, useLayout } from '@/components/ui';
 import { BUDGET_LOOKS, BudgetBar } from '@/components/wells/BudgetBar';
+import { NothingEntered } from './NothingEntered';
 import { DAY_AXIS, formatHours, formatPct, formatsFor, formatSignedPct, type TabProps } from './wording';
 
 export function OverviewTab({ ledger }: TabProps): ReactElement {
@@ -69,7 +70,7 @@ export function OverviewTab({ ledger }: TabProps): ReactElement {
       </Row>
       <Card title="Daily cost">
         {days.length === 0 ? (
-          <Text color="secondary">No daily reports yet. They are entered on the Input tab.</Text>
+          <NothingEntered />
         ) : (
           <LineChart
             label={`Daily cost over ${countOf(days.length, 'report')}, averaging ${money(round(summary.averageDailyCost))}`}

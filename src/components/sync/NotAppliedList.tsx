@@ -1,5 +1,6 @@
 import { formatInstant } from '@domain/dates';
-import { listInputs } from '@domain/records/inputs';
+import { listDifferences, type Difference } from '@domain/records/differences';
+import { listInputs, type InputLine } from '@domain/records/inputs';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -11,6 +12,8 @@ import {
   Notice,
   Row,
   SectionLabel,
+  Table,
+  type TableColumn,
   Text,
 } from '@/components/ui';
 import { useRecord, useWorkspace } from '@/hooks/records';
@@ -20,6 +23,12 @@ import type { NotApplied } from '@/services/records/outbox';
 const PAGE_ROWS = 10;
 /** A signature's image is text too, but none that anybody reads. */
 const UNREADABLE = /^\S{200}/;
+
+const DIFFERENCE_COLUMNS: TableColumn<Difference>[] = [
+  { title: 'Differs in', cell: ({ label }) => label },
+  { title: 'Yours', cell: ({ mine }) => mine ?? '—' },
+  { title: 'Now', cell: ({ current }) => current ?? '—' },
+];
 
 /** Input that lost a conflict, was refused or was lost by the server. It stays until its author decides. */
 export function NotAppliedList(): ReactElement | null {
@@ -79,22 +88,33 @@ function EntryCard({ entry, failure, onApply }: EntryCardProps): ReactElement {
   const { records } = useWorkspace();
   const { entity, payload, title, reason, createdAt } = entry;
   const { data: well } = useRecord('well', String(payload?.wellId));
+  const { data: current } = useRecord(entity, entry.recordId);
   const [isDiscarding, setDiscarding] = useState(false);
 
   const currency = String(payload?.currency ?? well?.currency ?? 'USD');
-  const inputs = payload
-    ? listInputs(entity, payload, currency).filter(({ value }) => !UNREADABLE.test(value))
-    : [];
+  const read = (record: object): InputLine[] =>
+    listInputs(entity, record, currency).filter(({ value }) => !UNREADABLE.test(value));
+  const inputs = payload ? read(payload) : [];
+  const differences = payload && current ? listDifferences(inputs, read(current)) : [];
 
   return (
     <Card testID="not-applied" stripe="warning" title={payload ? title : `Deleting: ${title}`}>
       <Text variant="caption">{[well?.name, formatInstant(createdAt)].filter(Boolean).join(' · ')}</Text>
       <Text>{reason}</Text>
-      <Column gap="xs">
-        {inputs.map((input, index) => (
-          <Fact key={index} {...input} />
-        ))}
-      </Column>
+      {differences.length > 0 ? (
+        <Table
+          label="What differs"
+          columns={DIFFERENCE_COLUMNS}
+          rows={differences}
+          rowKey={(_, index) => index}
+        />
+      ) : (
+        <Column gap="xs">
+          {inputs.map((input, index) => (
+            <Fact key={index} {...input} />
+          ))}
+        </Column>
+      )}
       {failure !== undefined && <Notice tone="critical">{failure}</Notice>}
       <Row wrap gap="sm" justify="flex-end">
         <Button kind="plain" label="Discard" onPress={() => setDiscarding(true)} />

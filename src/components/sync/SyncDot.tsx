@@ -14,12 +14,11 @@ export const PHASES: Record<SyncStatus['phase'], { word: string; icon: IconName;
 
 /** The header's connection status, for a signed-in member. It opens the Sync screen. */
 export function SyncDot(): ReactElement {
-  const { colors } = useTheme();
   const { compact } = useLayout();
   const { phase, waiting } = useSyncStatus();
   const notApplied = useNotApplied().data?.length ?? 0;
 
-  const { word, icon, color } = PHASES[phase];
+  const { word } = PHASES[phase];
   const parts = [word, waiting > 0 && `${waiting} to send`, notApplied > 0 && `${notApplied} not applied`];
   const label = parts.filter(Boolean).join(' · ');
   const shortLabel = [word, waiting, notApplied > 0 && '!'].filter(Boolean).join(' · ');
@@ -31,13 +30,21 @@ export function SyncDot(): ReactElement {
       onPress={() => router.navigate('/sync')}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: colors.onSlate }]}>
-        <Icon name={icon} size={16} color={color} />
-        <Text variant="strong" color="onBrand" numberOfLines={1} style={styles.words}>
-          {compact ? shortLabel : label}
-        </Text>
-      </View>
+      <StatusPill phase={phase} label={compact ? shortLabel : label} />
     </Touchable>
+  );
+}
+
+export function StatusPill({ phase, label }: { phase: SyncStatus['phase']; label?: string }): ReactElement {
+  const { colors } = useTheme();
+  const { word, icon, color } = PHASES[phase];
+  return (
+    <View style={[styles.pill, { backgroundColor: colors.onSlate }]}>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="strong" color="onBrand" numberOfLines={1} style={styles.words}>
+        {label ?? word}
+      </Text>
+    </View>
   );
 }
 

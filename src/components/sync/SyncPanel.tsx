@@ -2,9 +2,11 @@ import { formatInstant, MINUTE_MS } from '@domain/dates';
 import { countOf } from '@domain/numbers';
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, Column, Fact, Notice, Panes, Row } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Card, Column, Fact, Notice, Panes, Row, useLayout } from '@/components/ui';
 import { useWorkspace } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
+import { space } from '@/theme';
 import { NotAppliedList } from './NotAppliedList';
 import { SingleOperations } from './SingleOperations';
 import { PHASES } from './SyncDot';
@@ -14,15 +16,17 @@ const TOLERATED_SKEW_MS = 2 * MINUTE_MS;
 
 /** With a well, that well's records can also be pulled one at a time. */
 export function SyncPanel({ wellId }: { wellId?: string }): ReactElement {
+  const { twoPane } = useLayout();
   const side = (
     <>
       <StatusCard />
+      {!twoPane && <NotAppliedList />}
       <SingleOperations wellId={wellId} />
     </>
   );
   const main = (
     <>
-      <NotAppliedList />
+      {twoPane && <NotAppliedList />}
       <SyncHistory />
     </>
   );
@@ -51,10 +55,24 @@ function StatusCard(): ReactElement {
         </Notice>
       )}
       <Row wrap gap="sm">
-        <Button icon="sync" label="Full sync" onPress={() => sync.run('full')} />
-        <Button kind="tint" icon="arrow-up" label="Push" onPress={() => sync.run('push')} />
-        <Button kind="tint" icon="arrow-down" label="Pull" onPress={() => sync.run('pull')} />
+        <Button style={styles.button} icon="sync" label="Full sync" onPress={() => sync.run('full')} />
+        <Button
+          style={styles.button}
+          kind="tint"
+          icon="arrow-up"
+          label="Push"
+          onPress={() => sync.run('push')}
+        />
+        <Button
+          style={styles.button}
+          kind="tint"
+          icon="arrow-down"
+          label="Pull"
+          onPress={() => sync.run('pull')}
+        />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.sm } });

@@ -27,6 +27,12 @@ interface TableProps<Item> {
 /** For tens of rows; it scrolls sideways where it does not fit. Long lists belong in a FlashList. */
 export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TableProps<Item>): ReactElement {
   const styles = useStyles();
+  // Text that follows a right-aligned figure would otherwise read as one cell with it.
+  const cellStyles = columns.map((column, index) => [
+    styles.cell,
+    placeCell(column),
+    !column.numeric && columns[index - 1]?.numeric && styles.setOff,
+  ]);
   const minWidth = columns.reduce((sum, { width = USUAL_COLUMN_WIDTH }) => sum + width, 0);
   return (
     <ScrollView
@@ -38,7 +44,7 @@ export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TablePro
       <View role="table" aria-label={label} style={styles.table}>
         <View role="row" style={styles.header}>
           {columns.map((column, index) => (
-            <View key={index} role="columnheader" style={[styles.cell, placeCell(column)]}>
+            <View key={index} role="columnheader" style={cellStyles[index]}>
               <Text variant="label" align={column.numeric ? 'right' : 'left'}>
                 {column.title}
               </Text>
@@ -50,7 +56,7 @@ export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TablePro
             {columns.map((column, index) => {
               const content = column.cell(row);
               return (
-                <View key={index} role="cell" style={[styles.cell, placeCell(column)]}>
+                <View key={index} role="cell" style={cellStyles[index]}>
                   {typeof content === 'object' ? (
                     content
                   ) : (
@@ -87,6 +93,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopColor: colors.divider,
   },
   cell: { paddingHorizontal: space.xs, paddingVertical: 6 },
+  setOff: { paddingLeft: space.lg },
   text: { fontSize: 15, maxWidth: '100%' },
   figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },
 }));
