@@ -34,6 +34,7 @@ export default function WellListScreen(): ReactElement {
   const { hasPulled, phase } = useSyncStatus();
   const { compact } = useLayout();
   const canAdd = useCanWrite('editWells');
+  const isWellEditor = useCan('editWells');
   const canManageTeam = useCan('manageTeam');
   const { data: wells = [], error, isPending, refetch } = useRecords('well');
   const [filter, setFilter] = useState<WellFilter>('all');
@@ -54,12 +55,24 @@ export default function WellListScreen(): ReactElement {
       return <EmptyState icon="magnify" message="No wells match" detail="Try another status or search." />;
     if (isPending || (!hasPulled && phase !== 'offline')) return <LoadingState step="Fetching the wells" />;
     return (
-      <EmptyState
-        icon="tower-fire"
-        message="No wells yet — create your first well."
-        detail={canAdd ? undefined : 'An engineer or an admin can add one.'}
-        action={canAdd ? addWell : undefined}
-      />
+      <>
+        <EmptyState
+          icon="tower-fire"
+          message="No wells yet — create your first well."
+          detail={isWellEditor ? undefined : 'An engineer or an admin can add one.'}
+          action={canAdd ? addWell : undefined}
+        />
+        {canAdd && canManageTeam && (
+          <Row justify="center">
+            <Button
+              kind="plain"
+              icon="account-plus-outline"
+              label="Invite your team"
+              onPress={() => router.push('/team')}
+            />
+          </Row>
+        )}
+      </>
     );
   }
 

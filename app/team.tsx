@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { formatInstant } from '@domain/dates';
-import type { IssuedLink, Team } from '@domain/protocol/team';
+import type { InviteRequest, IssuedLink, Team } from '@domain/protocol/team';
 import { Restricted } from '@/components/account/Restricted';
 import { Screen } from '@/components/frame';
-import { InviteDialog } from '@/components/team/InviteDialog';
+import { BLANK_INVITE, InviteDialog } from '@/components/team/InviteDialog';
 import { LinkDialog } from '@/components/team/LinkDialog';
 import { MemberDialog } from '@/components/team/MemberDialog';
 import { MemberCard, PendingInvites } from '@/components/team/MemberList';
@@ -17,7 +17,10 @@ import { describeFailure } from '@/services/api';
 import { confirmMemberReview } from '@/services/team';
 
 type OpenDialog =
-  { kind: 'invite' | 'plan' } | { kind: 'member'; memberId: string } | { kind: 'link'; link: IssuedLink };
+  | { kind: 'invite'; draft: InviteRequest }
+  | { kind: 'plan'; draft?: InviteRequest }
+  | { kind: 'member'; memberId: string }
+  | { kind: 'link'; link: IssuedLink };
 
 export default function TeamScreen(): ReactElement {
   return (
@@ -54,7 +57,7 @@ function TeamBoard({ team }: { team: Team }): ReactElement {
       icon="account-plus-outline"
       label="Invite"
       disabled={isLapsed}
-      onPress={() => setDialog({ kind: 'invite' })}
+      onPress={() => setDialog({ kind: 'invite', draft: BLANK_INVITE })}
     />
   );
   const members = (
@@ -79,15 +82,26 @@ function TeamBoard({ team }: { team: Team }): ReactElement {
           The subscription has lapsed. Everyone is read-only, and nobody can be invited, until it is renewed.
         </Notice>
       )}
-      <Panes main={members} side={<PlanCard team={team} />} />
+      <Panes main={members} side={dialog?.kind !== 'plan' && <PlanCard team={team} />} />
 
       {dialog?.kind === 'invite' && (
-        <InviteDialog onInvited={showLink} onUpgrade={() => setDialog({ kind: 'plan' })} onClose={close} />
+        <InviteDialog
+          draft={dialog.draft}
+          onInvited={showLink}
+          onUpgrade={(draft) => setDialog({ kind: 'plan', draft })}
+          onClose={close}
+        />
       )}
       {dialog?.kind === 'link' && <LinkDialog link={dialog.link} onClose={close} />}
-      <Dialog visible={dialog?.kind === 'plan'} title="Your plan" onDismiss={close}>
-        <PlanCard team={team} />
-      </Dialog>
+      {dialog?.kind === 'plan' && (
+        <Dialog
+          visible
+          title="Your plan"
+          onDismiss={() => setDialog(dialog.draft ? { kind: 'invite', draft: dialog.draft } : null)}
+        >
+          <PlanCard team={team} />
+        </Dialog>
+      )}
       {chosen && (
         <MemberDialog
           member={chosen}

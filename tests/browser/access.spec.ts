@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as bare } from '@playwright/test';
+import { expectAccessible } from '../support/accessibility';
 import { DEMO_PASSWORD, emailOf, expect, openWell, shown, signIn, test } from '../support/browser';
 import { spawnServer } from '../support/serve';
 
@@ -57,18 +58,21 @@ bare('a new server: set up, invite, accept, change role, deactivate, lapse, expo
       await press(admin, 'Invite');
       await fill(admin, { Email: 'engineer@mesa.test' });
       await press(admin, 'Create invite');
+      await expectAccessible(admin, 'Invite dialog');
       await press(admin, 'Upgrade');
       await press(admin, 'Upgrade to Team');
       await expect(shown(admin, 'The team plan is active.')).toBeVisible();
+      await expectAccessible(admin, 'Plan dialog');
       await press(admin, 'Close');
     });
 
     await bare.step('invite and accept', async () => {
-      await press(admin, 'Invite');
-      await fill(admin, { Email: 'engineer@mesa.test' });
+      await expect(admin.getByLabel('Email', { exact: true })).toHaveValue('engineer@mesa.test');
+      await expect(shown(admin, 'The solo plan is active.')).toHaveCount(0);
       await admin.getByRole('radio', { name: 'Drilling engineer' }).click();
       await press(admin, 'Create invite');
       await member.goto(await admin.getByLabel('Link', { exact: true }).inputValue());
+      await expectAccessible(admin, 'Link dialog');
       await press(admin, 'Done');
       await expect(shown(admin, '2 of 25 seats')).toBeVisible();
 
@@ -82,6 +86,7 @@ bare('a new server: set up, invite, accept, change role, deactivate, lapse, expo
       await admin.reload();
       await admin.getByRole('button', { name: /^Day Engineer/ }).click();
       await admin.getByRole('radio', { name: 'Crew' }).click();
+      await expectAccessible(admin, 'Member dialog');
       await press(admin, 'Save role');
       await expect(member.getByRole('button', { name: 'Add well' })).toBeHidden();
       await expect(shown(member, 'Mesa 1')).toBeVisible();
@@ -102,6 +107,7 @@ bare('a new server: set up, invite, accept, change role, deactivate, lapse, expo
 
     await bare.step('after a lapse nothing can be added, and export works', async () => {
       await press(admin, 'Simulate a lapse');
+      await expectAccessible(admin, 'Lapse dialog');
       await press(admin, 'Lapse now');
       await expect(admin.getByRole('button', { name: 'Invite', exact: true })).toBeDisabled();
       await admin.goto('/');
@@ -132,6 +138,7 @@ test('shifts change offline by PIN, and the next member sees no money or unsent 
     if (pin) {
       await press(page, 'Set a PIN');
       await fill(page, { 'New PIN': pin, 'Repeat PIN': pin });
+      await expectAccessible(page, 'PIN dialog');
       await press(page, 'Save PIN');
     }
     await press(page, 'Switch member');
@@ -161,6 +168,7 @@ test('shifts change offline by PIN, and the next member sees no money or unsent 
 
   await unlock('Crew', '1357');
   await expect(shown(page, 'That PIN is wrong. 4 tries left.')).toBeVisible();
+  await expectAccessible(page, 'Unlock dialog');
   await fill(page, { PIN: '2468' });
   await press(page, 'Unlock');
   await expect(wellsHeading(page)).toBeVisible();
@@ -189,6 +197,7 @@ test('a lapse reaches an open tablet, which can then export costs but not enter 
 
   await (await demo.as('admin')).http.put('/api/subscription', { tier: 'team', isLapsed: true });
   await expect(shown(page, /Read-only: the subscription has lapsed/)).toBeVisible();
+  await expectAccessible(page, 'Read-only notice');
   await expect(saveButtons).toHaveCount(0);
 
   await openTab('Report');

@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 
 test.describe('with its service worker', () => {
@@ -24,6 +25,7 @@ test("neither the header's arrow nor the browser's loses typed input without ask
   await name.fill('Butte 3');
 
   await press('Back');
+  await expectAccessible(page, 'Unsaved input dialog');
   await press('Keep editing');
   // As the browser's button does it. page.goBack() would wait for a navigation that never comes.
   const browser = await page.context().newCDPSession(page);

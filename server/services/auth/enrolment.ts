@@ -12,7 +12,6 @@ import type { Context } from '../../context';
 import { findRecord } from '../../db/records';
 import type { Database } from '../../db/schema';
 import type { AccountRow, CodeRow } from '../../db/tables/accounts';
-import { HttpError } from '../../errors';
 import { addMember, addOrganization, describeMissingMember, findAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { writeRecords } from '../records';

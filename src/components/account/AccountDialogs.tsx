@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import * as yup from 'yup';
 import { pinSchema, PIN_TRIES } from '@domain/pin';
 import { changePasswordSchema } from '@domain/protocol/auth';
-import { Button, ConfirmDialog, Dialog, Form, Notice, SubmitButton, Text } from '@/components/ui';
+import { ConfirmDialog, Dialog, Form, FormDialog, Notice, Text } from '@/components/ui';
 import { useSession } from '@/hooks/session';
 import { useSyncStatus } from '@/hooks/sync';
 import { changePassword, confirmPin, setPin, signOut } from '@/services/auth';
@@ -36,16 +36,10 @@ export function PasswordDialog({ onClose }: Closable): ReactElement {
         setChanged(true);
       }}
     >
-      <Dialog
-        visible
-        title="Change password"
-        onDismiss={onClose}
-        actions={<Button kind="tint" label="Cancel" onPress={onClose} />}
-      >
+      <FormDialog title="Change password" submitLabel="Save password" onClose={onClose}>
         <PasswordField name="currentPassword" label="Current password" />
         <NewPasswordFields label="New password" />
-        <SubmitButton label="Save password" />
-      </Dialog>
+      </FormDialog>
     </Form>
   );
 }
@@ -62,20 +56,14 @@ export function PinDialog({ onClose }: Closable): ReactElement {
         onClose();
       }}
     >
-      <Dialog
-        visible
-        title={hasPin ? 'Change PIN' : 'Set a PIN'}
-        onDismiss={onClose}
-        actions={<Button kind="tint" label="Cancel" onPress={onClose} />}
-      >
+      <FormDialog title={hasPin ? 'Change PIN' : 'Set a PIN'} submitLabel="Save PIN" onClose={onClose}>
         <Text color="secondary">
           {`It unlocks your session on this tablet only, offline too. After ${PIN_TRIES} wrong tries you need your password and the server.`}
         </Text>
         {hasPin && <PinField name="current" label="Current PIN" />}
         <PinField label="New PIN" hint="4 to 8 digits." />
         <PinField name="repeat" label="Repeat PIN" />
-        <SubmitButton label="Save PIN" />
-      </Dialog>
+      </FormDialog>
     </Form>
   );
 }

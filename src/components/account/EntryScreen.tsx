@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/frame';
 import { FrameContext } from '@/components/frame/FrameContext';
-import { Badge, Column } from '@/components/ui';
+import { StatusPill } from '@/components/sync/SyncDot';
+import { Column } from '@/components/ui';
 import { useServerStatus } from '@/hooks/entry';
 import { space } from '@/theme';
 
@@ -15,8 +16,7 @@ interface EntryScreenProps {
 /** The frame of the screens before sign-in, whose header says whether the server answers. */
 export function EntryScreen({ children, isFirst = false }: EntryScreenProps): ReactElement {
   const { data, isError } = useServerStatus();
-  const online = data && <Badge label="Online" tone="good" icon="check" />;
-  const status = isError ? <Badge label="Offline" tone="critical" icon="close" /> : online;
+  const status = (isError || data) && <StatusPill phase={isError ? 'offline' : 'online'} />;
   return (
     <FrameContext value={{ banner: null, status, alarmed: false, signedIn: false }}>
       <Screen title="DrillOps" back={isFirst ? false : '/sign-in'}>

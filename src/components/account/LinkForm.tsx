@@ -14,6 +14,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { useLinkDetails } from '@/hooks/entry';
+import { getFailureCode } from '@/services/api';
 import { acceptInvite, resetPassword } from '@/services/auth';
 import { createRepeatRule, NewPasswordFields } from './fields';
 
@@ -28,7 +29,11 @@ export interface Link {
 
 export function LinkForm({ serverUrl, code }: Link): ReactElement {
   const { data: link, error, refetch } = useLinkDetails(serverUrl, code);
-  if (error) return <ErrorState title="This link cannot be used" error={error} onRetry={refetch} />;
+  if (error) {
+    // The server's own refusal would only come again.
+    const onRetry = getFailureCode(error) === 'badCode' ? undefined : refetch;
+    return <ErrorState title="This link cannot be used" error={error} onRetry={onRetry} />;
+  }
   if (!link) return <LoadingState step="Checking the link" />;
   const isInvite = link.purpose === 'invite';
 

@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { ROLE_LABELS } from '@domain/permissions';
 import { pinSchema } from '@domain/pin';
 import type { Grant } from '@domain/protocol/auth';
-import { Button, Card, Dialog, Form, SubmitButton, Text } from '@/components/ui';
+import { Button, Card, Form, FormDialog, Text } from '@/components/ui';
 import { useLockedMembers } from '@/hooks/entry';
 import { unlockSession } from '@/services/auth';
 import { PinField } from './PinField';
@@ -23,7 +23,9 @@ export function LockedMembers(): ReactElement | null {
   if (members.length === 0) return null;
   return (
     <Card hero title="Unlock with your PIN">
-      <Text color="secondary">This works without a connection.</Text>
+      <Text color="secondary">
+        This tablet sounds no alerts until someone unlocks it. A PIN works without a connection.
+      </Text>
       {members.map((member) => (
         <Button
           key={member.id}
@@ -40,15 +42,9 @@ export function LockedMembers(): ReactElement | null {
           validationSchema={RULES}
           onSubmit={({ pin }) => unlockSession(chosen.id, pin)}
         >
-          <Dialog
-            visible
-            title={chosen.displayName}
-            onDismiss={close}
-            actions={<Button kind="tint" label="Cancel" onPress={close} />}
-          >
+          <FormDialog title={chosen.displayName} submitLabel="Unlock" onClose={close}>
             <PinField autoFocus />
-            <SubmitButton large label="Unlock" />
-          </Dialog>
+          </FormDialog>
         </Form>
       )}
     </Card>

@@ -2,22 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { ROLE_LABELS, ROLE_SUMMARIES, ROLES } from '@domain/permissions';
 import { inviteSchema, type InviteRequest, type IssuedLink } from '@domain/protocol/team';
 import { EmailField } from '@/components/account/fields';
-import { Button, ChipsField, Dialog, Form, Notice, SubmitButton } from '@/components/ui';
+import { ChipsField, Form, FormDialog, Notice } from '@/components/ui';
 import { useTeamChange } from '@/hooks/team';
 import { describeFailure, getFailureCode } from '@/services/api';
 import { inviteMember } from '@/services/team';
 
 export const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 
-const BLANK: InviteRequest = { email: '', role: 'crew' };
+export const BLANK_INVITE: InviteRequest = { email: '', role: 'crew' };
 
 interface InviteDialogProps {
+  draft: InviteRequest;
   onInvited: (link: IssuedLink) => void;
-  onUpgrade: () => void;
+  /** Gets what was typed, to be offered again after the upgrade. */
+  onUpgrade: (draft: InviteRequest) => void;
   onClose: () => void;
 }
 
-export function InviteDialog({ onInvited, onUpgrade, onClose }: InviteDialogProps): ReactElement {
+export function InviteDialog({ draft, onInvited, onUpgrade, onClose }: InviteDialogProps): ReactElement {
   const apply = useTeamChange();
   const [seatRefusal, setSeatRefusal] = useState<string | null>(null);
 
@@ -33,23 +35,17 @@ export function InviteDialog({ onInvited, onUpgrade, onClose }: InviteDialogProp
   }
 
   return (
-    <Form initialValues={BLANK} validationSchema={inviteSchema} onSubmit={invite}>
+    <Form initialValues={draft} validationSchema={inviteSchema} onSubmit={invite}>
       {({ values }) => (
-        <Dialog
-          visible
-          title="Invite a member"
-          onDismiss={onClose}
-          actions={<Button kind="tint" label="Cancel" onPress={onClose} />}
-        >
+        <FormDialog title="Invite a member" submitLabel="Create invite" onClose={onClose}>
           <EmailField isOwn={false} />
           <ChipsField name="role" label="Role" options={ROLE_OPTIONS} hint={ROLE_SUMMARIES[values.role]} />
           {seatRefusal !== null && (
-            <Notice tone="warning" action={{ label: 'Upgrade', onPress: onUpgrade }}>
+            <Notice tone="warning" action={{ label: 'Upgrade', onPress: () => onUpgrade(values) }}>
               {seatRefusal}
             </Notice>
           )}
-          <SubmitButton label="Create invite" />
-        </Dialog>
+        </FormDialog>
       )}
     </Form>
   );

@@ -53,6 +53,7 @@ export function MemberDialog({ member, devices, onReset, onClose }: MemberDialog
     <Dialog visible title={member.displayName} onDismiss={onClose} actions={actions}>
       <Text color="secondary">{member.email}</Text>
       {error && <Notice tone="critical">{describeFailure(error)}</Notice>}
+      <Text variant="label">Role</Text>
       <Chips label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
       <Text variant="caption">{ROLE_SUMMARIES[role]}</Text>
       <Divider />

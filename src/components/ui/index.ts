@@ -15,7 +15,7 @@ export {
   SwitchField,
   TextField,
 } from './form/fields';
-export { Form, hasUnsavedInput, SubmitButton } from './form/Form';
+export { Form, FormDialog, hasUnsavedInput, SubmitButton } from './form/Form';
 export { Input } from './form/Input';
 export { Select } from './form/Select';
 export { Icon, type IconName, TONE_ICONS } from './Icon';

@@ -79,7 +79,7 @@ export const WellCard = memo(function WellCard(props: WellCardProps): ReactEleme
       <Row align="flex-start" gap="sm">
         <Stat value={daysOnWell} caption={daysOnWell === 1 ? 'day on well' : 'days on well'} />
         <Stat value={depthFt} caption="depth, ft" />
-        <Stat value={isMonitored(well) ? sbpPsi : null} caption={describeFeed(props)} />
+        <Stat value={isMonitored(well) ? sbpPsi : null} caption={describeFeed(props)} share={1.4} />
       </Row>
       {pauseNote !== null && (
         <Text variant="caption" color="warningText" numberOfLines={2}>
@@ -100,9 +100,16 @@ export const WellCard = memo(function WellCard(props: WellCardProps): ReactEleme
   );
 });
 
-function Stat({ value, caption }: { value: number | null | undefined; caption: string }): ReactElement {
+interface StatProps {
+  value: number | null | undefined;
+  caption: string;
+  /** Of the card's width, against the others'. */
+  share?: number;
+}
+
+function Stat({ value, caption, share = 1 }: StatProps): ReactElement {
   return (
-    <Column grow gap="none">
+    <Column grow gap="none" style={{ flex: share }}>
       <Text variant="value">{formatNumber(value)}</Text>
       <Text variant="caption">{caption}</Text>
     </Column>

@@ -6,11 +6,12 @@ import {
   type FormikValues,
   useFormikContext,
 } from 'formik';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Button, type ButtonProps } from '../Button';
 import { describeError } from '../describeError';
+import { Dialog } from '../Dialog';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
@@ -73,4 +74,33 @@ export function SubmitButton({
   );
 }
 
-const styles = StyleSheet.create({ submit: { gap: space.sm, maxWidth: '100%' } });
+interface FormDialogProps {
+  title: string;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form's dialog, inside its `Form`. Its buttons stay in view above the keyboard. */
+export function FormDialog({ title, submitLabel, onClose, children }: FormDialogProps): ReactElement {
+  const { submitForm, isSubmitting, status } = useFormikContext();
+  const outcome: Outcome | undefined = status;
+  const actions = (
+    <>
+      {outcome?.failure !== undefined && (
+        <View style={styles.failure}>
+          <Notice tone="critical">{outcome.failure}</Notice>
+        </View>
+      )}
+      <Button large kind="tint" label="Cancel" onPress={onClose} />
+      <Button large label={submitLabel} busy={isSubmitting} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Dialog visible title={title} onDismiss={onClose} actions={actions}>
+      {children}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { gap: space.sm, maxWidth: '100%' }, failure: { width: '100%' } });
