@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { DAY_MS, formatInstant } from '@domain/dates';
 import { extendSessionSchema, type ExtendSessionRequest } from '@domain/protocol/auth';
-import { Button, Card, Form, Notice, Row, SubmitButton } from '@/components/ui';
+import { Actions, Button, Card, Form, Notice, SubmitButton } from '@/components/ui';
 import { SESSION_END_KEY, useSessionEnd } from '@/hooks/session';
 import { extendSession } from '@/services/auth';
 import { PasswordField } from './fields';
@@ -44,12 +44,12 @@ function ExtendForm({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <Form initialValues={{ password: '' }} validationSchema={extendSessionSchema} onSubmit={extend}>
-      <Card stripe="warning">
+      <Card stripe="warning" title="Stay signed in for another 90 days">
         <PasswordField name="password" label="Password" />
-        <Row wrap gap="sm" justify="flex-end" align="flex-end">
+        <Actions>
           <Button kind="tint" label="Not now" onPress={onClose} />
           <SubmitButton label="Confirm password" />
-        </Row>
+        </Actions>
       </Card>
     </Form>
   );

@@ -6,7 +6,7 @@ import type { Stored } from '@domain/records/registry';
 import type { Well } from '@domain/records/wells';
 import { UnsavedGuard } from '@/components/frame';
 import { ScrollToTopContext } from '@/components/frame/FrameContext';
-import { Button, Form, hasUnsavedInput, Notice, Row, SubmitButton, TabStrip } from '@/components/ui';
+import { Actions, Button, Form, hasUnsavedInput, Notice, SubmitButton, TabStrip } from '@/components/ui';
 import { usePlans } from '@/hooks/plans';
 import { useRecordWriter } from '@/hooks/records';
 import { useMemberName } from '@/hooks/session';
@@ -91,12 +91,12 @@ export function PlanWizard({ well, plan, revisionPicker }: PlanWizardProps): Rea
             {step !== 'estimate' && step !== 'review' && <PartEditor part={step} />}
             {step === 'mudProgram' && <MaximumCard />}
             {step !== 'review' && (
-              <Row justify="flex-end" align="flex-end" wrap>
+              <Actions>
                 {previous && (
                   <Button kind="tint" large label="Previous" onPress={() => goTo(previous.value)} />
                 )}
                 <SubmitButton large label="Save and continue" savedLabel="Draft saved" />
-              </Row>
+              </Actions>
             )}
             <FollowPlan plan={plan} />
             <UnsavedGuard />

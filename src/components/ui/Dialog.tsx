@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { makeStyles, radius, space } from '@/theme';
+import { Actions } from './Actions';
 import { Button, type ButtonKind } from './Button';
 import { describeError } from './describeError';
 import { Notice } from './Notice';
@@ -56,7 +57,7 @@ export function Dialog({
               {typeof children === 'string' ? <Text>{children}</Text> : children}
             </ScrollView>
             <View style={styles.actions}>
-              {actions ?? <Button kind="tint" label="Close" onPress={onDismiss} />}
+              <Actions>{actions ?? <Button kind="tint" label="Close" onPress={onDismiss} />}</Actions>
             </View>
           </View>
         </Modal>
@@ -120,12 +121,5 @@ const useStyles = makeStyles((colors) => ({
   dialog: { flexShrink: 1, paddingVertical: 20, gap: space.md },
   title: { flexShrink: 0, paddingHorizontal: 20 },
   content: { paddingHorizontal: 20, paddingVertical: 2, gap: space.md },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'flex-end',
-    gap: space.sm,
-    paddingHorizontal: 20,
-  },
+  actions: { paddingHorizontal: 20 },
 }));

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { makeStyles, space, touch } from '@/theme';
 import { Text } from './Text';
 
@@ -27,13 +27,13 @@ interface TableProps<Item> {
 /** For tens of rows; it scrolls sideways where it does not fit. Long lists belong in a FlashList. */
 export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TableProps<Item>): ReactElement {
   const styles = useStyles();
-  // Text that follows a right-aligned figure would otherwise read as one cell with it.
-  const cellStyles = columns.map((column, index) => [
-    styles.cell,
-    placeCell(column),
-    !column.numeric && columns[index - 1]?.numeric && styles.setOff,
-  ]);
-  const minWidth = columns.reduce((sum, { width = USUAL_COLUMN_WIDTH }) => sum + width, 0);
+  const places = columns.map(({ width = USUAL_COLUMN_WIDTH, numeric = false }, index) => ({
+    width,
+    numeric,
+    // Text that follows a right-aligned figure would otherwise read as one cell with it.
+    isSetOff: !numeric && Boolean(columns[index - 1]?.numeric),
+  }));
+  const minWidth = places.reduce((sum, { width }) => sum + width, 0);
   return (
     <ScrollView
       horizontal
@@ -43,33 +43,19 @@ export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TablePro
     >
       <View role="table" aria-label={label} style={styles.table}>
         <View role="row" style={styles.header}>
-          {columns.map((column, index) => (
-            <View key={index} role="columnheader" style={cellStyles[index]}>
-              <Text variant="label" align={column.numeric ? 'right' : 'left'}>
-                {column.title}
-              </Text>
-            </View>
+          {places.map((place, index) => (
+            <Cell key={index} {...place} variant="label">
+              {columns[index]?.title}
+            </Cell>
           ))}
         </View>
         {rows.map((row, rowIndex) => (
           <View key={rowKey(row, rowIndex)} role="row" style={styles.row}>
-            {columns.map((column, index) => {
-              const content = column.cell(row);
-              return (
-                <View key={index} role="cell" style={cellStyles[index]}>
-                  {typeof content === 'object' ? (
-                    content
-                  ) : (
-                    <Text
-                      variant={isStrong?.(row) ? 'strong' : 'body'}
-                      style={[styles.text, column.numeric && styles.figure]}
-                    >
-                      {content}
-                    </Text>
-                  )}
-                </View>
-              );
-            })}
+            {places.map((place, index) => (
+              <Cell key={index} {...place} variant={isStrong?.(row) ? 'strong' : 'body'}>
+                {columns[index]?.cell(row)}
+              </Cell>
+            ))}
           </View>
         ))}
       </View>
@@ -77,9 +63,38 @@ export function Table<Item>({ label, columns, rows, rowKey, isStrong }: TablePro
   );
 }
 
-function placeCell<Item>({ width = USUAL_COLUMN_WIDTH, numeric }: TableColumn<Item>): ViewStyle {
-  return { flex: width, alignItems: numeric ? 'flex-end' : 'flex-start' };
+interface CellProps {
+  children: ReactNode;
+  /** "label" is a column's header. */
+  variant: 'label' | 'body' | 'strong';
+  width: number;
+  numeric: boolean;
+  isSetOff: boolean;
 }
+
+/** Takes plain values, so that a table in which one figure changes draws only that cell again. */
+const Cell = memo(function Cell({ children, variant, width, numeric, isSetOff }: CellProps): ReactElement {
+  const styles = useStyles();
+  const isHeader = variant === 'label';
+  return (
+    <View
+      role={isHeader ? 'columnheader' : 'cell'}
+      style={[
+        styles.cell,
+        { flex: width, alignItems: numeric ? 'flex-end' : 'flex-start' },
+        isSetOff && styles.setOff,
+      ]}
+    >
+      {typeof children === 'object' ? (
+        children
+      ) : (
+        <Text variant={variant} style={[!isHeader && styles.text, numeric && styles.figure]}>
+          {children}
+        </Text>
+      )}
+    </View>
+  );
+});
 
 const useStyles = makeStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -1,3 +1,4 @@
+export { Actions } from './Actions';
 export { Badge } from './Badge';
 export { Button, type ButtonKind, type ButtonProps, IconButton } from './Button';
 export { Card } from './Card';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space, useTheme } from '@/theme';
 import { Text } from './Text';
@@ -65,7 +65,13 @@ export function Panes({ main, side, sideWidth = 360, sideFirst = false }: PanesP
   );
 }
 
-export function SectionLabel({ children, aside }: { children: ReactNode; aside?: ReactNode }): ReactElement {
+export const SectionLabel = memo(function SectionLabel({
+  children,
+  aside,
+}: {
+  children: ReactNode;
+  aside?: ReactNode;
+}): ReactElement {
   return (
     <Row justify="space-between">
       <Text variant="label" role="heading">
@@ -74,10 +80,10 @@ export function SectionLabel({ children, aside }: { children: ReactNode; aside?:
       {aside}
     </Row>
   );
-}
+});
 
 /** A name at the left and its value at the right. */
-export function Fact({ label, value }: { label: string; value: string }): ReactElement {
+export const Fact = memo(function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Row justify="space-between" align="baseline">
       <Text color="secondary">{label}</Text>
@@ -86,7 +92,7 @@ export function Fact({ label, value }: { label: string; value: string }): ReactE
       </Text>
     </Row>
   );
-}
+});
 
 export function Divider(): ReactElement {
   const { colors } = useTheme();

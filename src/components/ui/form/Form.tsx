@@ -6,9 +6,10 @@ import {
   type FormikValues,
   useFormikContext,
 } from 'formik';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { ActionsContext } from '../Actions';
 import { Button, type ButtonProps } from '../Button';
 import { describeError } from '../describeError';
 import { Dialog } from '../Dialog';
@@ -61,15 +62,28 @@ export function SubmitButton({
 }: Omit<ButtonProps, 'onPress' | 'busy' | 'savedAt'>): ReactElement {
   const { submitForm, isSubmitting, submitCount, isValid, status } = useFormikContext();
   const outcome: Outcome | undefined = status;
+  const isInRow = useContext(ActionsContext);
+
+  const submit = <Button onPress={submitForm} busy={isSubmitting} savedAt={outcome?.savedAt} {...button} />;
+  const failure = outcome?.failure !== undefined && <Notice tone="critical">{outcome.failure}</Notice>;
+  const reminder = submitCount > 0 && !isValid && (
+    <Text variant="caption" color="criticalText" align={isInRow ? 'right' : 'center'} aria-live="polite">
+      Check the marked fields.
+    </Text>
+  );
+  if (isInRow) {
+    return (
+      <>
+        {submit}
+        {(failure || reminder) && <View style={styles.line}>{failure || reminder}</View>}
+      </>
+    );
+  }
   return (
     <View style={[styles.submit, style]}>
-      {outcome?.failure !== undefined && <Notice tone="critical">{outcome.failure}</Notice>}
-      <Button onPress={submitForm} busy={isSubmitting} savedAt={outcome?.savedAt} {...button} />
-      {submitCount > 0 && !isValid && (
-        <Text variant="caption" color="criticalText" align="center" aria-live="polite">
-          Check the marked fields.
-        </Text>
-      )}
+      {failure}
+      {submit}
+      {reminder}
     </View>
   );
 }
@@ -83,17 +97,10 @@ interface FormDialogProps {
 
 /** A short form's dialog, inside its `Form`. Its buttons stay in view above the keyboard. */
 export function FormDialog({ title, submitLabel, onClose, children }: FormDialogProps): ReactElement {
-  const { submitForm, isSubmitting, status } = useFormikContext();
-  const outcome: Outcome | undefined = status;
   const actions = (
     <>
-      {outcome?.failure !== undefined && (
-        <View style={styles.failure}>
-          <Notice tone="critical">{outcome.failure}</Notice>
-        </View>
-      )}
       <Button large kind="tint" label="Cancel" onPress={onClose} />
-      <Button large label={submitLabel} busy={isSubmitting} onPress={submitForm} />
+      <SubmitButton large label={submitLabel} />
     </>
   );
   return (
@@ -103,4 +110,4 @@ export function FormDialog({ title, submitLabel, onClose, children }: FormDialog
   );
 }
 
-const styles = StyleSheet.create({ submit: { gap: space.sm, maxWidth: '100%' }, failure: { width: '100%' } });
+const styles = StyleSheet.create({ submit: { gap: space.sm, maxWidth: '100%' }, line: { width: '100%' } });
