@@ -8,7 +8,7 @@ import { Screen } from '@/components/frame';
 import { BLANK_INVITE, InviteDialog } from '@/components/team/InviteDialog';
 import { LinkDialog } from '@/components/team/LinkDialog';
 import { MemberDialog } from '@/components/team/MemberDialog';
-import { MemberCard, PendingInvites } from '@/components/team/MemberList';
+import { MemberList, PendingInvites } from '@/components/team/MemberList';
 import { PlanCard } from '@/components/team/PlanCard';
 import { Button, Dialog, ErrorState, LoadingState, Notice, Panes, SectionLabel } from '@/components/ui';
 import { useSession } from '@/hooks/session';
@@ -63,13 +63,7 @@ function TeamBoard({ team }: { team: Team }): ReactElement {
   const members = (
     <>
       <SectionLabel aside={inviteButton}>Members</SectionLabel>
-      {team.members.map((member) => (
-        <MemberCard
-          key={member.id}
-          member={member}
-          onPress={() => setDialog({ kind: 'member', memberId: member.id })}
-        />
-      ))}
+      <MemberList members={team.members} onChoose={(memberId) => setDialog({ kind: 'member', memberId })} />
       <PendingInvites invites={team.invites} />
     </>
   );

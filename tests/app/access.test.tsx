@@ -115,3 +115,13 @@ test('a pull on the Well List brings crew the latest days on well', async () => 
   expect(await screen.findByText('8')).toBeOnTheScreen();
   expect(screen.getByText('900')).toBeOnTheScreen();
 });
+
+test('a long team is drawn a page at a time, and searched', async () => {
+  const server = await startTestServer({ teamSeats: 30 });
+  await Promise.all(Array.from({ length: 26 }, (_, index) => server.as('crew', `Hand${index + 10}`)));
+  await openApp(server, 'admin', '/team');
+  await screen.findByText('Show more (2 left)');
+  await type('Find a member', 'hand35');
+  expect(await screen.findByText('Hand35')).toBeOnTheScreen();
+  expect(screen.queryByText('Hand10')).toBeNull();
+});

@@ -71,6 +71,7 @@ test.describe('on a new well', () => {
     await page.getByRole('button', { name: 'Submit for approval' }).click();
     await expectAccessible(page, 'Submit dialog');
     await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('button', { name: 'Revision: ' }).click();
     await page.getByRole('radio', { name: 'Revision 1 · approved' }).click();
     await expect(page.getByTestId('plan-status')).toHaveText('approved');
   });

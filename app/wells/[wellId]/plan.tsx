@@ -6,9 +6,9 @@ import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Restricted } from '@/components/account/Restricted';
 import { Screen } from '@/components/frame';
 import { PlanDecisionCard } from '@/components/plan/PlanDecisionCard';
-import { PlanReview } from '@/components/plan/PlanReview';
+import { PlanReview, REVIEW_SIDE_WIDTH } from '@/components/plan/PlanReview';
 import { PlanWizard } from '@/components/plan/PlanWizard';
-import { Chips, describeError, EmptyState, ErrorState, LoadingState, Notice } from '@/components/ui';
+import { describeError, EmptyState, ErrorState, LoadingState, Notice, Select } from '@/components/ui';
 import { usePlans } from '@/hooks/plans';
 import { useRecord, useRecordWriter } from '@/hooks/records';
 import { useRefresh } from '@/hooks/refresh';
@@ -44,7 +44,8 @@ function PlanScreen(): ReactElement {
   const isEditing = isOpenDraft && (!wouldLoseSay || editedId === plan.id);
 
   const revisionPicker = plan && plans && plans.length > 1 && (
-    <Chips
+    <Select
+      style={{ maxWidth: REVIEW_SIDE_WIDTH }}
       label="Revision"
       options={plans.map(({ revision, status }) => ({
         value: revision,

@@ -13,6 +13,8 @@ import { EstimateCard, RisksCard } from './EstimateCard';
 import { PART_WORDS } from './PartEditor';
 import { WindowChart } from './WindowChart';
 
+export const REVIEW_SIDE_WIDTH = 420;
+
 interface PlanReviewProps {
   well: Well;
   plan: WellPlan;
@@ -42,7 +44,7 @@ export function PlanReview({ well, plan, action }: PlanReviewProps): ReactElemen
       ))}
     </>
   );
-  return <Panes sideFirst sideWidth={420} side={side} main={main} />;
+  return <Panes sideFirst sideWidth={REVIEW_SIDE_WIDTH} side={side} main={main} />;
 }
 
 function PartTable({ part, rows }: { part: Part; rows: Record<string, string | number>[] }): ReactElement {

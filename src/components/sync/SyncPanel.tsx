@@ -3,6 +3,7 @@ import { countOf } from '@domain/numbers';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { LostEdits } from '@/components/safety/LostEdits';
 import { Badge, Button, Card, Column, Fact, Notice, Panes, Row, useLayout } from '@/components/ui';
 import { useWorkspace } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
@@ -17,16 +18,22 @@ const TOLERATED_SKEW_MS = 2 * MINUTE_MS;
 /** With a well, that well's records can also be pulled one at a time. */
 export function SyncPanel({ wellId }: { wellId?: string }): ReactElement {
   const { twoPane } = useLayout();
+  const notApplied = (
+    <>
+      <LostEdits />
+      <NotAppliedList />
+    </>
+  );
   const side = (
     <>
       <StatusCard />
-      {!twoPane && <NotAppliedList />}
+      {!twoPane && notApplied}
       <SingleOperations wellId={wellId} />
     </>
   );
   const main = (
     <>
-      {twoPane && <NotAppliedList />}
+      {twoPane && notApplied}
       <SyncHistory />
     </>
   );

@@ -9,6 +9,7 @@ import {
   Column,
   ConfirmDialog,
   Icon,
+  Input,
   Row,
   SectionLabel,
   Text,
@@ -18,7 +19,49 @@ import { useSession } from '@/hooks/session';
 import { useTeamChange } from '@/hooks/team';
 import { cancelInvite } from '@/services/team';
 
-export function MemberCard({ member, onPress }: { member: TeamMember; onPress: () => void }): ReactElement {
+/** This many are drawn at first. A longer list gains a search. */
+const PAGE_MEMBERS = 25;
+
+export function MemberList({
+  members,
+  onChoose,
+}: {
+  members: TeamMember[];
+  onChoose: (memberId: string) => void;
+}): ReactElement {
+  const [search, setSearch] = useState('');
+  const [shown, setShown] = useState(PAGE_MEMBERS);
+  const wanted = search.trim().toLowerCase();
+  const found = members.filter(({ displayName, email, role }) =>
+    `${displayName} ${email} ${ROLE_LABELS[role]}`.toLowerCase().includes(wanted),
+  );
+
+  return (
+    <>
+      {members.length > PAGE_MEMBERS && (
+        <Input
+          label="Find a member"
+          placeholder="Name, email or role"
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {found.slice(0, shown).map((member) => (
+        <MemberCard key={member.id} member={member} onPress={() => onChoose(member.id)} />
+      ))}
+      {found.length === 0 && <Text color="secondary">No member matches. Try part of a name.</Text>}
+      {found.length > shown && (
+        <Button
+          kind="plain"
+          label={`Show more (${found.length - shown} left)`}
+          onPress={() => setShown(shown + PAGE_MEMBERS)}
+        />
+      )}
+    </>
+  );
+}
+
+function MemberCard({ member, onPress }: { member: TeamMember; onPress: () => void }): ReactElement {
   const { actor } = useSession();
   const { compact } = useLayout();
   const standing = member.isActive ? ROLE_LABELS[member.role] : 'Deactivated';

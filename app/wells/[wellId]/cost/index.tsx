@@ -17,7 +17,7 @@ export default function CostScreen(): ReactElement {
     <Restricted permission="viewMoney">
       <Screen
         title={ledger?.well.name ?? 'Cost'}
-        subtitle="Cost"
+        subtitle={ledger?.well.status === 'archived' ? 'Cost · archived' : 'Cost'}
         actions={[
           canEditWell && {
             icon: 'pencil-outline',
