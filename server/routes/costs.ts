@@ -4,17 +4,20 @@ import * as field from '@domain/records/fields';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { listRecords } from '../db/records';
-import { listWellProgress } from '../services/progress';
+import { createProgressReader } from '../services/progress';
 import { requireWell } from '../services/records';
 
-export function costRoutes(app: FastifyInstance, { db }: Context): void {
+export function costRoutes(app: FastifyInstance, ctx: Context): void {
+  const { db } = ctx;
+  const readProgress = createProgressReader(ctx);
+
   app.get(
     '/api/progress',
     {
       config: { permission: 'viewWells' },
       schema: { summary: "Each well's latest report date and depth, without its costs" },
     },
-    async ({ actor }) => ({ wells: await listWellProgress(db, actor.orgId) }),
+    async ({ actor }) => ({ wells: await readProgress(actor.orgId) }),
   );
 
   app.get<{ Params: { wellId: string } }>(

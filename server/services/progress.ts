@@ -1,10 +1,29 @@
 import type { WellProgress } from '@domain/costs/totals';
 import type { DailyCost } from '@domain/records/costs';
+import type { Context } from '../context';
 import { listRecords } from '../db/records';
 import type { Database } from '../db/schema';
 
-/** By well id, for each of the organization's wells that has a report or an NPT event. */
-export async function listWellProgress(db: Database, orgId: string): Promise<Record<string, WellProgress>> {
+/** By well id, for each of an organization's wells that has a report or an NPT event. */
+type ProgressByWell = Record<string, WellProgress>;
+
+/** Every crew tablet asks, so an organization's answer is kept until its costs change. */
+export function createProgressReader({ db, bus }: Context): (orgId: string) => Promise<ProgressByWell> {
+  const answers = new Map<string, Promise<ProgressByWell>>();
+  bus.subscribe('resumed', () => answers.clear());
+  bus.subscribe('records', ({ orgId, changed }) => {
+    if (changed.some(({ entity }) => entity === 'dailyCost' || entity === 'nptEvent')) answers.delete(orgId);
+  });
+
+  return function readProgress(orgId) {
+    const answer = answers.get(orgId) ?? listWellProgress(db, orgId);
+    answers.set(orgId, answer);
+    answer.catch(() => answers.delete(orgId));
+    return answer;
+  };
+}
+
+async function listWellProgress(db: Database, orgId: string): Promise<ProgressByWell> {
   const reports = db.selectFrom('records').where('entity', '=', 'dailyCost').where('orgId', '=', orgId);
   // A report's key ends in its date, so each well's latest is found without parsing the others.
   const latestKeys = reports.select(({ fn }) => fn.max('naturalKey').as('key')).groupBy('wellId');
