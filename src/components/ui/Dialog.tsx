@@ -53,7 +53,11 @@ export function Dialog({
             <Text variant="title" role="heading" style={styles.title}>
               {title}
             </Text>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {typeof children === 'string' ? <Text>{children}</Text> : children}
             </ScrollView>
             <View style={styles.actions}>
