@@ -1,4 +1,4 @@
-import { Schema } from 'yup';
+import { LazySchema, Schema } from 'yup';
 import { formatInstant } from '../dates';
 import { formatMoney } from '../money';
 import { definitionOf, type Entity } from './registry';
@@ -14,6 +14,7 @@ export function listInputs(entity: Entity, payload: object, currency: string): I
 }
 
 function walk(schema: unknown, value: unknown, currency: string): InputLine[] {
+  if (schema instanceof LazySchema) return walk(schema.resolve({ value }), value, currency);
   if (!(schema instanceof Schema) || value == null || value === '') return [];
   const { innerType, fields = {} } = schema as { innerType?: unknown; fields?: Record<string, unknown> };
   if (Array.isArray(value)) return value.flatMap((item) => walk(innerType, item, currency));

@@ -157,8 +157,9 @@ export function listParticulars(body: Body, formatTime: (time: number) => string
   const when: [string, string][] =
     body.kind === 'permit'
       ? [
+          ['Valid from', formatTime(body.startsAt)],
+          ['Valid until', formatTime(body.endsAt)],
           ['Type', PERMIT_TYPE_LABELS[body.permitType]],
-          ['Valid', `${formatTime(body.startsAt)} to ${formatTime(body.endsAt)}`],
           ['Approver', body.approverName],
         ]
       : [['Time', formatTime(body.startsAt)]];

@@ -125,7 +125,7 @@ export async function checkEvent({ after, actor }: Change<SafetyEvent>, lookup: 
   if (after.action !== 'saved') return null;
   if (isPermit) return invalid("A permit takes effect with its approver's sign-off.");
   const blocked = explainBlockedSave(listSigners(document, revision).filter(({ removal }) => !removal));
-  return blocked ? conflict(blocked) : null;
+  return blocked ? conflict(`"${revision.body.topic}" was not saved. ${blocked}`) : null;
 }
 
 async function checkAuthor(part: Part, actor: Actor, lookup: Lookup): Verdict {

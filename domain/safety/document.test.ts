@@ -12,6 +12,7 @@ import {
   STARTS_AT,
 } from '../../tests/support/safety';
 import { DAY_MS, HOUR_MS } from '../dates';
+import { listInputs } from '../records/inputs';
 import {
   addPeople,
   concludeDocument,
@@ -30,7 +31,9 @@ import {
   listWaiting,
 } from './document';
 import { blankBody, blankRow, findDraftProblems } from './draft';
+import { listHistory } from './history';
 import { buildListing, NO_FILTER } from './listing';
+import { explainPermitState } from './permitState';
 import { stageAt, summarizeDocument } from './summary';
 import { STARTER_TOPICS } from './topics';
 
@@ -156,6 +159,16 @@ describe('a permit', () => {
     expect(stages(approved)).toEqual(['pending', 'active', 'active', 'expired']);
   });
 
+  test('says why work may or may not go on, and who signed it off', () => {
+    const explain = (writes, ms) => explainPermitState(assembleWrites(writes), STARTS_AT + ms);
+    expect(explain(issued, 0)).toMatch(/until Superintendent signs this off/);
+    expect(explain(approved, -1)).toMatch(/^Signed off. Work may not start before/);
+    expect(explain(approved, 1)).toBe('Work may go ahead for another 11 h 59 min.');
+    expect(explain(approved, 12 * HOUR_MS)).toMatch(/has expired/);
+    expect(explain(held(), 0)).toBeNull();
+    expect(listHistory(assembleWrites(approved)).at(-1).text).toBe('Superintendent signed off revision 1');
+  });
+
   test('needs a new sign-off once it is extended', () => {
     const longer = permitBody(approver, { endsAt: STARTS_AT + DAY_MS });
     const extended = [...approved, ...reviseDocument(assembleWrites(approved).current, longer, moment)];
@@ -191,6 +204,16 @@ test('the hash of a text depends on every word, and not on the order of its fiel
   const body = meetingBody();
   expect(hashBody(Object.fromEntries(Object.entries(body).reverse()))).toBe(hashBody(body));
   expect(hashBody({ ...body, notes: body.notes.replace('350', '351') })).not.toBe(hashBody(body));
+});
+
+test('a text that the server refused can be read in the "Not applied" list', () => {
+  const revision = findWrite(startDocument(DOC, jsaBody(), [], moment), 'safetyRevision');
+  expect(listInputs('safetyRevision', revision, 'USD')).toEqual(
+    expect.arrayContaining([
+      { label: 'Job', value: 'Replacing a choke trim' },
+      { label: 'Control', value: 'Line up the second' },
+    ]),
+  );
 });
 
 describe('a draft', () => {

@@ -1,3 +1,4 @@
+import { isApprover } from './body';
 import type { SafetyDocument } from './document';
 import { listUnapplied } from './lineage';
 import type { SafetyEvent } from './parts';
@@ -8,7 +9,7 @@ export interface HistoryLine {
   text: string;
 }
 
-/** Who wrote, saved, removed, voided and closed out, oldest first. */
+/** Who wrote, signed off, saved, removed, voided and closed out, oldest first. */
 export function listHistory(document: SafetyDocument): HistoryLine[] {
   const unapplied = listUnapplied(document.revisions);
   const revisions = document.revisions.map((revision) => ({
@@ -21,7 +22,16 @@ export function listHistory(document: SafetyDocument): HistoryLine[] {
     at: event.at,
     text: `${event.byName} ${describeEvent(document, event)}${event.reason && `: ${event.reason}`}`,
   }));
-  return [...revisions, ...events].sort((a, b) => a.at - b.at);
+  const signOffs = document.revisions.flatMap(({ id: revisionId, number, body }) =>
+    document.signatures
+      .filter((signature) => signature.revisionId === revisionId && isApprover(body, signature.personId))
+      .map(({ id, signedAt, printedName }) => ({
+        id,
+        at: signedAt,
+        text: `${printedName} signed off revision ${number}`,
+      })),
+  );
+  return [...revisions, ...signOffs, ...events].sort((a, b) => a.at - b.at);
 }
 
 function describeEvent({ attendees, revisions }: SafetyDocument, { action, subjectId }: SafetyEvent): string {

@@ -30,7 +30,7 @@ export interface SheetSource {
 type FormatTime = (time: number) => string;
 
 const STYLE = `
-@page { margin: 14mm }
+@page { margin: 14mm; @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt system-ui, sans-serif } }
 body { font: 10pt/1.35 system-ui, sans-serif; color: #111; background: #fff; margin: 0; overflow-wrap: anywhere }
 header { display: flex; justify-content: space-between; gap: 12pt; border-bottom: 3pt solid #FF6B35; padding-bottom: 4pt }
 h1 { font-size: 17pt; margin: 8pt 0 4pt } h2 { font-size: 11pt; margin: 12pt 0 2pt; break-after: avoid }
@@ -79,6 +79,7 @@ function renderRevision(source: SheetSource, revision: StoredRevision, formatTim
   );
   const { headings, rows } = tabulateHazards(body);
   const statements = new Set(signers.flatMap(({ signature }) => signature?.statement ?? []));
+  const subject = `${typed(body.topic)} · ${formatTime(body.startsAt)} · revision ${revision.number} · ${escapeHtml(revision.bodyHash.slice(0, 16))}…`;
   const signerRows = signers.map((signer) => renderSigner(source, signer, formatTime));
   return `<h1>${typed(body.topic)}</h1><p>${particulars.join(' · ')}</p><p>${typed(body.notes)}</p>
     ${renderTable(
@@ -87,7 +88,7 @@ function renderRevision(source: SheetSource, revision: StoredRevision, formatTim
     )}
     <p><code>Revision ${revision.number} · SHA-256 ${escapeHtml(revision.bodyHash)}</code></p>
     <h2>${KINDS[body.kind].people}</h2>${[...statements].map((statement) => `<p>“${typed(statement)}”</p>`).join('')}
-    ${renderTable(['Name', 'Signature', 'Signed'], signerRows)}`;
+    ${renderTable(['Name', 'Signature', 'Signed'], signerRows, subject)}`;
 }
 
 function renderSigner({ images }: SheetSource, signer: Signer, formatTime: FormatTime): string[] {
@@ -118,11 +119,15 @@ function describeSeal({ seal, document }: SheetSource, formatTime: FormatTime): 
     The proof is the evidence file, which <code>drillops verify</code> checks.`;
 }
 
-function renderTable(headings: string[], rows: string[][]): string {
+/** The head repeats on every page, so a `subject` ties a loose page of signatures to its text. */
+function renderTable(headings: string[], rows: string[][], subject?: string): string {
   if (rows.length === 0) return '';
   const renderRow = (cells: string[], tag: string): string =>
     `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join('')}</tr>`;
-  return `<table><thead>${renderRow(headings, 'th')}</thead>${rows.map((row) => renderRow(row, 'td')).join('')}</table>`;
+  const subjectRow = subject
+    ? `<tr><td colspan="${headings.length}"><small>${subject}</small></td></tr>`
+    : '';
+  return `<table><thead>${subjectRow}${renderRow(headings, 'th')}</thead>${rows.map((row) => renderRow(row, 'td')).join('')}</table>`;
 }
 
 /** Typed text stays text, and right-to-left names do not reorder their neighbours. */

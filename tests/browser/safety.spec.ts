@@ -1,16 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { dateIn } from '../../domain/dates';
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, SIZES, test } from '../support/browser';
-import {
-  addGuests,
-  button,
-  drawOnPad,
-  field,
-  signAs,
-  signingHeading,
-  startMeeting,
-} from '../support/signing';
+import { button, drawOnPad, field, signAs, signingHeading, startMeeting } from '../support/signing';
 
 const COMMAND = path.join(__dirname, '../../dist/cli.js');
 const DEMO_MEETING = /Changing the RCD element/;
@@ -75,6 +69,26 @@ test('check 12: saving a meeting is blocked until both attendees sign', async ({
     await expect(shown(page, '0 of 2 signed', { exact: true })).toBeVisible();
     await button(page, 'Earlier revisions, with 2 signatures').click();
     await expect(page.getByRole('dialog')).toContainText(/The driller calls each pump step[^]*حفّار signed/);
+    await expectAccessible(page, 'earlier revisions');
+    await button(page, 'Close').click();
+  });
+
+  await test.step('removing someone and voiding each need a reason', async () => {
+    await button(page, 'Remove حفّار').click();
+    await button(page, 'Remove').click();
+    await expect(shown(page, 'Reason is required.')).toBeVisible();
+    await expectAccessible(page, 'a reason dialog');
+    await field(page, 'Reason').fill('Went off tour');
+    await button(page, 'Remove').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await button(page, 'Void meeting').click();
+    await field(page, 'Reason').fill('Job cancelled');
+    await button(page, 'Void').click();
+    await expect(button(page, '<b>Cementer</b>, Not signed')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await button(page, 'Print or export').click();
+    await expect(page.getByRole('dialog')).toContainText(/Went off tour[^]*Job cancelled/);
+    await expectAccessible(page, 'print or export');
   });
 });
 
@@ -98,12 +112,14 @@ test('a passed tablet leads nowhere else without the PIN, and a restart loses no
     await page.setViewportSize(SIZES.portrait);
     await button(page, 'Confirm signature').click();
     await expect(shown(page, 'Everyone has signed')).toBeVisible();
+    await expectAccessible(page, 'a passed tablet');
   });
 
   await button(page, 'Unlock with PIN').click();
   await field(page, 'PIN').fill('1111');
   await button(page, 'Take the tablet back').click();
   await expect(shown(page, /That PIN is wrong/)).toBeVisible();
+  await expectAccessible(page, 'unlocking a passed tablet');
   await field(page, 'PIN').fill('4827');
   await button(page, 'Take the tablet back').click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
@@ -121,6 +137,7 @@ test('a critical alert shows on a passed tablet, but only its holder can answer 
   await expect(cover).toBeVisible({ timeout: 120_000 });
   await expect(page.getByTestId('alert-banner').filter({ visible: true })).toHaveCount(1);
   await expect(button(page, /^Acknowledge/)).toHaveCount(0);
+  await expectAccessible(page, 'an alert on a passed tablet');
   await cover.click();
   await expect(page.getByRole('dialog', { name: 'Unlock the tablet' })).toBeVisible();
 });
@@ -149,8 +166,9 @@ test('crew sign for themselves on their own phone, where a finger on the pad doe
 
   await button(page, 'Confirm signature').click();
   await expect(shown(page, '1 of 5 signed', { exact: true })).toBeVisible();
+  await expect(shown(page, 'On their own session')).toBeInViewport();
   await button(page, 'Driller, To sign').click();
-  await expect(shown(page, /You can sign only for yourself/)).toBeVisible();
+  await expect(shown(page, /You can sign only for yourself/)).toBeInViewport();
   const hse = await demo.as('hse');
   await expect
     .poll(async () => (await hse.pull('signature')).map((one) => one.personId === one.signedInId))
@@ -168,7 +186,11 @@ test('a JSA is signed like a meeting, and shows in the attendance export', async
   await field(page, 'Control 1').fill('Tag lines');
   await button(page, 'Continue to signing').click();
   await expect(button(page, /^Same crew as last time/)).toBeVisible();
-  await addGuests(page, ['Crane operator']);
+  await expectAccessible(page, 'adding people');
+  await field(page, 'Name').fill('Crane operator');
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Add to the list').click();
   await signAs(page, 'Crane operator');
   await button(page, 'Save JSA').click();
   await expect(shown(page, 'Signed', { exact: true })).toBeVisible();
@@ -201,9 +223,68 @@ test('a permit is pending until its approver signs off, then active, and is clos
   await drawOnPad(approver);
   await button(approver, 'Sign off permit').click();
   await expect(shown(page, 'Active', { exact: true })).toBeVisible();
+  await expect(shown(page, /^Work may go ahead for another 11 h/)).toBeVisible();
+  await expectAccessible(page, 'an active permit');
 
   await button(page, 'Close out permit').click();
   await field(page, 'How the work and the site were left').fill('Fire watch stood down');
   await button(page, 'Close out').click();
   await expect(shown(approver, 'Closed out', { exact: true })).toBeVisible();
+});
+
+test('an offline edit that lost is shown to its author, who applies it again', async ({
+  page,
+  context,
+  tablet,
+  demo,
+}) => {
+  const editNotes = async (on, notes) => {
+    await button(on, DEMO_MEETING).first().click();
+    await button(on, 'Edit text').click();
+    await field(on, 'Notes').fill(notes);
+    await button(on, 'Save changes').click();
+    await expect(shown(on, /revision 2$/).first()).toBeVisible();
+  };
+  await openSafety(page, 'hse');
+  await expect(button(page, DEMO_MEETING)).toBeVisible();
+  await context.setOffline(true);
+  await editNotes(page, `Hold 500 psi.${'\nWatch the gauge.'.repeat(12)}`);
+  const engineer = await tablet('engineer');
+  await openWell(engineer, 'Mesa 14-2H', 'Safety');
+  await editNotes(engineer, 'Hold 400 psi.');
+  const admin = await demo.as('admin');
+  await expect.poll(async () => JSON.stringify(await admin.pull('safetyRevision'))).toContain('Hold 400');
+
+  await context.setOffline(false);
+  await expect(shown(page, /^Your edit of .* was not applied/)).toBeVisible({ timeout: 60_000 });
+  await expect(shown(page, 'Hold 400 psi.')).toBeVisible();
+  await button(page, 'Review my edit').click();
+  await expectAccessible(page, 'an edit that was not applied');
+  await button(page, 'Apply again').click();
+  await expect(field(page, 'Notes')).toHaveValue(/^Hold 500 psi/);
+  await button(page, 'Save changes').click();
+  await expect(shown(engineer, /^Hold 500 psi/)).toBeVisible();
+  await expect(button(page, 'Review my edit')).toHaveCount(0);
+
+  await test.step('a text longer than its pane says so', async () => {
+    await expect(button(page, 'Read on')).toBeVisible();
+    const tableHead = shown(page, 'Controls', { exact: true });
+    await expect(tableHead).not.toBeInViewport();
+    await button(page, 'Read on').click();
+    await expect(tableHead).toBeInViewport();
+  });
+});
+
+test('the OSHA export leads to the case that is incomplete', async ({ page, demo }) => {
+  // The demo's case is two days old, which is last year's log on 1 January.
+  const hse = await demo.as('hse');
+  const incident = (await hse.pull('incident')).find(({ oshaRecordable }) => oshaRecordable);
+  const { timeZone } = (await hse.pull('well')).find(({ id }) => id === incident.wellId);
+  await hse.save('incident', { ...incident, date: dateIn(Date.now(), timeZone) });
+  await openSafety(page, 'hse');
+  await button(page, 'OSHA log').click();
+  await button(page, /^Finish case/).click();
+  await field(page, "Employee's name").fill('Derrickhand 2');
+  await button(page, 'Save incident').click();
+  await expect(shown(page, /^1 recordable case in \d+\.$/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
+import type { PlainDate } from '@domain/dates';
 import { readIncidentDraft, type IncidentDraft } from '@domain/drafts/incidents';
 import { listMissingFields, mayNeedReporting } from '@domain/osha/log';
 import {
@@ -22,17 +23,24 @@ import {
 } from '@/components/ui';
 
 interface IncidentFieldsProps {
+  /** At the well. */
+  today: PlainDate;
   disabled: boolean;
   /** The case is in the OSHA log, where this member may no longer change it. */
   isLogLocked: boolean;
 }
 
-export function IncidentFields({ disabled, isLogLocked }: IncidentFieldsProps): ReactElement {
+export function IncidentFields({ today, disabled, isLogLocked }: IncidentFieldsProps): ReactElement {
   const { values } = useFormikContext<IncidentDraft>();
   return (
     <>
       <Card title="What happened">
         <DateField name="date" label="Date" disabled={disabled} />
+        {values.date > today && (
+          <Notice tone="warning">
+            This date is in the future. The date decides which year’s log holds the case.
+          </Notice>
+        )}
         <ChipsField name="type" label="Type" options={toOptions(INCIDENT_TYPE_LABELS)} disabled={disabled} />
         <ChipsField
           name="severity"

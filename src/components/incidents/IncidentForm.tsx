@@ -23,11 +23,9 @@ export function IncidentForm({ well, incident }: { well: Well; incident: Inciden
   const { save } = useRecordWriter();
   const isReadOnly = useReadOnly();
   const canClose = useCan('readAllIncidents');
-  const now = useSafetyClock();
+  const today = dateIn(useSafetyClock(), well.timeZone);
   const [draft] = useState(() =>
-    incident
-      ? toIncidentDraft(incident)
-      : draftIncident({ id: createId(), wellId: well.id, date: dateIn(now, well.timeZone) }),
+    incident ? toIncidentDraft(incident) : draftIncident({ id: createId(), wellId: well.id, date: today }),
   );
   const isLocked = incident?.status === 'closed' && !canClose;
   const disabled = isLocked || isReadOnly;
@@ -48,7 +46,11 @@ export function IncidentForm({ well, incident }: { well: Well; incident: Inciden
       >
         <ReadOnlyNotice />
         {isLocked && <Notice>This incident is closed. An HSE officer or an admin can reopen it.</Notice>}
-        <IncidentFields disabled={disabled} isLogLocked={!!incident?.oshaRecordable && !canClose} />
+        <IncidentFields
+          today={today}
+          disabled={disabled}
+          isLogLocked={!!incident?.oshaRecordable && !canClose}
+        />
         {incident && canClose && (
           <Card>
             <ChipsField

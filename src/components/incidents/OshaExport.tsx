@@ -1,14 +1,18 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { dateIn } from '@domain/dates';
+import { dateIn, formatDate } from '@domain/dates';
 import { countOf, parseNumber, type Parsed } from '@domain/numbers';
-import { listLogEntries, readYear } from '@domain/osha/log';
+import { listLogEntries, type LogEntry, readYear } from '@domain/osha/log';
 import { buildOshaReport } from '@domain/osha/report';
 import type { Incident } from '@domain/records/incidents';
 import type { Well } from '@domain/records/wells';
 import type { ReportDocument } from '@domain/reports/document';
 import { ReportExport } from '@/components/reports/ReportExport';
-import { FieldRow, Input, Notice, Select } from '@/components/ui';
+import { Button, Column, FieldRow, Input, Notice, Row, Select, Text } from '@/components/ui';
 import { useSession } from '@/hooks/session';
+
+/** Finishing one brings up the next. */
+const MAX_TO_FINISH = 3;
 
 interface OshaExportProps {
   well: Well;
@@ -37,7 +41,7 @@ export function OshaExport({ well, wells, incidents }: OshaExportProps): ReactEl
   const years = [...new Set([thisYear, thisYear - 1, ...incidents.map(readYear)])].sort((a, b) => b - a);
   const covered = incidents.filter(({ wellId }) => scope === 'all' || wellId === well.id);
   const entries = listLogEntries(covered, year);
-  const incomplete = entries.filter(({ missing }) => missing.length > 0).length;
+  const incomplete = entries.filter(({ missing }) => missing.length > 0);
 
   function build(): ReportDocument {
     return buildOshaReport({
@@ -80,11 +84,31 @@ export function OshaExport({ well, wells, incidents }: OshaExportProps): ReactEl
           error={hours.error}
         />
       </FieldRow>
-      <Notice tone={incomplete > 0 ? 'warning' : 'info'}>
+      <Notice tone={incomplete.length > 0 ? 'warning' : 'info'}>
         {`${countOf(entries.length, 'recordable case')} in ${year}.`}
-        {incomplete > 0 &&
-          ` The export lists what is missing from ${countOf(incomplete, 'incomplete entry', 'incomplete entries')}.`}
+        {incomplete.length > 0 &&
+          ` The export lists what is missing from ${countOf(incomplete.length, 'incomplete entry', 'incomplete entries')}.`}
       </Notice>
+      {incomplete.slice(0, MAX_TO_FINISH).map((entry) => (
+        <IncompleteEntry key={entry.incident.id} entry={entry} />
+      ))}
     </ReportExport>
+  );
+}
+
+function IncompleteEntry({ entry: { incident, caseNumber, missing } }: { entry: LogEntry }): ReactElement {
+  return (
+    <Row>
+      <Column grow gap="none">
+        <Text numberOfLines={1}>{incident.description}</Text>
+        <Text variant="caption">{`${formatDate(incident.date)} · Missing: ${missing.join(', ')}`}</Text>
+      </Column>
+      <Button
+        kind="tint"
+        label="Finish"
+        accessibilityLabel={`Finish case ${caseNumber}`}
+        onPress={() => router.push(`/wells/${incident.wellId}/incident/${incident.id}`)}
+      />
+    </Row>
   );
 }

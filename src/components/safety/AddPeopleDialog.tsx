@@ -10,6 +10,7 @@ import {
   Button,
   Chip,
   Column,
+  ConfirmDialog,
   Dialog,
   FieldRow,
   Form,
@@ -46,6 +47,7 @@ export function AddPeopleDialog({ document, guestsOnly, onClose }: AddPeopleDial
   const { members, earlierGuests, lastCrew } = usePeopleToInvite(document);
   const [picked, setPicked] = useState<Person[]>([]);
   const [newGuests, setNewGuests] = useState<Person[]>([]);
+  const [isLeaving, setLeaving] = useState(false);
   const [query, setQuery] = useState('');
 
   const isPicked = ({ personId }: Person): boolean => picked.some((person) => person.personId === personId);
@@ -75,9 +77,25 @@ export function AddPeopleDialog({ document, guestsOnly, onClose }: AddPeopleDial
     <Form initialValues={NO_GUEST} validate={validateGuest} onSubmit={add}>
       {({ values, resetForm }) => {
         const count = picked.length + Number(!isBlank(values));
+        const leave = newGuests.length > 0 || !isBlank(values) ? () => setLeaving(true) : onClose;
+        if (isLeaving) {
+          return (
+            <ConfirmDialog
+              visible
+              title="Leave without adding them?"
+              kind="danger"
+              confirmLabel="Discard"
+              cancelLabel="Keep editing"
+              onConfirm={onClose}
+              onDismiss={() => setLeaving(false)}
+            >
+              The guests that you typed are not on the list yet.
+            </ConfirmDialog>
+          );
+        }
         const actions = (
           <>
-            <Button large kind="tint" label="Cancel" onPress={onClose} />
+            <Button large kind="tint" label="Cancel" onPress={leave} />
             <SubmitButton large label={count > 1 ? `Add ${count} people` : 'Add to the list'} />
           </>
         );
@@ -86,7 +104,7 @@ export function AddPeopleDialog({ document, guestsOnly, onClose }: AddPeopleDial
             wide
             visible
             title={`Who signs this ${KINDS[document.doc.kind].noun}?`}
-            onDismiss={onClose}
+            onDismiss={leave}
             actions={actions}
           >
             {!guestsOnly && (

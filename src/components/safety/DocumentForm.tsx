@@ -117,8 +117,8 @@ function HazardRows(): ReactElement {
                 <Column grow>
                   {isJsa && <TextField name={`hazards[${index}].step`} label={`Step ${index + 1}`} />}
                   <FieldRow>
-                    <TextField name={`hazards[${index}].hazard`} label={`Hazard ${index + 1}`} />
-                    <TextField name={`hazards[${index}].control`} label={`Control ${index + 1}`} />
+                    <TextField name={`hazards[${index}].hazard`} label={`Hazard ${index + 1}`} multiline />
+                    <TextField name={`hazards[${index}].control`} label={`Control ${index + 1}`} multiline />
                   </FieldRow>
                 </Column>
                 <Column gap="none">

@@ -5,7 +5,7 @@ import { formatDate, formatInstant } from '@domain/dates';
 import { type Incident, INCIDENT_SEVERITY_LABELS, INCIDENT_TYPE_LABELS } from '@domain/records/incidents';
 import { type DocKind, KINDS } from '@domain/safety/body';
 import { type DocSummary, stageAt } from '@domain/safety/summary';
-import { Badge, Card, Column, Icon, type IconName, Row, Text } from '@/components/ui';
+import { Badge, Card, Column, Icon, type IconName, Row, Text, useLayout } from '@/components/ui';
 import { space } from '@/theme';
 import { StageBadge } from './StageBadge';
 
@@ -18,7 +18,10 @@ export const KIND_ICONS: Record<DocKind | 'incident', IconName> = {
 
 export function DocumentRow({ summary, now }: { summary: DocSummary; now: number }): ReactElement {
   const { id, wellId, kind, topic, startsAt, endsAt, signedCount, signerCount } = summary;
-  const when = endsAt === null ? formatInstant(startsAt) : `until ${formatInstant(endsAt)}`;
+  const span =
+    endsAt !== null &&
+    (now < startsAt ? `from ${formatInstant(startsAt)}` : `until ${formatInstant(endsAt)}`);
+  const when = span || formatInstant(startsAt);
   const facts = [KINDS[kind].title, when, `${signedCount} of ${signerCount} signed`];
   return (
     <ListRow icon={KIND_ICONS[kind]} title={topic} facts={facts} href={`/wells/${wellId}/safety/${id}`}>
@@ -60,10 +63,11 @@ interface ListRowProps {
 }
 
 function ListRow({ icon, title, facts, href, children }: ListRowProps): ReactElement {
+  const { compact } = useLayout();
   return (
     <Card onPress={() => router.push(href)} style={styles.card}>
       <Row>
-        <Icon name={icon} size={28} color="accent" />
+        {!compact && <Icon name={icon} size={28} color="accent" />}
         <Column grow gap="none">
           <Text variant="strong" numberOfLines={2}>
             {title}

@@ -7,7 +7,7 @@ import { listUnsigned } from '@domain/safety/document';
 import { PinField } from '@/components/account/PinField';
 import { Screen } from '@/components/frame';
 import { FrameContext } from '@/components/frame/FrameContext';
-import { Button, Card, Dialog, EmptyState, Form, SubmitButton, Text, Touchable } from '@/components/ui';
+import { Button, Dialog, Form, Notice, SubmitButton, Text, Touchable } from '@/components/ui';
 import { useSafetyDocument } from '@/hooks/safety';
 import { useSession } from '@/hooks/session';
 import { confirmPin } from '@/services/auth';
@@ -24,7 +24,8 @@ interface PassedTabletProps {
 
 export function PassedTablet({ docId, onUnlocked }: PassedTabletProps): ReactElement {
   const frame = useContext(FrameContext);
-  const holder = useSession().member.displayName;
+  const { actor, member } = useSession();
+  const holder = member.displayName;
   const { data: document } = useSafetyDocument(docId);
   const [isUnlocking, setUnlocking] = useState(false);
   const askForPin = (): void => setUnlocking(true);
@@ -53,14 +54,25 @@ export function PassedTablet({ docId, onUnlocked }: PassedTabletProps): ReactEle
       </Covered>
     ),
   };
-  const isComplete = document && listUnsigned(document.signers).length === 0;
+  const unsigned = document ? listUnsigned(document.signers) : null;
+  const isComplete = unsigned?.every(({ personId }) => personId === actor.memberId) ?? false;
   const handBack = (
-    <EmptyState
+    <Notice
+      tone={isComplete ? 'good' : 'info'}
       icon={isComplete ? 'check-all' : 'lock-outline'}
-      message={isComplete ? 'Everyone has signed' : 'Nobody is signing'}
-      detail={`Hand the tablet back to ${holder}.`}
-      action={{ label: 'Unlock with PIN', icon: 'lock-open-outline', large: true, onPress: askForPin }}
-    />
+      title={
+        isComplete ? `Everyone ${unsigned?.length ? 'else ' : ''}has signed` : 'Nobody else can sign here'
+      }
+      action={{
+        label: 'Unlock with PIN',
+        icon: 'lock-open-outline',
+        kind: 'orange',
+        large: true,
+        onPress: askForPin,
+      }}
+    >
+      {`Hand the tablet back to ${holder}.`}
+    </Notice>
   );
 
   return (
@@ -74,13 +86,7 @@ export function PassedTablet({ docId, onUnlocked }: PassedTabletProps): ReactEle
         scroll={false}
         padded={false}
       >
-        {document ? (
-          <SigningDesk document={document} isPassedRound>
-            <Card>{handBack}</Card>
-          </SigningDesk>
-        ) : (
-          document === null && handBack
-        )}
+        {document ? <SigningDesk document={document} handBack={handBack} /> : document === null && handBack}
         {isUnlocking && (
           <Form initialValues={{ pin: '' }} validationSchema={UNLOCK_RULES} onSubmit={unlock}>
             <Dialog

@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { reasonSchema } from '@domain/safety/parts';
 import { Button, type ButtonKind, Dialog, Form, SubmitButton, Text, TextField } from '@/components/ui';
 
-const formSchema = yup.object({ reason: reasonSchema });
+const formSchema = yup.object({ reason: reasonSchema.required('Reason is required.') });
 
 interface ReasonDialogProps {
   title: string;

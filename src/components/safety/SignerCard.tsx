@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Signer } from '@domain/safety/document';
-import { Card, Text } from '@/components/ui';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { useReadOnly } from '@/hooks/session';
 import { SignatureDetails } from './SignatureDetails';
 
 interface SignerCardProps {
@@ -14,16 +15,31 @@ interface SignerCardProps {
 
 /** The chosen person, when they have signed or cannot sign here. */
 export function SignerCard({ signer, isOpen, isHolder, aside }: SignerCardProps): ReactElement {
+  const isReadOnly = useReadOnly();
   const { name, signature, removal } = signer;
   return (
-    <Card title={name} aside={aside}>
+    <Card>
+      <Row>
+        <Column grow>
+          <Text variant="heading" role="heading">
+            {name}
+          </Text>
+        </Column>
+        {aside}
+      </Row>
       {removal && (
         <Text>
           Removed by {removal.byName}: {removal.reason}
         </Text>
       )}
       {signature && <SignatureDetails signature={signature} />}
-      {!signature && !removal && <Text color="secondary">{explainUnsigned(signer, isOpen, isHolder)}</Text>}
+      {!signature && !removal && (
+        <Text color="secondary">
+          {isOpen && isReadOnly
+            ? 'Can sign once the subscription is renewed.'
+            : explainUnsigned(signer, isOpen, isHolder)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -4,20 +4,21 @@ import { formatClock } from '@domain/dates';
 import { describePerson, type Signer } from '@domain/safety/document';
 import { Badge, Card, Column, Icon, Row, Text, useLayout } from '@/components/ui';
 import { space, touch } from '@/theme';
+import { SHADOW_ROOM } from './ReadingPane';
 
-/** Room inside a scrolling pane for its cards' shadows. */
-export const SHADOW_ROOM = 3;
 const USUAL_ROW_PITCH = touch.large + space.sm;
 const ROWS_ABOVE_SIGNER = 3;
 
 interface SignerListProps {
   signers: readonly Signer[];
+  /** The document still takes signatures. */
+  isOpen: boolean;
   selected: Signer | null;
   signing: Signer | null;
-  onChoose: (personId: string) => void;
+  onChoose: (signer: Signer) => void;
 }
 
-export function SignerList({ signers, selected, signing, onChoose }: SignerListProps): ReactElement {
+export function SignerList({ signers, isOpen, selected, signing, onChoose }: SignerListProps): ReactElement {
   const { twoPane } = useLayout();
   const list = useRef<ScrollView>(null);
   const turn = signing ? signers.indexOf(signing) : null;
@@ -45,8 +46,8 @@ export function SignerList({ signers, selected, signing, onChoose }: SignerListP
           key={signer.personId}
           signer={signer}
           isSelected={signer === selected}
-          isSigning={signer === signing}
-          onPress={() => onChoose(signer.personId)}
+          unsignedLabel={signer === signing ? 'Signing' : isOpen ? 'To sign' : 'Not signed'}
+          onPress={() => onChoose(signer)}
         />
       ))}
     </ScrollView>
@@ -56,14 +57,17 @@ export function SignerList({ signers, selected, signing, onChoose }: SignerListP
 interface SignerRowProps {
   signer: Signer;
   isSelected: boolean;
-  isSigning: boolean;
+  unsignedLabel: string;
   onPress: () => void;
 }
 
-function SignerRow({ signer, isSelected, isSigning, onPress }: SignerRowProps): ReactElement {
+function SignerRow({ signer, isSelected, unsignedLabel, onPress }: SignerRowProps): ReactElement {
   const { name, signature, removal } = signer;
-  const waiting = isSigning ? 'Signing' : 'To sign';
-  const state = removal ? 'Removed' : signature ? `Signed at ${formatClock(signature.signedAt)}` : waiting;
+  const state = removal
+    ? 'Removed'
+    : signature
+      ? `Signed at ${formatClock(signature.signedAt)}`
+      : unsignedLabel;
   return (
     <Card
       selected={isSelected}

@@ -1,85 +1,87 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { removeSigner } from '@domain/safety/actions';
-import { KINDS } from '@domain/safety/body';
 import { findNextSigner, listWaiting, type SafetyDocument, type Signer } from '@domain/safety/document';
-import { acceptsSignatures, stageAt, summarizeDocument } from '@domain/safety/summary';
-import { Button, Column, IconButton, Row, SectionLabel, Text, useLayout } from '@/components/ui';
+import { acceptsSignatures, summarizeDocument } from '@domain/safety/summary';
+import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
+import { Card, Column, IconButton, Text, useLayout } from '@/components/ui';
 import { useMayChange, useSafetyClock, useSafetyWriter } from '@/hooks/safety';
 import { useReadOnly, useSession } from '@/hooks/session';
 import { space } from '@/theme';
-import { AddPeopleDialog } from './AddPeopleDialog';
-import { ConcludeBar } from './ConcludeBar';
 import { LostEdits } from './LostEdits';
+import { PassButton } from './PassButton';
+import { PeoplePane } from './PeoplePane';
+import { ReadingPane } from './ReadingPane';
 import { ReasonDialog } from './ReasonDialog';
+import { RecordDetails } from './RecordDetails';
 import { SignerCard } from './SignerCard';
-import { SHADOW_ROOM, SignerList } from './SignerList';
+import { SignerList } from './SignerList';
 import { SigningCard } from './SigningCard';
 import { TextCard } from './TextCard';
 
-const LIST_WIDTH = 400;
 /** What a landscape tablet keeps for the pad, however long the text is. */
 const MIN_PAD_CARD_HEIGHT = 400;
 
 interface SigningDeskProps {
   document: SafetyDocument;
-  /** The tablet is being passed round: reading, signing and adding a guest are all that it offers. */
-  isPassedRound?: boolean;
-  /** Shown under the text when nobody is signing. */
-  children: ReactNode;
-  /** Shown under the list while somebody here can still sign. */
-  passButton?: ReactNode;
+  /**
+   * Given while the tablet is passed round, when reading, signing and adding a guest are all that it offers.
+   * It takes the pad's place once nobody is left to sign.
+   */
+  handBack?: ReactElement;
 }
 
 /** One tree for every screen size, so that turning the tablet keeps the ink on the pad. */
-export function SigningDesk({
-  document,
-  isPassedRound = false,
-  children,
-  passButton,
-}: SigningDeskProps): ReactElement {
+export function SigningDesk({ document, handBack }: SigningDeskProps): ReactElement {
   const { twoPane } = useLayout();
   const { actor } = useSession();
   const isReadOnly = useReadOnly();
+  const mayChange = useMayChange(document);
   const now = useSafetyClock();
   const write = useSafetyWriter();
-  const { doc, current, signers, removed } = document;
-  const terms = KINDS[doc.kind];
-  const mayManage = useMayChange(document);
   const page = useRef<ScrollView>(null);
+  const textHeight = useRef(0);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [isAdding, setAdding] = useState(mayManage && document.attendees.length + signers.length === 0);
   const [leaving, setLeaving] = useState<Signer | null>(null);
 
-  const summary = summarizeDocument(document);
-  const isOpen = acceptsSignatures(summary, now) && !isReadOnly;
-  const waiting = listWaiting(isOpen ? signers : [], actor, isPassedRound);
+  const { doc, current, signers, removed } = document;
+  const isPassedRound = handBack !== undefined;
+  const isOpen = acceptsSignatures(summarizeDocument(document), now);
+  const waiting = listWaiting(isOpen && !isReadOnly ? signers : [], actor, isPassedRound);
+  const isSelf = ({ personId }: Signer): boolean => personId === actor.memberId;
   const unsignedHolder =
-    isOpen &&
-    isPassedRound &&
-    signers.find(({ personId, signature }) => personId === actor.memberId && !signature);
+    isOpen && isPassedRound && signers.find((signer) => isSelf(signer) && !signer.signature);
   const everyone = [...signers, ...removed];
-  const own = waiting.find(({ personId }) => personId === actor.memberId);
-  const selected = everyone.find(({ personId }) => personId === chosenId) ?? own ?? waiting[0] ?? null;
+  const selected =
+    everyone.find(({ personId }) => personId === chosenId) ?? waiting.find(isSelf) ?? waiting[0] ?? null;
   const signing = selected && waiting.includes(selected) ? selected : null;
 
-  // Where the list is under the pad, choosing someone goes back up to the text that they are to read.
-  function choose(personId: string): void {
-    setChosenId(personId);
-    page.current?.scrollTo({ y: 0 });
+  // Where the list is under the text, a signer is taken up to what they are to read, and anyone else to their card.
+  function choose(signer: Signer): void {
+    setChosenId(signer.personId);
+    if (!twoPane) page.current?.scrollTo({ y: waiting.includes(signer) ? 0 : textHeight.current });
   }
 
-  const removeButton = mayManage &&
-    !isPassedRound &&
-    selected &&
-    !selected.isApprover &&
-    !selected.removal && (
-      <IconButton
-        icon="account-remove-outline"
-        label={`Remove ${selected.name}`}
-        onPress={() => setLeaving(selected)}
-      />
-    );
+  // Someone who came only to sign is left looking at their signature.
+  function passOn(signer: Signer): void {
+    const isDone = isSelf(signer) && !mayChange;
+    const next = findNextSigner(waiting, signers, signer.personId) ?? (isDone ? signer : null);
+    setChosenId(next?.personId ?? null);
+  }
+
+  const isRemovable = mayChange && !isPassedRound && selected && !selected.isApprover && !selected.removal;
+  const removeButton = isRemovable && (
+    <IconButton
+      icon="account-remove-outline"
+      label={`Remove ${selected.name}`}
+      onPress={() => setLeaving(selected)}
+    />
+  );
+  const record = !isPassedRound && (
+    <Card title="Record">
+      <RecordDetails document={document} />
+    </Card>
+  );
 
   return (
     <ScrollView
@@ -89,27 +91,26 @@ export function SigningDesk({
       contentContainerStyle={[styles.desk, twoPane && styles.twoPanes]}
     >
       <Column grow={twoPane}>
-        <ScrollView
+        <ReadingPane
           // Each signer starts at the top of a long text.
           key={signing?.personId}
-          tabIndex={0}
-          scrollEnabled={twoPane}
-          persistentScrollbar
-          style={styles.reading}
-          contentContainerStyle={styles.stack}
+          isBeingSigned={signing !== null}
+          onHeight={(height) => (textHeight.current = height)}
         >
+          {!isPassedRound && <ReadOnlyNotice />}
           {!isPassedRound && <LostEdits docId={doc.id} />}
-          <TextCard document={document} stage={stageAt(summary, now)} showsRevisions={!isPassedRound} />
-          {selected && !signing && (
-            <SignerCard
-              signer={selected}
-              isOpen={isOpen}
-              isHolder={selected === unsignedHolder}
-              aside={removeButton}
-            />
-          )}
-          {!signing && children}
-        </ScrollView>
+          <TextCard document={document} now={now} isPassedRound={isPassedRound} />
+          {twoPane && !selected && record}
+        </ReadingPane>
+        {selected && !signing && (
+          <SignerCard
+            signer={selected}
+            isOpen={isOpen}
+            isHolder={selected === unsignedHolder}
+            aside={removeButton}
+          />
+        )}
+        {waiting.length === 0 && handBack}
         {signing && (
           <Column style={twoPane && styles.padRoom}>
             <SigningCard
@@ -120,46 +121,32 @@ export function SigningDesk({
               isLast={waiting.length === 1}
               aside={removeButton}
               onBegin={setChosenId}
-              onSigned={() =>
-                setChosenId(findNextSigner(waiting, signers, signing.personId)?.personId ?? null)
-              }
+              onSigned={() => passOn(signing)}
             />
           </Column>
         )}
       </Column>
 
-      <Column gap="sm" style={twoPane && styles.list}>
-        <SectionLabel
-          aside={<Text variant="strong">{`${summary.signedCount} of ${signers.length} signed`}</Text>}
-        >
-          {terms.people}
-        </SectionLabel>
+      <PeoplePane
+        document={document}
+        isOpen={isOpen}
+        isPassedRound={isPassedRound}
+        passButton={!isPassedRound && !waiting.every(isSelf) && <PassButton docId={doc.id} />}
+      >
         {unsignedHolder && (
           <Text variant="caption">
             {`${unsignedHolder.name} passed the tablet round, and signs after unlocking it.`}
           </Text>
         )}
-        <SignerList signers={everyone} selected={selected} signing={signing} onChoose={choose} />
-        <Row gap="sm" wrap>
-          {mayManage && (
-            <Button
-              large
-              kind="tint"
-              icon="account-plus-outline"
-              label={isPassedRound ? 'Add a guest' : doc.kind === 'meeting' ? 'Add attendee' : 'Add people'}
-              onPress={() => setAdding(true)}
-              style={styles.wide}
-            />
-          )}
-          {waiting.some(({ personId }) => personId !== actor.memberId) && passButton}
-        </Row>
-        {twoPane && <Column grow />}
-        {mayManage && !isPassedRound && <ConcludeBar document={document} />}
-      </Column>
-
-      {isAdding && (
-        <AddPeopleDialog document={document} guestsOnly={isPassedRound} onClose={() => setAdding(false)} />
-      )}
+        <SignerList
+          signers={everyone}
+          isOpen={isOpen}
+          selected={selected}
+          signing={signing}
+          onChoose={choose}
+        />
+      </PeoplePane>
+      {!twoPane && record}
       {leaving && (
         <ReasonDialog
           title={`Remove ${leaving.name}?`}
@@ -180,9 +167,5 @@ export function SigningDesk({
 const styles = StyleSheet.create({
   desk: { padding: space.md, gap: space.md },
   twoPanes: { flex: 1, flexDirection: 'row-reverse' },
-  reading: { flexGrow: 0, margin: -SHADOW_ROOM },
-  stack: { gap: space.md, padding: SHADOW_ROOM },
   padRoom: { flexGrow: 1, minHeight: MIN_PAD_CARD_HEIGHT },
-  list: { width: LIST_WIDTH },
-  wide: { flexGrow: 1 },
 });

@@ -1,20 +1,27 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { countSignatures, findEvent, type SafetyDocument } from '@domain/safety/document';
-import type { Stage } from '@domain/safety/summary';
+import { explainPermitState } from '@domain/safety/permitState';
+import { stageAt, summarizeDocument } from '@domain/safety/summary';
 import { Badge, Button, Card, Notice, Row } from '@/components/ui';
+import { useMayChange } from '@/hooks/safety';
 import { DocumentText } from './DocumentText';
 import { RevisionsDialog } from './RevisionsDialog';
 import { STAGE_LOOKS, StageBadge } from './StageBadge';
 
 interface TextCardProps {
   document: SafetyDocument;
-  stage: Stage;
-  showsRevisions: boolean;
+  now: number;
+  isPassedRound: boolean;
 }
 
-export function TextCard({ document, stage, showsRevisions }: TextCardProps): ReactElement {
+export function TextCard({ document, now, isPassedRound }: TextCardProps): ReactElement {
   const [isLookingBack, setLookingBack] = useState(false);
   const { current, revisions, signatures } = document;
+  const stage = stageAt(summarizeDocument(document), now);
+  const permitState = explainPermitState(document, now);
+  const mayExtend = useMayChange(document) && !isPassedRound && stage === 'expired';
+  const extend = (): void => router.push(`/wells/${current.wellId}/safety/edit?docId=${current.docId}`);
   const ending = findEvent(document, 'voided') ?? findEvent(document, 'closedOut');
   const earlierCount = signatures.filter(({ revisionId }) => revisionId !== current.id).length;
 
@@ -36,13 +43,13 @@ export function TextCard({ document, stage, showsRevisions }: TextCardProps): Re
           {ending.reason}
         </Notice>
       )}
-      {stage === 'expired' && (
-        <Notice tone="critical">
-          This permit has expired. Stop the work, then extend it or close it out.
+      {permitState !== null && (
+        <Notice {...STAGE_LOOKS[stage]} action={mayExtend ? { label: 'Extend', onPress: extend } : undefined}>
+          {permitState}
         </Notice>
       )}
       <DocumentText body={current.body} />
-      {showsRevisions && revisions.length > 1 && (
+      {!isPassedRound && revisions.length > 1 && (
         <Row>
           <Button
             kind="tint"

@@ -3,12 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { concludeDocument } from '@domain/safety/actions';
 import { KINDS } from '@domain/safety/body';
 import type { SafetyDocument } from '@domain/safety/document';
-import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Screen } from '@/components/frame';
 import { DocumentLoader } from '@/components/safety/DocumentLoader';
-import { PassButton } from '@/components/safety/PassButton';
 import { ReasonDialog } from '@/components/safety/ReasonDialog';
-import { RecordCard } from '@/components/safety/RecordCard';
+import { RecordDetails } from '@/components/safety/RecordDetails';
 import { SigningDesk } from '@/components/safety/SigningDesk';
 import { Dialog } from '@/components/ui';
 import { useRecord } from '@/hooks/records';
@@ -52,12 +50,9 @@ function DocumentView({ document }: { document: SafetyDocument }): ReactElement 
         mayChange && { icon: 'file-cancel-outline', label: `Void ${noun}`, onPress: () => setDialog('void') },
       ]}
     >
-      <SigningDesk document={document} passButton={<PassButton docId={doc.id} />}>
-        <ReadOnlyNotice />
-        <RecordCard document={document} />
-      </SigningDesk>
+      <SigningDesk document={document} />
       <Dialog wide visible={dialog === 'record'} title="Print or export" onDismiss={close}>
-        <RecordCard document={document} />
+        <RecordDetails document={document} />
       </Dialog>
       {dialog === 'void' && (
         <ReasonDialog

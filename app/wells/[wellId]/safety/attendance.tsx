@@ -39,9 +39,9 @@ const SCOPES = [
 const readCell = (row: Cell[], heading: string): string => String(row[ATTENDANCE_HEADINGS.indexOf(heading)]);
 const COLUMNS: TableColumn<Cell[]>[] = [
   { title: 'Name', cell: (row) => readCell(row, 'Name'), width: 140 },
+  { title: 'Attendance', cell: (row) => readCell(row, 'Attendance'), width: 120 },
   { title: 'Date', cell: (row) => formatDate(readCell(row, 'Date')) },
   { title: 'Topic', cell: (row) => readCell(row, 'Topic'), width: 220 },
-  { title: 'Attendance', cell: (row) => readCell(row, 'Attendance'), width: 120 },
 ];
 
 export default function AttendanceScreen(): ReactElement {
@@ -95,8 +95,8 @@ function Attendance(): ReactElement {
       {rows?.length === 0 && (
         <EmptyState
           icon="account-search-outline"
-          message="Nobody matches"
-          detail="Try other dates or another name."
+          message={person === '' ? 'Nobody is listed on these dates' : 'Nobody matches'}
+          detail={person === '' ? 'Try other dates, or all wells.' : 'Try other dates or another name.'}
         />
       )}
       {rows && rows.length > 0 && (

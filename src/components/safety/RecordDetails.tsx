@@ -5,12 +5,12 @@ import { isReadyToSeal, type SafetyDocument } from '@domain/safety/document';
 import { coversAll, findNewestSeal } from '@domain/safety/evidence';
 import { formatFingerprint } from '@domain/safety/hashing';
 import { listHistory } from '@domain/safety/history';
-import { Button, Card, Column, describeError, Notice, Row, SectionLabel, Text } from '@/components/ui';
+import { Button, Column, describeError, Notice, Row, SectionLabel, Text } from '@/components/ui';
 import { useRecords } from '@/hooks/records';
 import { shareEvidence, shareSheet } from '@/services/safety/exports';
 
 /** What an auditor asks for: the seal, the two files, and who did what. */
-export function RecordCard({ document }: { document: SafetyDocument }): ReactElement {
+export function RecordDetails({ document }: { document: SafetyDocument }): ReactElement {
   const docId = document.doc.id;
   const seal = findNewestSeal(useRecords('safetySeal', { group: docId }).data ?? []);
   const share = useMutation({
@@ -19,7 +19,7 @@ export function RecordCard({ document }: { document: SafetyDocument }): ReactEle
   const isSending = (send: typeof shareSheet): boolean => share.isPending && share.variables === send;
 
   return (
-    <Card title="Record">
+    <>
       {seal && coversAll(seal, document) ? (
         <Notice tone="good" icon="shield-check" title={`Sealed ${formatInstant(seal.sealedAt)}`}>
           Sealing key {formatFingerprint(seal.publicKey)}
@@ -58,6 +58,6 @@ export function RecordCard({ document }: { document: SafetyDocument }): ReactEle
           </Text>
         ))}
       </Column>
-    </Card>
+    </>
   );
 }
