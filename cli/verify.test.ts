@@ -95,6 +95,7 @@ test.each([
     (file) => file.signatures.push(file.signatures[0]),
     'The signature of "Driller" was added.',
   ],
+  ['a well', (file) => (file.document.wellName = 'Mesa 2'), 'The heading was changed: well name.'],
   ['a new field', (file) => (file.document.approved = true), 'The heading was changed: approved.'],
   ['a new section', (file) => (file.notes = 'Approved'), 'notes was added to the file'],
   ['another order', (file) => file.signatures.reverse(), 'The signatures were put in another order.'],
@@ -148,8 +149,35 @@ test('--key catches a forger who seals with a key of their own, who cannot forge
   expect(lines.filter((line) => line.startsWith('Sealing key') || line.includes('\u001b'))).toHaveLength(1);
 });
 
+test('several files are each judged, and one that fails or cannot be read fails the run', async () => {
+  const [intact, altered, absent] = ['intact', 'altered', 'absent'].map((name) => join(folder, name));
+  writeFileSync(intact, ORIGINAL);
+  writeFileSync(
+    altered,
+    tamper((file) => file.signatures.pop()),
+  );
+  expect(await verify(ORIGINAL, intact)).toMatchObject({
+    exitCode: 0,
+    output: expect.stringMatching(/2 of 2 files verified.$/),
+  });
+  const { output, exitCode } = await verify(ORIGINAL, absent, folder, altered, intact);
+  expect(exitCode).toBe(1);
+  expect(output).toMatch(/no such file[^]*is a folder[^]*was removed[^]*VERIFIED[^]*2 of 5 files verified/);
+});
+
+test('an edit that lost is not called replaced', async () => {
+  const { output } = await verify(
+    tamper((file) => {
+      file.revisions.push({ ...file.revisions[0], id: 'lost', number: 3 });
+      resealWithOwnKey(file);
+    }),
+  );
+  expect(output).toMatch(/Revision 2: [^]*Revision 1 \(replaced\)[^]*Revision 3 \(not applied\)/);
+});
+
 test.each([
   [ORIGINAL.slice(0, 500), [], /not JSON/],
+  [Buffer.from(`\uFEFF${ORIGINAL}`, 'utf16le'), [], /not UTF-8 text. Use the .evidence.json file/],
   ['null', [], /not a drillops evidence file/],
   [tamper((file) => (file.formatVersion = 2)), [], /formatVersion is 2/],
   [ORIGINAL, ['--key', 'ABCD'], /all 32 digits/],

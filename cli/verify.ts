@@ -6,18 +6,47 @@ import { findChanges, parseEvidence } from '@domain/safety/verify';
 import { checkSeal } from '../server/services/safety/sealKey';
 
 const MAX_FILE_MB = 64;
+const USE_EXPORT =
+  'Use the .evidence.json file as the app exported it, not the PDF or a copy saved by another program.';
+const READ_FAILURES: Record<string, string> = {
+  ENOENT: 'There is no such file.',
+  EISDIR: 'It is a folder. Name the files in it.',
+  ERR_ENCODING_INVALID_ENCODED_DATA: `It is not UTF-8 text. ${USE_EXPORT}`,
+};
+
+interface Verdict {
+  isGenuine: boolean;
+  lines: string[];
+}
 
 export function addVerifyCommand(program: Command): void {
   program
     .command('verify')
-    .description('check a safety evidence file, with no server; exits 1 if anything in it was changed')
-    .argument('<file>', 'an .evidence.json file exported from the app')
+    .description('check safety evidence files, with no server; exits 1 if anything in one was changed')
+    .argument('<file...>', '.evidence.json files exported from the app')
     .option('--key <fingerprint>', 'insist on the sealing key that the app shows', readKeyOption)
-    .action(async (file: string, { key }: { key?: string }) => {
-      const { isGenuine, lines } = judgeEvidence(await readEvidence(file), key ?? null);
+    .action(async (files: [string, ...string[]], { key = null }: { key?: string | null }) => {
+      const { isGenuine, lines } =
+        files.length === 1 ? judgeEvidence(await readEvidence(files[0]), key) : await judgeAll(files, key);
       console.log(lines.map(makePrintable).join('\n'));
       if (!isGenuine) process.exitCode = 1;
     });
+}
+
+/** A file that cannot be read fails, and does not stop the rest. */
+async function judgeAll(files: readonly string[], expectedKey: string | null): Promise<Verdict> {
+  const lines: string[] = [];
+  const failed: string[] = [];
+  for (const file of files) {
+    const verdict = await readEvidence(file).then(
+      (evidence) => judgeEvidence(evidence, expectedKey),
+      ({ message }: Error) => ({ isGenuine: false, lines: [`FAILED: ${message}`] }),
+    );
+    if (!verdict.isGenuine) failed.push(file);
+    lines.push(`== ${file}`, ...verdict.lines, '');
+  }
+  lines.push(`${files.length - failed.length} of ${files.length} files verified.`);
+  return { isGenuine: failed.length === 0, lines: [...lines, ...failed.map((file) => `  Failed: ${file}`)] };
 }
 
 function readKeyOption(text: string): string {
@@ -33,17 +62,13 @@ async function readEvidence(file: string): Promise<Evidence> {
       throw new Error(`It is larger than ${MAX_FILE_MB} MB.`);
     return parseEvidence(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
-    const cause = makePrintable((error as Error).message).replace(/\.?$/, '.');
-    throw new Error(`Cannot verify ${file}. ${cause} Use the UTF-8 file as the app exported it.`, {
-      cause: error,
-    });
+    const { code = '', message } = error as NodeJS.ErrnoException;
+    const cause = READ_FAILURES[code] ?? `${makePrintable(message).replace(/\.?$/, '.')} ${USE_EXPORT}`;
+    throw new Error(`Cannot verify ${file}. ${cause}`, { cause: error });
   }
 }
 
-function judgeEvidence(
-  evidence: Evidence,
-  expectedKey: string | null,
-): { isGenuine: boolean; lines: string[] } {
+function judgeEvidence(evidence: Evidence, expectedKey: string | null): Verdict {
   const changes = findChanges(evidence, checkSeal);
   if (changes.length > 0) {
     const lines = ['FAILED: this file is not what was sealed.', ...changes.map((change) => `  ${change}`)];
@@ -65,12 +90,19 @@ function judgeEvidence(
 function describeContent({ document, revisions, signatures }: Evidence): string[] {
   const describeSignature = ({ printedName, signedAt, personId, signedInId, signedInName }: Entry): string =>
     `  ${signedAt}  ${printedName}${personId === signedInId ? '' : `, witnessed by ${signedInName}`}`;
+  const current = revisions.find(({ id }) => id === document.currentRevisionId);
+  const describeFate = (revision: Entry): string =>
+    revision === current
+      ? ''
+      : Number(revision.number) < Number(current?.number)
+        ? ' (replaced)'
+        : ' (not applied)';
   return [
     `Document ${document.id}: ${document.kind} on ${document.wellName}, ${document.state}`,
-    ...revisions.flatMap(({ id, number, body, bodyHash }) => [
-      `Revision ${number}${id === document.currentRevisionId ? '' : ' (replaced)'}: ${(body as Entry).topic}`,
-      `  SHA-256 ${bodyHash}`,
-      ...signatures.filter(({ revisionId }) => revisionId === id).map(describeSignature),
+    ...revisions.flatMap((revision) => [
+      `Revision ${revision.number}${describeFate(revision)}: ${(revision.body as Entry).topic}`,
+      `  SHA-256 ${revision.bodyHash}`,
+      ...signatures.filter(({ revisionId }) => revisionId === revision.id).map(describeSignature),
     ]),
   ];
 }

@@ -124,6 +124,10 @@ function describeChange(expected: ManifestEntry, found: ManifestEntry): string {
   const keys = Object.keys({ ...expected.fields, ...found.fields });
   const names = keys
     .filter((key) => expected.fields[key] !== found.fields[key])
-    .map((key) => (Object.hasOwn(FIELD_NAMES, key) ? FIELD_NAMES[key] : key.replace(/^body\./, '')));
+    .map((key) => (Object.hasOwn(FIELD_NAMES, key) ? FIELD_NAMES[key] : spellOut(key)));
   return `${expected.label} was changed${names.length > 0 ? `: ${names.join(', ')}` : ''}.`;
+}
+
+function spellOut(key: string): string {
+  return key.replace(/^body\./, '').replace(/(?<=[a-z])[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 }
