@@ -196,6 +196,10 @@ test('a JSA is signed like a meeting, and shows in the attendance export', async
   await expect(shown(page, 'Signed', { exact: true })).toBeVisible();
 
   await button(page, 'Back').click();
+  await page.setViewportSize(SIZES.phone);
+  await button(page, 'Filters').click();
+  await expectAccessible(page, 'filters');
+  await button(page, 'Close').click();
   await field(page, 'Search by person or topic').fill('crane');
   await expect(button(page, DEMO_MEETING)).toHaveCount(0);
   await expect(button(page, /Rigging up the flow meter/)).toBeVisible();
@@ -280,10 +284,14 @@ test('the OSHA export leads to the case that is incomplete', async ({ page, demo
   const hse = await demo.as('hse');
   const incident = (await hse.pull('incident')).find(({ oshaRecordable }) => oshaRecordable);
   const { timeZone } = (await hse.pull('well')).find(({ id }) => id === incident.wellId);
-  await hse.save('incident', { ...incident, date: dateIn(Date.now(), timeZone) });
+  const date = dateIn(Date.now(), timeZone);
+  await hse.save('incident', { ...incident, date });
   await openSafety(page, 'hse');
   await button(page, 'OSHA log').click();
   await button(page, /^Finish case/).click();
+  await field(page, 'Date').fill('2972-01-01');
+  await expect(shown(page, /^This date is in the future/)).toBeVisible();
+  await field(page, 'Date').fill(date);
   await field(page, "Employee's name").fill('Derrickhand 2');
   await button(page, 'Save incident').click();
   await expect(shown(page, /^1 recordable case in \d+\.$/)).toBeVisible();

@@ -42,7 +42,7 @@ type Item = ListEntry | { id: string; heading: string; count: number };
 export default function SafetyScreen(): ReactElement {
   const { wellId } = useLocalSearchParams<{ wellId: string }>();
   const { twoPane } = useLayout();
-  const { actor, sync } = useWorkspace();
+  const { actor } = useWorkspace();
   const { hasPulled, phase } = useSyncStatus();
   const now = useSafetyClock();
   const well = useRecord('well', wellId).data;
@@ -52,7 +52,6 @@ export default function SafetyScreen(): ReactElement {
   const exportsOsha = useCan('exportOsha');
   const [filter, setFilter] = useState(NO_FILTER);
   const [isFiltering, setFiltering] = useState(false);
-  const [isRefreshing, setRefreshing] = useState(false);
 
   const items = useMemo((): Item[] | null => {
     if (!well || !summaries.data || !incidents) return null;
@@ -60,11 +59,6 @@ export default function SafetyScreen(): ReactElement {
     const { waiting, rest } = buildListing(summaries.data, incidents, filter, viewpoint);
     return [...withHeading(WAITING_LABEL, waiting), ...withHeading('Records', rest)];
   }, [well, summaries.data, incidents, filter, actor.memberId, now]);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void sync.run('full').finally(() => setRefreshing(false));
-  }
 
   const change = (changed: Partial<ListFilter>): void => setFilter({ ...filter, ...changed });
   const filterCount = countFilters(filter);
@@ -158,8 +152,6 @@ export default function SafetyScreen(): ReactElement {
             renderItem={({ item }) => <ItemView item={item} now={now} />}
             ListHeaderComponent={header}
             ListEmptyComponent={renderEmpty()}
-            refreshing={isRefreshing}
-            onRefresh={refresh}
             contentContainerStyle={styles.list}
           />
         </Column>
