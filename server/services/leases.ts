@@ -24,14 +24,17 @@ function databaseNow(db: Database, plusMs = 0): RawBuilder<number> {
 /** Whoever meets this no longer speaks for the well: its new owner does. */
 export class LeaseLostError extends Error {}
 
-/** Throws unless the lease still holds. In a transaction, nobody can take the well until that ends. */
+/**
+ * Throws once the lease has been released or taken. One that ran out during a stall, and that nobody took,
+ * still holds. In a transaction, nobody can take the well until that ends.
+ */
 export async function requireLease(db: Database, { wellId, token }: WellLease): Promise<void> {
   const { numUpdatedRows } = await db
     .updateTable('leases')
     .set({ expiresAt: databaseNow(db, LEASE_MS) })
     .where('wellId', '=', wellId)
     .where('token', '=', token)
-    .where('expiresAt', '>', databaseNow(db))
+    .where('nodeId', '!=', '')
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new LeaseLostError('Another server node has taken over this well.');
 }

@@ -198,6 +198,13 @@ test('a node that cannot prove that it owns a command neither writes it nor answ
   expect(written()).toEqual([]);
 });
 
+test('a lease that ran out during a stall, and that nobody took, still carries a command', async () => {
+  scene = await startChokeScene();
+  await sql`update leases set "expiresAt" = 1`.execute(scene.ctx.db);
+  expect(await send(400)).toMatchObject({ type: 'acked' });
+  expect(written()).toEqual([400]);
+});
+
 test('control is taken by the first command, taken over explicitly, and lapses after a minute away', async () => {
   scene = await startChokeScene();
   const { day, night } = scene;

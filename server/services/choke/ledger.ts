@@ -52,7 +52,7 @@ export async function openLedger(ctx: Context, lease: WellLease): Promise<Ledger
 
   function flush(): Promise<void> {
     return takeTurn(save).catch((err: unknown) => {
-      // The outcomes are kept: a lease that only ran out during an outage is renewed in a moment.
+      // The well's new owner follows the command to its end.
       if (err instanceof LeaseLostError) return;
       ctx.log.warn({ err, wellId }, 'Could not store a choke outcome yet');
     });
