@@ -90,6 +90,18 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
     if (hasStorageFailed !== view.hasStorageFailed) update({ hasStorageFailed });
   }
 
+  let unsaved: Reading[] = [];
+  let isSaving = false;
+
+  /** One write at a time. A write for each row would pile up on a slow disk, and hold up an acknowledgement. */
+  async function saveLive(readings: Reading[]): Promise<void> {
+    unsaved = unsaved.concat(readings);
+    if (isSaving) return;
+    isSaving = true;
+    while (unsaved.length > 0) await tryStore(saveReadings(sql, wellId, unsaved.splice(0)));
+    isSaving = false;
+  }
+
   async function readStored(): Promise<void> {
     const setup = await loadSetup(sql, wellId);
     update({ setup: view.setup ?? setup });
@@ -145,7 +157,7 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
       case 'readings':
         addReadings(trace, message.readings);
         redraw({ feed: advanceFeed(view.feed, message.readings, message.receivedAt) });
-        return void tryStore(saveReadings(sql, wellId, message.readings));
+        return void saveLive(message.readings);
       case 'setup':
         return applySetup(message.setup);
       case 'source':
