@@ -56,19 +56,25 @@ export function useMayAcknowledge(wellId: string): boolean {
   return operators !== undefined && active !== undefined && mayAcknowledge(actor, operators, active);
 }
 
-/** Acknowledges an alert of the server's, offline too, or dismisses one of the tablet's own. */
-export function useAcknowledge(): (alert: Alert) => Promise<unknown> {
-  const { save } = useRecordWriter();
+/** Acknowledges alerts of the server's, all or none and offline too, and dismisses the tablet's own. */
+export function useAcknowledge(): (alerts: Alert[]) => Promise<void> {
+  const { saveAll } = useRecordWriter();
   const { memberId } = useSession().actor;
   const dispatch = useAppDispatch();
 
-  return async (alert) => {
-    const { id, wellId, sounding } = alert;
+  return async (alerts) => {
     const time = getServerTime();
-    if (isOwnAlert({ id })) return dispatch(ownAlertDismissed({ id, time }));
+    for (const { id } of alerts.filter(isOwnAlert)) dispatch(ownAlertDismissed({ id, time }));
+    const shared = alerts.filter((alert) => !isOwnAlert(alert));
+    if (shared.length === 0) return;
     // The save may wait its turn behind a large download, and the sound should not.
-    dispatch(alertsMuted([alert]));
-    return save('alertAck', { id: createId(), wellId, alertId: id, sounding, memberId, time });
+    dispatch(alertsMuted(shared));
+    await saveAll(
+      shared.map(({ id, wellId, sounding }) => ({
+        entity: 'alertAck',
+        record: { id: createId(), wellId, alertId: id, sounding, memberId, time },
+      })),
+    );
   };
 }
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { findBlocker, findFeedProblem, NOT_MONITORED, type Change } from '@domain/choke/checks';
 import { draftCommand } from '@domain/choke/progress';
 import { COMMAND_TIMEOUT_MS, STATUS_LIFE_MS, type ChokeStatus } from '@domain/choke/status';
+import { judgeFeed, readFreshValue } from '@domain/freshness';
 import type { ChokeRequest, ControlRequest } from '@domain/protocol/choke';
 import { COMMAND_STATES, type Confirmation } from '@domain/records/choke';
 import { isMonitored } from '@domain/records/wells';
@@ -9,9 +10,10 @@ import { createId } from '@/services/ids';
 import { getServerTime, onSocketMessage, sendNow } from '@/services/socket';
 import { store, useAppDispatch, useAppSelector } from '@/store';
 import { chokeActions, UNKNOWN_CHOKE, type WellChoke } from '@/store/choke';
-import { useFeed } from './feed';
+import { useFeedFact } from './feed';
 import { useRecord } from './records';
 import { useSession } from './session';
+import { useIsSocketOpen } from './socket';
 
 const OFFLINE = "This tablet is offline, and setpoints are never queued. Use the rig's HMI.";
 
@@ -46,17 +48,19 @@ export interface Choke extends WellChoke {
   wellName: string;
   /** Why no setpoint can be sent now, or null if one can. */
   blocker: string | null;
-  /** The newest back pressure, if it is fresh. */
-  sbpPsi: number | null;
   send(change: Change, confirmations: Confirmation[]): void;
   requestControl(action: ControlRequest['action'], fromMemberId?: string): void;
 }
 
+/** For a well that is being followed. */
 export function useChoke(wellId: string): Choke {
   const dispatch = useAppDispatch();
   const { actor } = useSession();
   const { data: well } = useRecord('well', wellId);
-  const { isOnline, freshness, downhole } = useFeed(wellId);
+  const isOnline = useIsSocketOpen();
+  const feedProblem = useFeedFact(wellId, ({ feed }, now) =>
+    findFeedProblem({ feed: judgeFeed(feed, now).status, sbpPsi: readFreshValue(feed, 'sbpPsi', now) }),
+  );
   const choke = useAppSelector((state) => state.choke[wellId]) ?? UNKNOWN_CHOKE;
   const status = isOnline ? choke.status : null;
 
@@ -68,9 +72,7 @@ export function useChoke(wellId: string): Choke {
     if (!current) return "Waiting for word from the PLC. Use the rig's HMI if this lasts.";
     if (choke.command?.state === 'pending') return 'Waiting for the PLC to answer.';
     // The server's feed can be fresh while what reaches this tablet is not.
-    return (
-      findBlocker(current, actor) ?? findFeedProblem({ feed: freshness.status, sbpPsi: downhole.sbpPsi })
-    );
+    return findBlocker(current, actor) ?? feedProblem;
   }
 
   function send(change: Change, confirmations: Confirmation[]): void {
@@ -102,7 +104,6 @@ export function useChoke(wellId: string): Choke {
     status,
     wellName: well?.name ?? '',
     blocker: explain(status),
-    sbpPsi: downhole.sbpPsi,
     send,
     requestControl,
   };

@@ -49,13 +49,13 @@ export function useFeed(wellId: string): LiveFeed {
   };
 }
 
-/** The age of a followed well's newest reading, in words, so that a reading that leaves them alone draws nothing. */
-export function useReadingAge(wellId: string, format: (ageMs: number) => string): string | null {
+/** One fact about a followed well, as a primitive, so that a reading that leaves it alone draws nothing. */
+export function useFeedFact<Fact extends string | number | boolean | null>(
+  wellId: string,
+  read: (view: FeedView, now: number) => Fact,
+): Fact {
   const now = useServerTime();
-  return useAppSelector((state) => {
-    const rowTime = state.live.feeds[wellId]?.feed.rowTime ?? null;
-    return rowTime === null ? null : format(now - rowTime);
-  });
+  return useAppSelector((state) => read(state.live.feeds[wellId] ?? UNKNOWN_FEED, now));
 }
 
 /** The readings of a well that is being followed. */

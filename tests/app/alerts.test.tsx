@@ -1,5 +1,5 @@
 import { hardware, loadInNode, openApp, press, startTestServer, wellFields } from '../support/app';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { scheduleNotificationAsync } from 'expo-notifications';
@@ -9,8 +9,8 @@ import { advanceAlert, openAlert } from '@domain/alerts/record';
 const { writeRecords } = loadInNode('server/services/records.ts');
 const isPlaying = () => hardware.players.some((player) => player.playing);
 
-function describeEvent(type, severity, message) {
-  return { type, severity, message, rule: 'loss', time: Date.now(), volumeBbl: -1 };
+function describeEvent(type, severity, message, rule = 'loss') {
+  return { type, severity, message, rule, time: Date.now(), volumeBbl: -1 };
 }
 
 async function openWithWell(role) {
@@ -54,4 +54,21 @@ test('a mute leaves the banner, and covers only that sounding', async () => {
   await store(advanceAlert(alert, describeEvent('renewed', 'critical', '4.0 bbl lost.')));
   await screen.findByText('4.0 bbl lost.');
   await waitFor(() => expect(isPlaying()).toBe(true));
+});
+
+test("one tap acknowledges both of a kick's alerts, and a second tap does not cover the next", async () => {
+  const { well, member, store } = await openWithWell('mpdOperator');
+  for (const rule of ['influx', 'flowGain', 'highBackPressure'])
+    await store(openAlert(well.id, describeEvent('raised', 'critical', `About ${rule}.`, rule)));
+  await screen.findByText(/Possible influx \+ Flow out above flow in · 1 more to acknowledge/);
+
+  await press('Acknowledge both');
+  await screen.findByText('About highBackPressure.', {}, { interval: 1 });
+  fireEvent.press(within(screen.getByTestId('alert-banner')).getByRole('button', { name: 'Acknowledge' }));
+
+  await screen.findByRole('button', { name: 'Acknowledge', disabled: false });
+  const listAcknowledged = async () =>
+    (await member.pull('alert')).flatMap(({ rule, ackAt }) => (ackAt === null ? [] : rule)).sort();
+  await waitFor(async () => expect(await listAcknowledged()).toEqual(['flowGain', 'influx']));
+  expect(isPlaying()).toBe(true);
 });

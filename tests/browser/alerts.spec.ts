@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 
 const WELL = 'Mesa 14-2H';
@@ -46,6 +47,7 @@ test('an alert sounds above a dialog, is acknowledged offline, and is explained 
   await button(banner, 'Mute the sound').click();
   await expect.poll(countSounds(page)).toBe(0);
   await expect(page.getByRole('heading', { name: 'Detections' })).toBeVisible();
+  await expectAccessible(page, 'the banner above Detections');
   await button(page, 'Close').click();
 
   await expect(button(crewBanner, 'Mute the sound')).toBeVisible();
@@ -64,6 +66,7 @@ test('an alert sounds above a dialog, is acknowledged offline, and is explained 
   await context.setOffline(false);
   await page.getByRole('button', { name: /Try again|Retry/ }).click();
   await expect(page.getByTestId('cause').first()).toContainText('Plugged choke');
+  await expectAccessible(page, 'an explanation');
   await button(page, 'Close').click();
   await expect(crewBanner).toBeHidden();
   await expect(card(crew, 'Back pressure above maximum')).toContainText(
@@ -95,6 +98,7 @@ test('a typed auxiliary flow shows on the flow tile, and is asked about at the n
   await page.getByLabel('Auxiliary flow').fill('1,5');
   await button(page, 'Save adjustment').click();
   await expect(shown(page, /decimal comma/)).toBeVisible();
+  await expectAccessible(page, 'Flow balance');
   await page.getByLabel('Auxiliary flow').fill('2');
   await button(page, 'Save adjustment').click();
   await expect(page.getByTestId('tile-flow')).toContainText('typed aux 2 gpm');

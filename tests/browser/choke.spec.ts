@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { expect, shown, signIn, test } from '../support/browser';
+import { expectAccessible } from '../support/accessibility';
+import { expect, shown, signIn, SIZES, test } from '../support/browser';
 import { openChoke, pressAtRig, readRigGauge, WELL } from '../support/chokePanel';
 
 test('an influx is seen and acknowledged, and back pressure follows a new setpoint', async ({
@@ -16,14 +17,25 @@ test('an influx is seen and acknowledged, and back pressure follows a new setpoi
   await page.bringToFront();
 
   const banner = page.getByTestId('alert-banner');
-  await expect(banner).toBeVisible({ timeout: 70_000 });
-  await banner.getByRole('button', { name: 'Acknowledge', exact: true }).click();
-  await expect(shown(page, /acknowledged/i).first()).toBeVisible();
+  await expect(banner).toContainText('Possible influx + Flow out above flow in', { timeout: 70_000 });
+  await page.setViewportSize(SIZES.phone);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page, 'the banner on a phone at night');
+  await page.setViewportSize(SIZES.landscape);
+  await banner.getByRole('button', { name: 'Acknowledge both' }).click();
+  await expect(banner).toBeHidden();
+  await expect(
+    page
+      .getByTestId('alert')
+      .first()
+      .getByText(/^Acknowledged/),
+  ).toHaveCount(2);
 
   await choke.review(440);
   await expect(choke.dialog).toContainText(WELL.name);
   await expect(choke.dialog).toContainText(/320 psi.*440 psi/);
   await expect(choke.dialog).toContainText(/Resulting bottomhole pressure[\d,]+ psi/);
+  await expectAccessible(page, 'the first confirm');
   await choke.button('Confirm 440 psi').click();
   await expect(choke.command).toContainText('Acked');
   await expect(choke.setpoint).toHaveText('440 psi');
@@ -46,6 +58,7 @@ test('check 10: a setpoint that gets no ack shows timed out after 10 s', async (
   expect(Date.now() - before).toBeGreaterThanOrEqual(10_000);
   await expect(choke.command).toContainText('the outcome is unknown');
   await expect(choke.command).toContainText('The PLC now reports 320 psi.');
+  await expectAccessible(page, 'a timed-out command');
   expect(await readRigGauge(demo, 'Writes received')).toBe('1');
 });
 
@@ -78,6 +91,7 @@ test('bad setpoints send nothing, and a large change needs two separate confirms
   await choke.button('Confirm 555 psi').dblclick();
   await expect(choke.dialog).toContainText('This is a change of 255 psi');
   await expect(choke.button('Yes, send 555 psi')).toBeEnabled();
+  await expectAccessible(page, 'the second confirm');
   expect(await readRigGauge(demo, 'Writes received')).toBe('0');
 
   await choke.button('Yes, send 555 psi').dblclick();
@@ -121,8 +135,10 @@ test('two operators: takeover, local mode, a refusal and a late answer', async (
   await expect(night.button(/^Review /)).toBeDisabled();
 
   await night.button('Take over').click();
+  await expectAccessible(night.panel.page(), 'Take over');
   await night.button('Take over control').click();
   await expect(shown(page, `Crew has taken over the choke of ${WELL.name}`)).toBeVisible();
+  await expectAccessible(page, 'the notice of a takeover');
   await expect(day.button(/^Review /)).toBeDisabled();
 
   await pressAtRig(demo, 'local');
@@ -169,7 +185,10 @@ test('an engineer changes the register map, and only the right one can be armed'
     await page.getByRole('radio', { name: wordOrder }).click();
     await choke.button('Test connection').click();
     await expect(shown(page, 'Setpoint register', { exact: true })).toBeVisible();
+    await expectAccessible(page, "a test's result");
+    await choke.button('Close').click();
     await choke.button('Save settings').click();
+    await expect(choke.button('Arm')).toBeInViewport();
     await choke.button('Arm').click();
     await page.getByLabel("Setpoint on the rig's panel").fill('320');
     await choke.button('Check and arm').click();
@@ -177,6 +196,7 @@ test('an engineer changes the register map, and only the right one can be armed'
 
   await saveAndArm('Low word first');
   await expect(choke.dialog).toContainText("does not match the rig's panel");
+  await expectAccessible(page, 'Arm choke control');
   await choke.button('Cancel').click();
   await saveAndArm('High word first');
   await expect(shown(page, /^Armed .*Operators: MPD operator/)).toBeVisible();

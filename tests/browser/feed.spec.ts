@@ -1,4 +1,5 @@
 import { startWitsmlStore } from '../../rig/store';
+import { expectAccessible } from '../support/accessibility';
 import { expect, shown, signIn, test } from '../support/browser';
 import { wellFields } from '../support/server';
 
@@ -55,6 +56,7 @@ test('an engineer connects a store whose clock is an hour fast, changes the feed
 
     await choose('Pit volume', 'MFIA');
     await expect(page.getByTestId('channel-pitBbl')).toContainText('not a known unit of volume');
+    await expectAccessible(page, 'the channels');
     await choose('Pit volume', 'TANKS');
     await page.getByRole('radio', { name: 'm3', exact: true }).click();
     await expect(page.getByTestId('channel-pitBbl')).toContainText('503.2 bbl');
@@ -72,6 +74,7 @@ test('an engineer connects a store whose clock is an hour fast, changes the feed
     store.setPaused(true);
     await expect(shown(page, 'HTTP 503')).toBeVisible();
     await button('Disconnect').click();
+    await expectAccessible(page, 'Disconnect');
     await button('Disconnect feed').click();
     await expect(page.getByLabel('Store address')).toHaveValue('');
   } finally {

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { expectAccessible } from '../support/accessibility';
 import { expect, openWell, shown, signIn, test } from '../support/browser';
 import { wellFields } from '../support/server';
 
@@ -42,6 +43,7 @@ test('the chart streams, reads out a moment, pans, and exports what it shows', a
     0,
   );
   await press(page, 'Export readings');
+  await expectAccessible(page, 'Export readings');
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Share CSV')]);
   expect(download.suggestedFilename()).toMatch(/^Mesa 14-2H readings .*\.csv$/);
   const [header, ...rows] = readFileSync(await download.path(), 'utf8')
@@ -68,6 +70,7 @@ test('check 9: with the gateway stopped for 30 s, a critical banner shows and th
   await expect(page.getByTestId('choke-blocker')).toContainText('The feed is stale');
   await expect(raise).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Review setpoint' })).toBeDisabled();
+  await expectAccessible(page, 'a lost feed');
 
   await toggleGateway();
   await expect(page.getByTestId('feed-status')).toBeHidden();
@@ -86,6 +89,7 @@ test("typed inputs and a pause reach the well's other tablets", async ({ page, t
   await page.getByLabel('Annular friction').fill('12,5');
   await press(page, 'Save inputs');
   await expect(shown(page, /has a decimal comma/)).toBeVisible();
+  await expectAccessible(page, 'Pressure window inputs');
   await page.getByLabel('Annular friction').fill('400');
   await press(page, 'Save inputs');
   await expect(other.getByTestId('pressure-window')).toContainText('400 psi at 500 gpm, typed');
@@ -94,11 +98,16 @@ test("typed inputs and a pause reach the well's other tablets", async ({ page, t
   await press(page, 'Pause monitoring');
   await press(page, 'Pause');
   await expect(shown(page, 'Reason is required.')).toBeVisible();
+  await expectAccessible(page, 'Pause monitoring');
   await page.getByLabel('Reason').fill('Rig move');
   await press(page, 'Pause');
   await expect(shown(other, /Monitoring paused until/)).toBeVisible();
   await expect(shown(other, /Rig move/)).toBeVisible();
+  await expect(other.getByTestId('alert-list')).toContainText(
+    'Nothing is detected while monitoring is paused.',
+  );
   await press(page, 'Resume');
+  await expectAccessible(page, 'Resume monitoring');
   await press(page, 'Resume monitoring');
   await expect(shown(other, /Monitoring paused until/)).toBeHidden();
 });
@@ -109,6 +118,11 @@ test('a well with no feed says how to connect one', async ({ page, demo }) => {
   await openWell(page, 'Butte 3', 'Live');
   await expect(page.getByTestId('feed-status')).toContainText('No feed is connected');
   await expect(page.getByTestId('tile-sbp')).toContainText('—');
+  await expect(page.getByTestId('live-chart')).toContainText('No readings in this period');
+  await expectAccessible(page, 'a well with no feed');
+  await press(page, 'Connect a PLC');
+  await expect(page).toHaveURL(/\/plc$/);
+  await page.goBack();
   await press(page, 'Connect a feed');
   await expect(page).toHaveURL(/\/feed$/);
 });

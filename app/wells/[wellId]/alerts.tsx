@@ -74,7 +74,7 @@ export default function AlertHistoryScreen(): ReactElement {
             <AlertCard
               key={item.id}
               isDetailed
-              alert={item}
+              alerts={[item]}
               onShowMoment={(time) => router.dismissTo(`${livePath}?at=${time}`)}
             />
           </View>

@@ -6,7 +6,7 @@ import { LiveBoard } from '@/components/live/LiveBoard';
 import { formatSpan } from '@/components/live/wording';
 import { ErrorState, LoadingState, useLayout } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
-import { useKeepWatching, useReadingAge } from '@/hooks/feed';
+import { useFeedFact, useKeepWatching } from '@/hooks/feed';
 import { useRecord } from '@/hooks/records';
 import { useCan, useSession } from '@/hooks/session';
 
@@ -16,7 +16,9 @@ export default function LiveScreen(): ReactElement {
   const { compact } = useLayout();
   const canEdit = useCanWrite('editWells');
   const { isDemo } = useSession();
-  const age = useReadingAge(wellId, formatSpan);
+  const age = useFeedFact(wellId, ({ feed }, now) =>
+    feed.rowTime === null ? null : formatSpan(now - feed.rowTime),
+  );
   useKeepWatching(wellId, useCan('sendSetpoints'));
 
   if (!well) {
@@ -34,7 +36,7 @@ export default function LiveScreen(): ReactElement {
   return (
     <Screen
       title={well.name}
-      subtitle={`${isDemo ? 'Simulated · ' : ''}${describeWell(well, age, compact)}`}
+      subtitle={describeWell(well, age, { isDemo, compact })}
       actions={[canEdit && edit]}
       scroll={false}
       padded={false}
@@ -44,7 +46,16 @@ export default function LiveScreen(): ReactElement {
   );
 }
 
-function describeWell({ rig, status }: Well, age: string | null, isBrief: boolean): string {
-  const newest = age !== null && `newest reading ${age} ago`;
-  return (isBrief && newest) || [rig, status, newest].filter(Boolean).join(' · ');
+/** A phone has room for little, and the readings' age matters most. */
+function describeWell(
+  { rig, status }: Well,
+  age: string | null,
+  { isDemo, compact }: { isDemo: boolean; compact: boolean },
+): string {
+  const simulated = isDemo && 'Simulated';
+  const parts =
+    compact && age !== null
+      ? [`${age} ago`, simulated]
+      : [simulated, rig, status, age !== null && `newest reading ${age} ago`];
+  return parts.filter(Boolean).join(' · ');
 }

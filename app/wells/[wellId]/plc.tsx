@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ReadOnlyNotice } from '@/components/account/ReadOnlyNotice';
 import { Restricted } from '@/components/account/Restricted';
 import { PlcArming } from '@/components/choke/PlcArming';
 import { PlcFields } from '@/components/choke/PlcFields';
 import { NEW_PLC, readPlcForm, toFormValues } from '@/components/choke/plcForm';
 import { PlcTest } from '@/components/choke/PlcTest';
 import { Screen, UnsavedGuard } from '@/components/frame';
-import { ErrorState, Form, hasUnsavedInput, LoadingState, SubmitButton } from '@/components/ui';
+import { Column, ErrorState, Form, hasUnsavedInput, LoadingState, Row, SubmitButton } from '@/components/ui';
 import { usePlcActions, usePlcConnection } from '@/hooks/plc';
 import { useRecord } from '@/hooks/records';
 
@@ -29,13 +30,21 @@ function PlcEditor({ wellId }: { wellId: string }): ReactElement {
     return (
       <Screen {...header}>
         {error ? (
-          <ErrorState error={error} onRetry={refetch} />
+          <ErrorState title="PLC settings need the server" error={error} onRetry={refetch} />
         ) : (
           <LoadingState step="Reading the PLC's settings" />
         )}
       </Screen>
     );
   }
+  const footer = (
+    <Row wrap gap="sm" align="flex-end">
+      <PlcTest wellId={wellId} />
+      <Column grow>
+        <SubmitButton label="Save settings" />
+      </Column>
+    </Row>
+  );
   return (
     <Form
       enableReinitialize
@@ -44,11 +53,12 @@ function PlcEditor({ wellId }: { wellId: string }): ReactElement {
       onSubmit={(values) => save(readPlcForm(values).settings)}
     >
       {(form) => (
-        <Screen {...header} narrow footer={<SubmitButton label="Save settings" />}>
+        // The key scrolls to the top after a save, where arming is the next step.
+        <Screen key={plc?.revision} {...header} narrow footer={footer}>
           <UnsavedGuard />
+          <ReadOnlyNotice />
           {plc && <PlcArming wellId={wellId} plc={plc} hasUnsavedSettings={hasUnsavedInput(form)} />}
           <PlcFields />
-          <PlcTest wellId={wellId} />
         </Screen>
       )}
     </Form>

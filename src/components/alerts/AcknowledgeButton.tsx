@@ -1,25 +1,40 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Alert } from '@domain/records/alerts';
-import { Button, Dialog, type ButtonKind } from '@/components/ui';
+import { PausedButton } from '@/components/choke/PausedButton';
+import { Dialog, type ButtonKind } from '@/components/ui';
 import { useAcknowledge, useMayAcknowledge } from '@/hooks/alerts';
 import { isOwnAlert } from '@/services/alerts/current';
 
-/** Covers the one alert that it stands beside. Nothing shows to a member who may not acknowledge it. */
-export function AcknowledgeButton({ alert, kind }: { alert: Alert; kind: ButtonKind }): ReactElement | null {
-  const isAllowed = useMayAcknowledge(alert.wellId);
-  const { mutate, isPending, error, reset } = useMutation({ mutationFn: useAcknowledge() });
-  const isOwn = isOwnAlert(alert);
-  if (!isAllowed && !isOwn) return null;
+/** Longer than a double tap, and than it takes to stop a finger that is already on its way. */
+const PAUSE_MS = 700;
 
+interface AcknowledgeButtonProps {
+  /** Of one well. */
+  alerts: Alert[];
+  kind: ButtonKind;
+}
+
+/**
+ * Covers the alerts that it stands beside. It pauses whenever they change, so that no tap covers one that
+ * came too late to be seen. Nothing shows to a member who may not acknowledge them.
+ */
+export function AcknowledgeButton({ alerts, kind }: AcknowledgeButtonProps): ReactElement | null {
+  const isAllowed = useMayAcknowledge(alerts[0]?.wellId ?? '');
+  const { mutate, isPending, error, reset } = useMutation({ mutationFn: useAcknowledge() });
+  const isOwn = alerts.every(isOwnAlert);
+  if (alerts.length === 0 || (!isAllowed && !isOwn)) return null;
+
+  const count = alerts.length === 2 ? 'both' : `all ${alerts.length}`;
   return (
     <>
-      <Button
-        large
+      <PausedButton
+        key={alerts.map(({ id, sounding }) => `${id} ${sounding}`).join()}
+        pauseMs={PAUSE_MS}
         kind={kind}
-        label={isOwn ? 'Dismiss' : 'Acknowledge'}
+        label={isOwn ? 'Dismiss' : alerts.length === 1 ? 'Acknowledge' : `Acknowledge ${count}`}
         busy={isPending}
-        onPress={() => mutate(alert)}
+        onPress={() => mutate(alerts)}
       />
       <Dialog visible={error !== null} title="The acknowledgement was not saved" onDismiss={reset}>
         {error?.message}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RULES } from '@domain/alerts/rules';
 import { formatClock, formatInstant } from '@domain/dates';
 import { isUnsettled, type Alert } from '@domain/records/alerts';
+import { formatMoment } from '@/components/live/wording';
 import {
   Badge,
   Button,
@@ -18,57 +19,80 @@ import {
 } from '@/components/ui';
 import { useExplanation } from '@/hooks/alerts';
 import { useMemberName } from '@/hooks/session';
-import { isOwnAlert } from '@/services/alerts/current';
-import { space } from '@/theme';
+import { isOwnAlert, type AlertGroup } from '@/services/alerts/current';
+import { getServerTime } from '@/services/socket';
+import { space, type Tone } from '@/theme';
 import { AcknowledgeButton } from './AcknowledgeButton';
 
 interface AlertCardProps {
-  alert: Alert;
+  alerts: AlertGroup;
   onShowMoment: (time: number) => void;
   /** In the history, which has the room for dates and for every alert's explanation. */
   isDetailed?: boolean;
 }
 
-export function AlertCard({ alert, onShowMoment, isDetailed = false }: AlertCardProps): ReactElement {
-  const nameOf = useMemberName();
+export function AlertCard({ alerts, onShowMoment, isDetailed = false }: AlertCardProps): ReactElement {
+  const [first] = alerts;
   const [isExplaining, setExplaining] = useState(false);
+  const waiting = alerts.filter((alert) => isUnsettled(alert) && alert.ackAt === null);
+  const isFull = isDetailed || isUnsettled(first);
+
+  return (
+    <Card testID="alert" stripe={chooseTone(first)} style={styles.card}>
+      {alerts.map((alert) => (
+        <AlertWords key={alert.id} {...{ alert, isFull, isDetailed, onShowMoment }} />
+      ))}
+      {isFull && (
+        <Row gap="sm" justify="flex-end" wrap>
+          {!isOwnAlert(first) && <Button kind="plain" label="Explain" onPress={() => setExplaining(true)} />}
+          <AcknowledgeButton kind="slate" alerts={waiting} />
+        </Row>
+      )}
+      <Dialog visible={isExplaining} title={RULES[first.rule].title} onDismiss={() => setExplaining(false)}>
+        <Explanation alert={first} />
+      </Dialog>
+    </Card>
+  );
+}
+
+function chooseTone({ severity, clearedAt }: Alert): Tone {
+  return clearedAt === null ? severity : 'neutral';
+}
+
+interface AlertWordsProps extends Omit<AlertCardProps, 'alerts'> {
+  alert: Alert;
+  isFull: boolean;
+}
+
+function AlertWords({ alert, isFull, isDetailed, onShowMoment }: AlertWordsProps): ReactElement {
+  const nameOf = useMemberName();
   const { rule, severity, time, message, ackAt, ackBy, clearedAt, isBacklog } = alert;
-  const tone = clearedAt === null ? severity : 'neutral';
-  const isOpen = isUnsettled(alert);
-  const isOwn = isOwnAlert(alert);
   const facts = [
     clearedAt !== null &&
       `${severity === 'critical' ? 'Critical' : 'Warning'} · cleared ${formatClock(clearedAt)}`,
     ackAt !== null && (ackBy ? `Acknowledged ${formatClock(ackAt)} by ${nameOf(ackBy)}` : 'Dismissed'),
     isBacklog && 'Found in backlog',
-    isOwn && 'On this tablet only',
+    isOwnAlert(alert) && 'On this tablet only',
   ].filter(Boolean);
 
   return (
-    <Card testID="alert" stripe={tone} style={styles.card}>
-      <Touchable
-        onPress={() => onShowMoment(time)}
-        accessibilityHint="Shows this moment on the chart"
-        style={styles.words}
-      >
-        <Row gap="sm" justify="space-between">
-          <Badge tone={tone} label={clearedAt === null ? severity : 'cleared'} />
-          <Text variant="caption">{isDetailed ? formatInstant(time) : formatClock(time)}</Text>
-        </Row>
-        <Text variant="strong">{RULES[rule].title}</Text>
-        {(isOpen || isDetailed) && <Text color="secondary">{message}</Text>}
-        {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
-      </Touchable>
-      {(isOpen || isDetailed) && (
-        <Row gap="sm" justify="flex-end" wrap>
-          {!isOwn && <Button kind="plain" label="Explain" onPress={() => setExplaining(true)} />}
-          {isOpen && ackAt === null && <AcknowledgeButton kind="slate" alert={alert} />}
-        </Row>
-      )}
-      <Dialog visible={isExplaining} title={RULES[rule].title} onDismiss={() => setExplaining(false)}>
-        <Explanation alert={alert} />
-      </Dialog>
-    </Card>
+    <Touchable
+      onPress={() => onShowMoment(time)}
+      accessibilityHint="Shows this moment on the chart"
+      style={styles.words}
+    >
+      <Row gap="sm">
+        <Badge tone={chooseTone(alert)} label={clearedAt === null ? severity : 'cleared'} />
+        <Column grow>
+          <Text variant="strong">{RULES[rule].title}</Text>
+        </Column>
+        <Text variant="caption">
+          {isDetailed ? formatInstant(time) : formatMoment(time, getServerTime())}
+        </Text>
+      </Row>
+      {isFull && <Text color="secondary">{message}</Text>}
+      {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
+    </Touchable>
   );
 }
 
@@ -97,6 +121,6 @@ function Explanation({ alert }: { alert: Alert }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingVertical: space.md },
+  card: { gap: space.sm, paddingVertical: space.md },
   words: { gap: space.xs },
 });

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { RULES } from '@domain/alerts/rules';
+import { judgeFeed } from '@domain/freshness';
+import { isPaused } from '@domain/records/monitoring';
 import { Button, Column, Dialog, Icon, Row, SectionLabel, Text } from '@/components/ui';
 import { useDetection, useWellAlerts } from '@/hooks/alerts';
+import { useFeedFact } from '@/hooks/feed';
+import { useIsSocketOpen } from '@/hooks/socket';
+import { groupAlerts, type AlertGroup } from '@/services/alerts/current';
 import { AlertCard } from './AlertCard';
 
 const PAST_ALERTS_SHOWN = 2;
@@ -18,19 +23,32 @@ export function AlertList({ wellId, onShowMoment }: AlertListProps): ReactElemen
   return (
     <Column gap="sm" testID="alert-list">
       <SectionLabel>{`Alerts · ${openCount} open`}</SectionLabel>
-      {[...unsettled, ...past.slice(0, PAST_ALERTS_SHOWN)].map((alert) => (
-        <AlertCard key={alert.id} alert={alert} onShowMoment={onShowMoment} />
+      {[...groupAlerts(unsettled), ...groupAlerts(past.slice(0, PAST_ALERTS_SHOWN))].map((alerts) => (
+        <AlertCard key={keyOf(alerts)} alerts={alerts} onShowMoment={onShowMoment} />
       ))}
       <Detections wellId={wellId} />
     </Column>
   );
 }
 
+/** The alert that was raised first, so that an open explanation outlasts another alert's joining. */
+function keyOf(alerts: AlertGroup): string {
+  return alerts.reduce((oldest, alert) => (alert.time < oldest.time ? alert : oldest)).id;
+}
+
 /** A rule needs certain channels, so "no alerts" means little without knowing which rules can fire. */
-function Detections({ wellId }: { wellId: string }): ReactElement {
+function Detections({ wellId }: { wellId: string }): ReactElement | null {
   const detections = useDetection(wellId)?.detections;
   const [isOpen, setOpen] = useState(false);
-  if (!detections) return <Text color="secondary">Detection starts with the first live reading.</Text>;
+  const isOnline = useIsSocketOpen();
+  const idleReason = useFeedFact(wellId, ({ feed, setup }, now) => {
+    if (!isOnline) return "The server's alerts cannot reach this tablet while it is offline.";
+    if (isPaused(setup?.pause, now)) return 'Nothing is detected while monitoring is paused.';
+    if (judgeFeed(feed, now).status === 'stale') return 'Nothing is detected until live readings arrive.';
+    return null;
+  });
+  if (idleReason !== null) return <Text color="secondary">{idleReason}</Text>;
+  if (!detections) return null;
 
   const activeCount = detections.filter(({ isActive }) => isActive).length;
   return (

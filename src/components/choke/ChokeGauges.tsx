@@ -1,22 +1,29 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { formatPsi } from '@domain/choke/setpoint';
+import { readFreshValue } from '@domain/freshness';
 import { clamp, formatNumber, NO_VALUE } from '@domain/numbers';
 import { Column, Row, Text } from '@/components/ui';
+import { useFeedFact } from '@/hooks/feed';
 import { useTheme } from '@/theme';
 
 const RING_SIZE = 92;
 const RING_WIDTH = 9;
 
 interface ChokeGaugesProps {
+  wellId: string;
   positionPct: number | null;
   setpointPsi: number | null;
-  sbpPsi: number | null;
   maxPsi: number | null;
 }
 
-export function ChokeGauges({ positionPct, setpointPsi, sbpPsi, maxPsi }: ChokeGaugesProps): ReactElement {
+export const ChokeGauges = memo(function ChokeGauges({
+  wellId,
+  positionPct,
+  setpointPsi,
+  maxPsi,
+}: ChokeGaugesProps): ReactElement {
   const { colors } = useTheme();
   const position = positionPct === null ? NO_VALUE : `${formatNumber(positionPct)}%`;
   return (
@@ -52,9 +59,15 @@ export function ChokeGauges({ positionPct, setpointPsi, sbpPsi, maxPsi }: ChokeG
           {formatPsi(setpointPsi)}
           <Text variant="caption"> psi</Text>
         </Text>
-        <Text variant="caption">Back pressure {formatNumber(sbpPsi)} psi</Text>
+        <BackPressure wellId={wellId} />
         {maxPsi !== null && <Text variant="caption">Allowed 0–{formatPsi(maxPsi)} psi</Text>}
       </Column>
     </Row>
   );
+});
+
+/** The one part of the panel that a reading draws again. */
+function BackPressure({ wellId }: { wellId: string }): ReactElement {
+  const psi = useFeedFact(wellId, ({ feed }, now) => formatNumber(readFreshValue(feed, 'sbpPsi', now)));
+  return <Text variant="caption">Back pressure {psi} psi</Text>;
 }

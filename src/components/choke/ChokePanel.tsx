@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { findOldValueProblem, findRangeProblem, type Change } from '@domain/choke/checks';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Confirmation } from '@domain/records/choke';
-import { Card, Notice, Text } from '@/components/ui';
+import { Button, Card, Notice, Text } from '@/components/ui';
 import { useChoke, type Choke } from '@/hooks/choke';
+import { useCanWrite } from '@/hooks/costs';
 import { useCan, useSession } from '@/hooks/session';
 import { ChokeGauges } from './ChokeGauges';
 import { CommandOutcome } from './CommandOutcome';
@@ -23,6 +25,7 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
   const choke = useChoke(wellId);
   const { memberId } = useSession().actor;
   const isOperator = useCan('sendSetpoints');
+  const canConnect = useCanWrite('connectRig');
   const [text, setText] = useState('');
   const [review, setReview] = useState<Change | null>(null);
   const [withdrawal, setWithdrawal] = useState<string | null>(null);
@@ -60,12 +63,12 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
       testID="choke-panel"
     >
       <ChokeGauges
+        wellId={wellId}
         positionPct={status?.plc?.positionPct ?? null}
         setpointPsi={status?.plc?.activePsi ?? null}
-        sbpPsi={choke.sbpPsi}
         maxPsi={status?.maxPsi ?? null}
       />
-      {isOperator && (
+      {isOperator && !choke.isUnconnected && (
         <SetpointEntry status={blocker ? null : status} text={text} onChangeText={edit} onReview={open} />
       )}
       {withdrawal !== null && (
@@ -89,6 +92,14 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
       )}
       {choke.controlRefusal !== null && <Notice tone="warning">{choke.controlRefusal}</Notice>}
       <ControlButton choke={choke} />
+      {canConnect && (choke.isUnconnected || status?.isArmed === false) && (
+        <Button
+          kind="tint"
+          icon="valve"
+          label={choke.isUnconnected ? 'Connect a PLC' : 'Arm the PLC'}
+          onPress={() => router.push(`/wells/${wellId}/plc`)}
+        />
+      )}
       {review && status && !reason && (
         <ConfirmSetpoint
           wellName={choke.wellName}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { describeChange, describeOutcome, STATE_LABELS } from '@domain/choke/log';
-import { formatClock } from '@domain/dates';
 import type { ChokeCommand, CommandState } from '@domain/records/choke';
+import { formatMoment } from '@/components/live/wording';
 import { Badge, Column, Row, Text, type IconName } from '@/components/ui';
+import { getServerTime } from '@/services/socket';
 import type { Tone } from '@/theme';
 
 export const STATE_LOOKS: Record<CommandState, { tone: Tone; icon: IconName }> = {
@@ -23,7 +24,7 @@ export function CommandOutcome({ command, children }: CommandOutcomeProps): Reac
       <Row gap="sm" wrap>
         <Badge label={STATE_LABELS[command.state]} {...STATE_LOOKS[command.state]} />
         <Text variant="strong">{describeChange(command)}</Text>
-        <Text variant="caption">{formatClock(command.sentAt)}</Text>
+        <Text variant="caption">{formatMoment(command.sentAt, getServerTime())}</Text>
       </Row>
       <Text variant="caption">{describeOutcome(command)}</Text>
       {children}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { listCautions, type Change } from '@domain/choke/checks';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Bottomhole, ChokeStatus } from '@domain/choke/status';
@@ -6,19 +6,8 @@ import { formatInstant } from '@domain/dates';
 import { placeInWindow } from '@domain/hydraulics';
 import { formatNumber } from '@domain/numbers';
 import type { Confirmation } from '@domain/records/choke';
-import {
-  Badge,
-  Button,
-  Column,
-  Dialog,
-  Divider,
-  Fact,
-  Icon,
-  Notice,
-  Row,
-  Text,
-  type ButtonProps,
-} from '@/components/ui';
+import { Badge, Button, Column, Dialog, Divider, Fact, Icon, Notice, Row, Text } from '@/components/ui';
+import { PausedButton } from './PausedButton';
 
 /** Longer than any double tap, so that the tap that opened a step cannot also pass it. */
 const FIRST_PAUSE_MS = 400;
@@ -98,15 +87,6 @@ export function ConfirmSetpoint({
       )}
     </Dialog>
   );
-}
-
-function PausedButton({ pauseMs, ...button }: ButtonProps & { pauseMs: number }): ReactElement {
-  const [isPaused, setIsPaused] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPaused(false), pauseMs);
-    return () => clearTimeout(timer);
-  }, [pauseMs]);
-  return <Button large disabled={isPaused} {...button} />;
 }
 
 function Pressure({ label, psi }: { label: string; psi: number }): ReactElement {

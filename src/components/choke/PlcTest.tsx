@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MAX_SETPOINT_PSI, type PlcReading } from '@domain/choke/plcReading';
 import { formatPsi } from '@domain/choke/setpoint';
 import { formatNumber } from '@domain/numbers';
-import { Button, Card, describeError, Fact, Notice, Text } from '@/components/ui';
+import { Button, describeError, Dialog, Fact, Notice, Text } from '@/components/ui';
 import { usePlcActions } from '@/hooks/plc';
 import { readPlcForm, type PlcFormValues } from './plcForm';
 
@@ -13,6 +13,7 @@ function describePressure(psi: number | null): string {
   return isPlausible ? `${formatPsi(psi)} psi` : 'Not a pressure. Check the word order and type.';
 }
 
+/** Reads the PLC once with the settings on screen. */
 export function PlcTest({ wellId }: { wellId: string }): ReactElement {
   const { values, setTouched } = useFormikContext<PlcFormValues>();
   const { test } = usePlcActions(wellId);
@@ -24,12 +25,10 @@ export function PlcTest({ wellId }: { wellId: string }): ReactElement {
       throw new Error('Check the marked fields, then test again.');
     },
   });
-  // A result says nothing about settings that have been edited since.
-  const { data: reading, error } = attempt.variables === values ? attempt : { data: undefined, error: null };
+  const { data: reading, error } = attempt;
 
   return (
-    <Card title="Test">
-      <Text variant="caption">Reads the PLC once with these settings. Nothing is written.</Text>
+    <>
       <Button
         kind="tint"
         icon="lan-connect"
@@ -37,17 +36,24 @@ export function PlcTest({ wellId }: { wellId: string }): ReactElement {
         busy={attempt.isPending}
         onPress={() => attempt.mutate(values)}
       />
-      {error && <Notice tone="critical">{describeError(error)}</Notice>}
-      {reading && (
-        <>
-          <Fact label="Setpoint register" value={describePressure(reading.requestedPsi)} />
-          <Fact label="Active setpoint" value={describePressure(reading.activePsi)} />
-          <Fact label="Choke position" value={`${formatNumber(reading.positionPct, 1)}% open`} />
-          <Fact label="Mode" value={reading.isRemote ? 'Remote' : 'Local'} />
-          <Fact label="Refusal code" value={formatNumber(reading.refusalCode)} />
-          <Fact label="Heartbeat" value={formatNumber(reading.heartbeat)} />
-        </>
-      )}
-    </Card>
+      <Dialog
+        visible={attempt.isSuccess || attempt.isError}
+        title={reading ? 'The PLC answered' : 'The PLC was not read'}
+        onDismiss={attempt.reset}
+      >
+        {error && <Notice tone="critical">{describeError(error)}</Notice>}
+        {reading && (
+          <>
+            <Text color="secondary">{"Compare these with the rig's panel. Nothing was written."}</Text>
+            <Fact label="Setpoint register" value={describePressure(reading.requestedPsi)} />
+            <Fact label="Active setpoint" value={describePressure(reading.activePsi)} />
+            <Fact label="Choke position" value={`${formatNumber(reading.positionPct, 1)}% open`} />
+            <Fact label="Mode" value={reading.isRemote ? 'Remote' : 'Local'} />
+            <Fact label="Refusal code" value={formatNumber(reading.refusalCode)} />
+            <Fact label="Heartbeat" value={formatNumber(reading.heartbeat)} />
+          </>
+        )}
+      </Dialog>
+    </>
   );
 }

@@ -18,10 +18,6 @@ const MOST_MARKS_NAMED = 3;
 /** As many as fit on one line. */
 const PHONE_SPANS = SPANS.filter(({ value }) => value !== 12 * HOUR_MS);
 
-// The card is drawn for every reading, which seldom changes its controls.
-const KeptChips = memo(Chips<number>);
-const KeptIconButton = memo(IconButton);
-
 interface ChartCardProps {
   wellId: string;
   live: LiveFeed;
@@ -29,14 +25,13 @@ interface ChartCardProps {
 }
 
 export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement {
-  const { compact } = useLayout();
   const trace = useTrace(wellId);
   const marks = useChartMarks(wellId);
   const { feed, now, freshness, setup } = live;
   const { cursorTime, spanMs, isLive } = view;
   const setSpan = useStableHandler(view.setSpan);
-  const showEarlier = useStableHandler(() => view.panBy(-0.5));
-  const showLater = useStableHandler(() => view.panBy(0.5));
+  const panBy = useStableHandler(view.panBy);
+  const returnToLive = useStableHandler(view.returnToLive);
   const depthFt = feed.latest.depthFt?.value ?? null;
   const isDepthStale = depthFt !== null && readFreshValue(feed, 'depthFt', now) === null;
   const pointedAt =
@@ -44,40 +39,18 @@ export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement 
 
   return (
     <Card style={styles.card}>
-      <Row wrap gap="xs" justify="space-between">
-        <KeptChips
-          label="Time shown"
-          options={compact ? PHONE_SPANS : SPANS}
-          value={spanMs}
-          onChange={setSpan}
-        />
-        <Row gap="none" style={styles.steering}>
-          <KeptIconButton
-            icon="chevron-left"
-            label="Earlier"
-            disabled={view.isAtOldest}
-            onPress={showEarlier}
-          />
-          <KeptIconButton icon="chevron-right" label="Later" disabled={isLive} onPress={showLater} />
-          <Row grow justify="flex-end">
-            {isLive && cursorTime === null ? (
-              <Text testID="hole-depth" variant="caption" align="right">
-                {isDepthStale ? 'Last hole depth ' : 'Hole depth '}
-                <Text variant="heading" color={isDepthStale ? 'secondary' : 'text'}>
-                  {depthFt === null ? formatNumber(null) : `${formatNumber(depthFt)} ft`}
-                </Text>
-              </Text>
-            ) : (
-              <Button icon="skip-next" label="Back to live" onPress={view.returnToLive} />
-            )}
-          </Row>
-        </Row>
-      </Row>
+      <Toolbar
+        {...{ spanMs, isLive, isDepthStale, setSpan, panBy, returnToLive }}
+        isAtOldest={view.isAtOldest}
+        hasCursor={cursorTime !== null}
+        depth={depthFt === null ? formatNumber(null) : `${formatNumber(depthFt)} ft`}
+      />
       <StreamChart
         trace={trace}
         view={view}
         maxSbpPsi={setup.limits?.maxSurfacePsi ?? null}
         marks={marks}
+        isLoading={live.isLoading || (isLive && live.isOnline && freshness.status !== 'stale')}
         isStale={freshness.status === 'stale' && isLive}
       />
       {pointedAt.slice(0, MOST_MARKS_NAMED).map(({ id, describe }) => (
@@ -88,6 +61,52 @@ export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement 
     </Card>
   );
 }
+
+interface ToolbarProps extends Pick<
+  ChartView,
+  'spanMs' | 'isLive' | 'isAtOldest' | 'setSpan' | 'panBy' | 'returnToLive'
+> {
+  hasCursor: boolean;
+  depth: string;
+  isDepthStale: boolean;
+}
+
+/** The card is drawn for every reading, which seldom changes its controls. */
+const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement {
+  const { isLive, isDepthStale, panBy } = props;
+  const { compact } = useLayout();
+  return (
+    <Row wrap gap="xs" justify="space-between">
+      <Chips
+        label="Time shown"
+        options={compact ? PHONE_SPANS : SPANS}
+        value={props.spanMs}
+        onChange={props.setSpan}
+      />
+      <Row gap="none" style={styles.steering}>
+        <IconButton
+          icon="chevron-left"
+          label="Earlier"
+          disabled={props.isAtOldest}
+          onPress={() => panBy(-0.5)}
+        />
+        <IconButton icon="chevron-right" label="Later" disabled={isLive} onPress={() => panBy(0.5)} />
+        <Row grow justify="flex-end">
+          {isLive && !props.hasCursor ? (
+            <Text testID="hole-depth" variant="caption" align="right">
+              {isDepthStale ? 'Last hole depth ' : 'Hole depth '}
+              <Text variant="heading" color={isDepthStale ? 'secondary' : 'text'}>
+                {props.depth}
+              </Text>
+            </Text>
+          ) : (
+            <Button icon="skip-next" label="Back to live" onPress={props.returnToLive} />
+          )}
+        </Row>
+      </Row>
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: space.md, paddingVertical: space.sm, gap: space.xs },

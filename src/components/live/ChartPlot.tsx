@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
@@ -40,10 +40,10 @@ export const ChartPlot = memo(function ChartPlot({ layout, marks }: ChartPlotPro
     <View aria-hidden>
       <Svg width={width} height={height}>
         {tracks.map((track) => (
-          <G key={track.spec.title}>
+          <Fragment key={track.spec.title}>
             {pumpStops.length > 0 && <KeptPath d={drawColumns(pumpStops, track)} fill={colors.muted} />}
             <Track track={track} width={width} />
-          </G>
+          </Fragment>
         ))}
         {marks.map(({ id, time, tone, setpointPsi, isHollow }) => {
           const x = toX(time);

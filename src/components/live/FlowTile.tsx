@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { chooseAuxGpm } from '@domain/alerts/setup';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { FLOW_RULES } from '@domain/alerts/rules';
+import { chooseAuxGpm } from '@domain/alerts/setup';
 import { readFreshValue } from '@domain/freshness';
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 import type { Channel } from '@domain/readings';
@@ -44,6 +44,7 @@ export function FlowTile({ wellId, live: { feed, now, freshness }, style }: Flow
 
   const into = `in ${formatNumber(flowInGpm)}${fedAuxGpm >= 1 ? ` + ${formatNumber(fedAuxGpm)}` : ''}`;
   const out = paddlePct === null ? `out ${formatNumber(flowOutGpm)}` : `paddle ${formatNumber(paddlePct)}%`;
+  const isSilent = flowInGpm === null && flowOutGpm === null && paddlePct === null;
   const hasVolume = freshness.status !== 'stale' && Math.abs(balanceBbl) >= NOTABLE_BBL;
   const volume =
     hasVolume && `${formatNumber(Math.abs(balanceBbl), 1)} bbl ${balanceBbl > 0 ? 'gained' : 'lost'}`;
@@ -55,7 +56,9 @@ export function FlowTile({ wellId, live: { feed, now, freshness }, style }: Flow
         label="Flow out − in"
         value={netGpm === null ? NO_VALUE : formatSigned(netGpm)}
         unit={netGpm === null ? undefined : 'gpm'}
-        note={[`${into} · ${out}`, volume, describeAdjustment(adjustment)].filter(Boolean).join('\n')}
+        note={[isSilent ? 'no current readings' : `${into} · ${out}`, volume, describeAdjustment(adjustment)]
+          .filter(Boolean)
+          .join('\n')}
         tone={(alerts.find(({ severity }) => severity === 'critical') ?? alerts[0])?.severity}
         onPress={() => setIsOpen(true)}
         style={style}

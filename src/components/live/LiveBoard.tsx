@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findLiveEnd } from '@domain/chart/viewport';
 import type { Well } from '@domain/records/wells';
@@ -6,10 +6,8 @@ import { AlertList } from '@/components/alerts/AlertList';
 import { FlowBalanceNote } from '@/components/alerts/FlowBalanceNote';
 import { ChokePanel } from '@/components/choke/ChokePanel';
 import { Column, Panes, useLayout } from '@/components/ui';
-import { useChartView } from '@/hooks/chartView';
-import { useCanWrite } from '@/hooks/costs';
+import { useChartView, type ChartView } from '@/hooks/chartView';
 import { useFeed } from '@/hooks/feed';
-import { useStableHandler } from '@/hooks/stableHandler';
 import { space } from '@/theme';
 import { ChartCard } from './ChartCard';
 import { FeedNotices } from './FeedNotices';
@@ -19,12 +17,6 @@ import { WellTools } from './WellTools';
 
 const SIDE_WIDTH = 344;
 
-// The board is drawn for every reading and every second. These follow their own data.
-const KeptAlertList = memo(AlertList);
-const KeptChokePanel = memo(ChokePanel);
-const KeptFlowBalanceNote = memo(FlowBalanceNote);
-const KeptWellTools = memo(WellTools);
-
 interface LiveBoardProps {
   well: Well;
   /** A moment to open the chart at, such as an alert's. */
@@ -33,40 +25,31 @@ interface LiveBoardProps {
 
 /** The tiles, the chart, the choke and the alerts fill the first screen. The rest is a scroll away. */
 export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProps): ReactElement {
-  const live = useFeed(well.id);
   const { twoPane, compact } = useLayout();
-  const canAdjust = useCanWrite('adjustMonitoring');
-  const view = useChartView(findLiveEnd(live.feed, live.now), moment);
+  const chart = useRef<ChartView>(null);
   const scroller = useRef<ScrollView>(null);
   const firstScreenHeight = useRef(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
 
-  const getRange = useStableHandler(() => view.range);
-  const showMoment = useStableHandler((time: number) => {
-    view.showMoment(time);
+  function showMoment(time: number): void {
+    chart.current?.showMoment(time);
     scroller.current?.scrollTo({ y: 0 });
-  });
-  const showWindow = useCallback(
-    () => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md }),
-    [],
-  );
+  }
+  const showWindow = (): void => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md });
 
   const monitor = (
     <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
-      <FeedNotices well={well} live={live} />
-      <LiveTiles wellId={well.id} live={live} onShowWindow={showWindow} />
-      <KeptFlowBalanceNote wellId={well.id} />
-      <ChartCard wellId={well.id} live={live} view={view} />
+      <Monitor ref={chart} well={well} moment={moment} onShowWindow={showWindow} />
     </Column>
   );
   const isSideInRow = !twoPane && !compact;
   const controls = (
     <Column style={isSideInRow && styles.row}>
       <Column grow={isSideInRow}>
-        <KeptChokePanel wellId={well.id} />
+        <ChokePanel wellId={well.id} />
       </Column>
       <Column grow={isSideInRow}>
-        <KeptAlertList wellId={well.id} onShowMoment={showMoment} />
+        <AlertList wellId={well.id} onShowMoment={showMoment} />
       </Column>
     </Column>
   );
@@ -83,20 +66,35 @@ export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProp
         <Panes main={monitor} side={controls} sideWidth={SIDE_WIDTH} />
       </View>
       <Panes
-        main={
-          <PressureWindowCard
-            wellId={well.id}
-            downhole={live.downhole}
-            setup={live.setup}
-            canEdit={canAdjust}
-          />
-        }
-        side={<KeptWellTools well={well} isPaused={live.isPaused} getRange={getRange} />}
+        main={<PressureWindowCard wellId={well.id} />}
+        side={<WellTools well={well} getRange={() => chart.current?.range ?? null} />}
         sideWidth={SIDE_WIDTH}
       />
     </ScrollView>
   );
 });
+
+const KeptFlowBalanceNote = memo(FlowBalanceNote);
+
+interface MonitorProps extends LiveBoardProps {
+  ref: Ref<ChartView>;
+  onShowWindow: () => void;
+}
+
+/** The part of the first screen that each reading draws again. The board around it stays as it is. */
+function Monitor({ ref, well, moment, onShowWindow }: MonitorProps): ReactElement {
+  const live = useFeed(well.id);
+  const view = useChartView(findLiveEnd(live.feed, live.now), moment);
+  useImperativeHandle(ref, () => view);
+  return (
+    <>
+      <FeedNotices well={well} live={live} />
+      <LiveTiles wellId={well.id} live={live} onShowWindow={onShowWindow} />
+      <KeptFlowBalanceNote wellId={well.id} />
+      <ChartCard wellId={well.id} live={live} view={view} />
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   content: { padding: space.md, gap: space.md },

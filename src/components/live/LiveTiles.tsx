@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { measureChange } from '@domain/chart/series';
 import { MINUTE_MS } from '@domain/dates';
 import { readFreshValue } from '@domain/freshness';
-import { placeInWindow } from '@domain/hydraulics';
+import { findStaleInputTime, placeInWindow } from '@domain/hydraulics';
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 import type { Channel } from '@domain/readings';
 import { Row, Tile } from '@/components/ui';
@@ -71,14 +71,25 @@ function showPressure(
     : { ...shown, ...describe(latest.value) };
 }
 
-function showBottomhole({ downhole: { bhpPsi, window, hydrostaticPsi, friction } }: LiveFeed): Shown {
-  const note = window
-    ? `window ${formatNumber(window.porePsi)}–${formatNumber(window.fracPsi)}`
-    : 'no window';
-  if (bhpPsi === null)
-    return { value: NO_VALUE, note: hydrostaticPsi === null || !friction ? 'needs inputs' : note };
+function showBottomhole({ downhole, feed, now }: LiveFeed): Shown {
+  const { bhpPsi, window, hydrostaticPsi, friction } = downhole;
+  if (bhpPsi === null) {
+    const lacksInputs = feed.rowTime !== null && (hydrostaticPsi === null || !friction);
+    return { value: NO_VALUE, note: lacksInputs ? 'needs inputs' : 'no current readings' };
+  }
+  const staleFrom = findStaleInputTime(downhole);
+  const notes = [
+    window ? `window ${formatNumber(window.porePsi)}–${formatNumber(window.fracPsi)}` : 'no window',
+    staleFrom !== null &&
+      `${downhole.mudWeightPpg?.staleFrom === staleFrom ? 'mud weight' : 'depth'} from ${formatMoment(staleFrom, now)}`,
+  ];
   const isOutside = window !== null && placeInWindow(bhpPsi, window) !== 'inside';
-  return { value: formatNumber(bhpPsi), unit: 'psi', note, tone: isOutside ? 'critical' : undefined };
+  return {
+    value: formatNumber(bhpPsi),
+    unit: 'psi',
+    note: notes.filter(Boolean).join('\n'),
+    tone: isOutside ? 'critical' : undefined,
+  };
 }
 
 const styles = StyleSheet.create({ tile: { flexBasis: 140 } });

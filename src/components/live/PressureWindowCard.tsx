@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '@domain/dates';
 import {
@@ -11,8 +11,12 @@ import {
 import { formatNumber, NO_VALUE } from '@domain/numbers';
 import type { WellSetup } from '@domain/protocol/live';
 import { Badge, Button, Card, Column, Fact, Notice, Row, SectionLabel, Table, Text } from '@/components/ui';
+import { useCanWrite } from '@/hooks/costs';
+import { useFeed } from '@/hooks/feed';
 import { InputsDialog } from './InputsDialog';
 import { WindowGauge } from './WindowGauge';
+
+const KeptBadge = memo(Badge);
 
 const PLACES = {
   below: { label: 'Below pore pressure', tone: 'critical', icon: 'arrow-down-bold' },
@@ -20,21 +24,11 @@ const PLACES = {
   above: { label: 'Above fracture pressure', tone: 'critical', icon: 'arrow-up-bold' },
 } as const;
 
-interface PressureWindowCardProps {
-  wellId: string;
-  downhole: Downhole;
-  setup: WellSetup;
-  canEdit: boolean;
-}
-
 /** Bottomhole pressure against the plan's pore and fracture pressures, and how it was worked out. */
-export function PressureWindowCard({
-  wellId,
-  downhole,
-  setup,
-  canEdit,
-}: PressureWindowCardProps): ReactElement {
+export function PressureWindowCard({ wellId }: { wellId: string }): ReactElement {
+  const { downhole, setup } = useFeed(wellId);
   const [isEditing, setIsEditing] = useState(false);
+  const edit = useCallback(() => setIsEditing(true), []);
   const { bhpPsi, window, maasp, friction, flowInGpm, sbpPsi } = downhole;
   const place = bhpPsi !== null && window ? PLACES[placeInWindow(bhpPsi, window)] : null;
   const steps =
@@ -44,7 +38,7 @@ export function PressureWindowCard({
   const missing = listMissing(downhole);
 
   return (
-    <Card testID="pressure-window" title="Pressure window" aside={place && <Badge {...place} />}>
+    <Card testID="pressure-window" title="Pressure window" aside={place && <KeptBadge {...place} />}>
       {window ? (
         <WindowGauge window={window} bhpPsi={bhpPsi} />
       ) : (
@@ -74,14 +68,7 @@ export function PressureWindowCard({
                 : NO_VALUE
             }
           />
-          {canEdit && (
-            <Button
-              kind="tint"
-              icon="pencil-outline"
-              label="Enter inputs"
-              onPress={() => setIsEditing(true)}
-            />
-          )}
+          <EditButton onPress={edit} />
         </Column>
         <Column gap="sm" style={styles.column}>
           <SectionLabel>Connection table</SectionLabel>
@@ -97,6 +84,11 @@ export function PressureWindowCard({
     </Card>
   );
 }
+
+const EditButton = memo(function EditButton({ onPress }: { onPress: () => void }): ReactElement | null {
+  const canEdit = useCanWrite('adjustMonitoring');
+  return canEdit ? <Button kind="tint" icon="pencil-outline" label="Enter inputs" onPress={onPress} /> : null;
+});
 
 function ConnectionTable({
   steps,

@@ -1,13 +1,14 @@
 import moment from 'moment';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { TimeRange } from '@domain/chart/series';
 import type { Trace } from '@domain/chart/trace';
 import { clamp } from '@domain/numbers';
 import { Text, useLayout } from '@/components/ui';
 import type { ChartView } from '@/hooks/chartView';
+import { useStableHandler } from '@/hooks/stableHandler';
 import { makeStyles, radius } from '@/theme';
 import {
   chooseTracks,
@@ -34,10 +35,19 @@ interface StreamChartProps {
   maxSbpPsi: number | null;
   marks: readonly ChartMark[];
   isStale: boolean;
+  /** An empty chart is about to be filled. */
+  isLoading: boolean;
 }
 
 /** Stacked tracks on one time axis. Drag to pan, pinch to zoom, and tap or hold for values. */
-export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamChartProps): ReactElement {
+export function StreamChart({
+  trace,
+  view,
+  maxSbpPsi,
+  marks,
+  isStale,
+  isLoading,
+}: StreamChartProps): ReactElement {
   const styles = useStyles();
   const { compact } = useLayout();
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -58,28 +68,12 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
   const glide = useGlide({ from, to }, width, isDragging);
 
   const fractionAt = (x: number): number => clamp((x - GUTTER_WIDTH) / width, 0, 1);
-  const pointAt = ({ x }: { x: number }): void => view.setCursor(from + fractionAt(x) * (to - from));
-  const gesture = Gesture.Race(
-    Gesture.Pinch()
-      .withTestId('chart-pinch')
-      .runOnJS(true)
-      .onChange(({ scaleChange, focalX }) => view.zoomBy(1 / scaleChange, fractionAt(focalX))),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activateAfterLongPress(HOLD_MS)
-      .onStart(pointAt)
-      .onUpdate(pointAt),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-DRAG_START_PX, DRAG_START_PX])
-      .failOffsetY([-DRAG_START_PX, DRAG_START_PX])
-      .onStart(() => setIsDragging(true))
-      .onChange(({ changeX }) => view.panBy(-changeX / width))
-      .onFinalize(() => setIsDragging(false)),
-    Gesture.Tap().runOnJS(true).onStart(pointAt),
-  );
+  const gesture = useGestures({
+    point: (x) => view.setCursor(from + fractionAt(x) * (to - from)),
+    zoom: (factor, x) => view.zoomBy(factor, fractionAt(x)),
+    drag: (byPx) => view.panBy(-byPx / width),
+    setIsDragging,
+  });
 
   const cursorX = layout && cursorTime !== null ? layout.toX(cursorTime) : null;
   return (
@@ -116,6 +110,13 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
             </>
           )}
         </View>
+        {layout?.tracks.every(({ extent }) => extent === null) && (
+          <View style={styles.empty}>
+            <Text color="secondary" style={styles.emptyWords}>
+              {isLoading ? 'Loading the history…' : 'No readings in this period'}
+            </Text>
+          </View>
+        )}
         {layout?.tracks.map((track, index) => (
           <TrackLabels
             key={track.spec.title}
@@ -128,6 +129,45 @@ export function StreamChart({ trace, view, maxSbpPsi, marks, isStale }: StreamCh
         ))}
       </View>
     </GestureDetector>
+  );
+}
+
+interface Touches {
+  point: (x: number) => void;
+  zoom: (factor: number, x: number) => void;
+  drag: (byPx: number) => void;
+  setIsDragging: (isDragging: boolean) => void;
+}
+
+/** Made once, since a new gesture is handed to the native side again. */
+function useGestures({ setIsDragging, ...touches }: Touches): ComposedGesture {
+  const point = useStableHandler(({ x }: { x: number }) => touches.point(x));
+  const zoom = useStableHandler(touches.zoom);
+  const drag = useStableHandler(touches.drag);
+  return useMemo(
+    () =>
+      Gesture.Race(
+        Gesture.Pinch()
+          .withTestId('chart-pinch')
+          .runOnJS(true)
+          .onChange(({ scaleChange, focalX }) => zoom(1 / scaleChange, focalX)),
+        Gesture.Pan()
+          .runOnJS(true)
+          .maxPointers(1)
+          .activateAfterLongPress(HOLD_MS)
+          .onStart(point)
+          .onUpdate(point),
+        Gesture.Pan()
+          .runOnJS(true)
+          .maxPointers(1)
+          .activeOffsetX([-DRAG_START_PX, DRAG_START_PX])
+          .failOffsetY([-DRAG_START_PX, DRAG_START_PX])
+          .onStart(() => setIsDragging(true))
+          .onChange(({ changeX }) => drag(changeX))
+          .onFinalize(() => setIsDragging(false)),
+        Gesture.Tap().runOnJS(true).onStart(point),
+      ),
+    [point, zoom, drag, setIsDragging],
   );
 }
 
@@ -164,6 +204,8 @@ function useGlide({ from, to }: TimeRange, width: number, isDragging: boolean): 
 const useStyles = makeStyles((colors) => ({
   chart: { flexGrow: 1 },
   plot: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0, overflow: 'hidden' },
+  empty: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  emptyWords: { backgroundColor: colors.card },
   frozen: { filter: 'grayscale(1)' },
   cursor: {
     position: 'absolute',

@@ -25,9 +25,7 @@ interface TrackLabelsProps {
 
 /** A track's title and scale, and its values at the cursor or else its range in view. */
 export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: TrackLabelsProps): ReactElement {
-  const { colors } = useTheme();
   const { spec, top, ticks, extent, limitY } = track;
-  const channel = spec.lines[0]?.channel;
 
   function describeValues(): string {
     if (cursorTime === null) {
@@ -42,20 +40,7 @@ export function TrackLabels({ track, trace, cursorTime, legend, limitPsi }: Trac
 
   return (
     <>
-      <View
-        testID={`track-${channel}`}
-        accessible
-        style={[styles.title, { top: top - TITLE_HEIGHT + TITLE_INSET, backgroundColor: colors.card }]}
-      >
-        <TrackTitle spec={spec} legend={legend} />
-        <Text
-          color={cursorTime === null ? 'secondary' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.small, styles.values, cursorTime !== null && styles.strong]}
-        >
-          {describeValues()}
-        </Text>
-      </View>
+      <TrackHeading {...{ spec, top, legend }} values={describeValues()} isPointed={cursorTime !== null} />
       {ticks.map(({ at, label }) => (
         <ValueLabel key={at} at={at} label={label} />
       ))}
@@ -77,7 +62,39 @@ interface TrackTitleProps {
   legend: string | null;
 }
 
-const TrackTitle = memo(function TrackTitle({ spec, legend }: TrackTitleProps): ReactElement {
+interface TrackHeadingProps extends TrackTitleProps {
+  top: number;
+  values: string;
+  isPointed: boolean;
+}
+
+const TrackHeading = memo(function TrackHeading({
+  spec,
+  top,
+  legend,
+  values,
+  isPointed,
+}: TrackHeadingProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      testID={`track-${spec.lines[0]?.channel}`}
+      accessible
+      style={[styles.title, { top: top - TITLE_HEIGHT + TITLE_INSET, backgroundColor: colors.card }]}
+    >
+      <TrackTitle spec={spec} legend={legend} />
+      <Text
+        color={isPointed ? 'text' : 'secondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.small, styles.values, isPointed && styles.strong]}
+      >
+        {values}
+      </Text>
+    </View>
+  );
+});
+
+function TrackTitle({ spec, legend }: TrackTitleProps): ReactElement {
   return (
     <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.small, styles.strong]}>
       {spec.title}, {spec.unit}
@@ -95,7 +112,7 @@ const TrackTitle = memo(function TrackTitle({ spec, legend }: TrackTitleProps): 
       )}
     </Text>
   );
-});
+}
 
 const ValueLabel = memo(function ValueLabel({ at, label }: Tick): ReactElement {
   return (

@@ -2,23 +2,25 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TimeRange } from '@domain/chart/series';
+import { isPaused } from '@domain/records/monitoring';
 import { isMonitored, type Well } from '@domain/records/wells';
 import { Button, Column, Row, SectionLabel, type IconName } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
+import { useFeedFact } from '@/hooks/feed';
 import { useCan } from '@/hooks/session';
 import { ExportDialog } from './ExportDialog';
 import { PauseDialog } from './PauseDialog';
 
 interface WellToolsProps {
   well: Well;
-  isPaused: boolean;
   /** What the chart shows, which is what an export offers first. */
-  getRange: () => TimeRange;
+  getRange: () => TimeRange | null;
 }
 
-export function WellTools({ well, isPaused, getRange }: WellToolsProps): ReactElement {
+export function WellTools({ well, getRange }: WellToolsProps): ReactElement {
   const canConnect = useCan('connectRig');
   const canPause = useCanWrite('adjustMonitoring');
+  const isWellPaused = useFeedFact(well.id, ({ setup }, now) => isPaused(setup?.pause, now));
   const [isPausing, setIsPausing] = useState(false);
   const [exportRange, setExportRange] = useState<TimeRange | null>(null);
 
@@ -37,7 +39,7 @@ export function WellTools({ well, isPaused, getRange }: WellToolsProps): ReactEl
         {tool('account-switch-outline', 'Handover', open('handover'))}
         {tool('tray-arrow-down', 'Export readings', () => setExportRange(getRange()))}
         {canPause &&
-          !isPaused &&
+          !isWellPaused &&
           isMonitored(well) &&
           tool('pause', 'Pause monitoring', () => setIsPausing(true))}
         {canConnect && tool('access-point', 'WITSML feed', open('feed'))}

@@ -1,6 +1,6 @@
 import { advanceAlert, openAlert } from '@domain/alerts/record';
 import { isSounding } from '@domain/records/alerts';
-import { mergeAlerts } from './current';
+import { groupAlerts, mergeAlerts } from './current';
 
 const event = (type, time, rule = 'influx') => ({
   type,
@@ -38,4 +38,17 @@ test("the tablet's own alert gives way to the server's, but not to one that clea
 
   expect(listIds(servers)).toEqual([servers.id]);
   expect(listIds({ ...servers, clearedAt: 2000 })).toEqual([own.id, servers.id]);
+});
+
+test.each([
+  ['the flow rule of the same kick', { rule: 'flowGain' }, 1],
+  ['its pit gain', { rule: 'pitGain' }, 1],
+  ['another kind of trouble', { rule: 'highBackPressure' }, 2],
+  ["another well's kick", { rule: 'flowGain', wellId: 'other' }, 2],
+  ['a kick that was over before it began', { rule: 'flowGain', time: 100, clearedAt: 900 }, 2],
+  ['a second influx', { rule: 'influx' }, 2],
+])('an influx and %s', (_, fields, groupCount) => {
+  const groups = groupAlerts([raised, { ...raised, id: 'second', time: 5000, ...fields }]);
+  expect(groups).toHaveLength(groupCount);
+  expect(groups.flat().map(({ id }) => id)).toEqual([raised.id, 'second']);
 });

@@ -1,4 +1,4 @@
-import { RULE_NAMES } from '@domain/alerts/rules';
+import { RULE_NAMES, type Rule } from '@domain/alerts/rules';
 import {
   applyAck,
   isSounding,
@@ -11,6 +11,9 @@ import type { Sql } from '../database/queue';
 import { selectJson } from '../records/rows';
 
 export const OWN_PREFIX = 'own:';
+
+/** One kick trips each of these in turn. */
+const KICK_RULES: readonly Rule[] = ['influx', 'flowGain', 'pitGain'];
 
 /** Raised by this tablet alone: never pushed, and anyone holding the tablet can dismiss it. */
 export function isOwnAlert({ id }: Pick<Alert, 'id'>): boolean {
@@ -74,4 +77,24 @@ function compareUrgency(a: Alert, b: Alert): number {
     (alert.clearedAt === null ? 0 : 2) +
     (alert.severity === 'critical' ? 0 : 1);
   return rank(a) - rank(b) || RULE_NAMES.indexOf(a.rule) - RULE_NAMES.indexOf(b.rule) || b.time - a.time;
+}
+
+/** Alerts that are shown and acknowledged as one, most urgent first. */
+export type AlertGroup = [Alert, ...Alert[]];
+
+/** Puts the alerts of one kick together, and every other alert by itself. The order is kept. */
+export function groupAlerts(alerts: readonly Alert[]): AlertGroup[] {
+  const groups: AlertGroup[] = [];
+  for (const alert of alerts) {
+    const group = groups.find((members) => members.every((member) => isSameKick(member, alert)));
+    if (group) group.push(alert);
+    else groups.push([alert]);
+  }
+  return groups;
+}
+
+function isSameKick(a: Alert, b: Alert): boolean {
+  const stoodTogether = a.time <= (b.clearedAt ?? Infinity) && b.time <= (a.clearedAt ?? Infinity);
+  const areKickRules = a.rule !== b.rule && KICK_RULES.includes(a.rule) && KICK_RULES.includes(b.rule);
+  return a.wellId === b.wellId && areKickRules && stoodTogether;
 }
