@@ -7,6 +7,7 @@ import { operatorListId } from '@domain/records/choke';
 import { ACTIVE_OPERATORS } from '@domain/records/team';
 import { isOwnAlert, loadAlerts, mergeAlerts, type StoredAlerts } from '@/services/alerts/current';
 import { api, getFailureCode } from '@/services/api';
+import { loadAlertsSince } from '@/services/feed/events';
 import { createId } from '@/services/ids';
 import { getServerTime } from '@/services/socket';
 import { store, useAppDispatch, useAppSelector } from '@/store';
@@ -36,11 +37,17 @@ export function useStandingAlerts(): Alert[] {
   return useMemo(() => unsettled.filter(({ clearedAt }) => clearedAt === null), [unsettled]);
 }
 
-/** A well's unsettled alerts, then its past ones, newest first. */
-export function useWellAlerts(wellId: string): { unsettled: Alert[]; past: Alert[] } {
+export function useAlertsSince(wellId: string, since: number): Alert[] | undefined {
+  return useLocalQuery(['alertsSince', wellId, since], ['alert'], ({ database }) =>
+    loadAlertsSince(database, wellId, since),
+  ).data;
+}
+
+/** A well's unsettled alerts, then its past ones that stood at `since` or later, newest first. */
+export function useWellAlerts(wellId: string, since = 0): { unsettled: Alert[]; past: Alert[] } {
   const everywhere = useUnsettledAlerts();
   const { acks } = useStoredAlerts();
-  const { data: stored } = useRecords('alert', { wellId });
+  const stored = useAlertsSince(wellId, since);
   return useMemo(() => {
     const unsettled = everywhere.filter((alert) => alert.wellId === wellId);
     const all = mergeAlerts({ alerts: stored ?? [], acks }, []);

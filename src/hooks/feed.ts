@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { Trace } from '@domain/chart/trace';
+import { findLiveEnd } from '@domain/chart/viewport';
 import { judgeFeed, readFreshValue, type FeedState, type Freshness } from '@domain/freshness';
 import { assessDownhole, type Downhole } from '@domain/hydraulics';
-import { NO_SETUP, type WellSetup } from '@domain/protocol/live';
+import { HISTORY_MS, NO_SETUP, slotOf, type WellSetup } from '@domain/protocol/live';
 import { isPaused } from '@domain/records/monitoring';
 import {
   followWell,
@@ -56,6 +57,11 @@ export function useFeedFact<Fact extends string | number | boolean | null>(
 ): Fact {
   const now = useServerTime();
   return useAppSelector((state) => read(state.live.feeds[wellId] ?? UNKNOWN_FEED, now));
+}
+
+/** A little before the oldest moment that a followed well's chart can show. It moves on every half hour. */
+export function useHistoryStart(wellId: string): number {
+  return useFeedFact(wellId, ({ feed }, now) => slotOf(findLiveEnd(feed, now) - HISTORY_MS));
 }
 
 /** The readings of a well that is being followed. */

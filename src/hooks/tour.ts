@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { summarizeTour, TOUR_MS, type TourSection } from '@domain/choke/tour';
 import { SECOND_MS } from '@domain/dates';
 import { followWell, loadRecentReadings } from '@/services/feed';
+import { loadAlertsSince, loadCommandsSince } from '@/services/feed/events';
 import { getServerTime } from '@/services/socket';
 import { useWorkspace } from './records';
 
@@ -10,7 +11,7 @@ const REFRESH_MS = 15 * SECOND_MS;
 
 /** Made from what the tablet holds, so it works offline. Following the well fetches the rows that it lacks. */
 export function useTour(wellId: string): UseQueryResult<TourSection[]> {
-  const { actor, records } = useWorkspace();
+  const { actor, database } = useWorkspace();
   useEffect(() => followWell(wellId), [wellId]);
   return useQuery({
     queryKey: ['tour', actor, wellId],
@@ -19,8 +20,8 @@ export function useTour(wellId: string): UseQueryResult<TourSection[]> {
       return summarizeTour({
         to,
         readings: await loadRecentReadings(wellId, to - TOUR_MS),
-        alerts: await records.list('alert', { wellId }),
-        commands: await records.list('chokeCommand', { wellId }),
+        alerts: await loadAlertsSince(database, wellId, to - TOUR_MS),
+        commands: await loadCommandsSince(database, wellId, to - TOUR_MS),
       });
     },
     refetchInterval: REFRESH_MS,

@@ -4,7 +4,7 @@ import { judgeFeed } from '@domain/freshness';
 import { isPaused } from '@domain/records/monitoring';
 import { Button, Column, Dialog, Icon, Row, SectionLabel, Text } from '@/components/ui';
 import { useDetection, useWellAlerts } from '@/hooks/alerts';
-import { useFeedFact } from '@/hooks/feed';
+import { useFeedFact, useHistoryStart } from '@/hooks/feed';
 import { useIsSocketOpen } from '@/hooks/socket';
 import { groupAlerts, type AlertGroup } from '@/services/alerts/current';
 import { AlertCard } from './AlertCard';
@@ -17,7 +17,7 @@ interface AlertListProps {
 }
 
 export function AlertList({ wellId, onShowMoment }: AlertListProps): ReactElement {
-  const { unsettled, past } = useWellAlerts(wellId);
+  const { unsettled, past } = useWellAlerts(wellId, useHistoryStart(wellId));
   const openCount = unsettled.filter(({ clearedAt }) => clearedAt === null).length;
 
   return (

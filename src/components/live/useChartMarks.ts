@@ -2,13 +2,21 @@ import { useMemo } from 'react';
 import { RULES } from '@domain/alerts/rules';
 import { formatClock } from '@domain/dates';
 import { formatNumber } from '@domain/numbers';
-import { useRecords } from '@/hooks/records';
+import { useAlertsSince } from '@/hooks/alerts';
+import { useHistoryStart } from '@/hooks/feed';
+import { useLocalQuery } from '@/hooks/records';
+import { loadCommandsSince } from '@/services/feed/events';
 import type { ChartMark } from './ChartPlot';
 
 /** A well's alerts and choke commands, as the chart marks them. */
 export function useChartMarks(wellId: string): ChartMark[] {
-  const { data: alerts } = useRecords('alert', { wellId });
-  const { data: commands } = useRecords('chokeCommand', { wellId });
+  const since = useHistoryStart(wellId);
+  const alerts = useAlertsSince(wellId, since);
+  const { data: commands } = useLocalQuery(
+    ['commandsSince', wellId, since],
+    ['chokeCommand'],
+    ({ database }) => loadCommandsSince(database, wellId, since),
+  );
 
   return useMemo(() => {
     const alertMarks = (alerts ?? []).map(({ id, time, rule, severity, message }): ChartMark => ({
