@@ -10,6 +10,8 @@ export interface SensorOptions {
   flowBiasPct: number;
   /** As a share of the flow. */
   paddleNoisePct: number;
+  /** What the paddle reads with no flow. */
+  paddleZeroPct: number;
   pitNoiseBbl: number;
 }
 
@@ -57,7 +59,7 @@ export function createSensors(
     const wildChance = (faults.wildValues?.size ?? 0) / 100;
     const distort = (value: number): number => (random() < wildChance ? value * WILD_FACTOR : value);
     const flowInGpm = truth.pumpGpm > 0 ? measure(truth.pumpGpm, STROKE_NOISE_GPM) : 0;
-    const paddlePct = truth.returnsGpm * PADDLE_PCT_PER_GPM;
+    const paddlePct = options.paddleZeroPct + truth.returnsGpm * PADDLE_PCT_PER_GPM;
     const depthFt = round(truth.depthFt);
     return {
       depthFt,

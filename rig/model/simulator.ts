@@ -1,5 +1,6 @@
 import { GALLONS_PER_BBL } from '@domain/alerts/rules';
 import { computeHydrostaticPsi } from '@domain/hydraulics';
+import { lag } from '@domain/alerts/filters';
 import { createRandom } from '@domain/random';
 import type { ChannelValues } from '@domain/readings';
 import {
@@ -23,6 +24,14 @@ export interface SimulatorOptions extends SensorOptions {
   drainBackBbl: number;
   /** The time constant of that flow. */
   drainBackSeconds: number;
+  /** The share of it that comes three times more slowly, so that it has no single time constant. */
+  drainBackTail: number;
+  /** Each stop's drain-back, and its time constant, stray by up to this share either way. */
+  drainBackScatter: number;
+  /** The time that returns take from the meter to the pits. What is on its way drains at a stop too. */
+  flowLineSeconds: number;
+  /** Multiplies the pump rate and every volume of the well, but not an injected fault. */
+  scale: number;
 }
 
 export interface WellSimulator {
@@ -49,13 +58,19 @@ const DEFAULTS: SimulatorOptions = {
   stringBbl: 115,
   drainBackBbl: 0.2,
   drainBackSeconds: 20,
+  drainBackTail: 0,
+  drainBackScatter: 0,
+  flowLineSeconds: 0,
+  scale: 1,
   flowNoiseGpm: 1,
   flowBiasPct: 0.2,
   paddleNoisePct: 5,
+  paddleZeroPct: 0,
   pitNoiseBbl: 0.1,
 };
 
 const STEP_SECONDS = 0.1;
+const TAIL_SLOWNESS = 3;
 /** An injected influx or loss stops once the bottomhole pressure has moved this far against it. */
 const CURE_PSI = 100;
 /** Flow for each psi outside the well's own pore and fracture pressures. */
@@ -65,7 +80,8 @@ const FORMATION_GPM_PER_PSI = 0.3;
 export function createWellSimulator(overrides: Partial<SimulatorOptions> = {}): WellSimulator {
   const options = { ...DEFAULTS, ...overrides };
   const { drillingRateGpm, annularFrictionPsi, stringFrictionPsi, mudWeightPpg } = SIMULATED_WELL;
-  const { stringBbl } = options;
+  const { stringBbl, scale } = options;
+  const randomForStops = createRandom(-options.seed);
   const readSensors = createSensors(options, createRandom(options.seed));
   const controller = createController(options.setpointPsi, drillingRateGpm);
   const well: Hydraulics = {
@@ -81,10 +97,16 @@ export function createWellSimulator(overrides: Partial<SimulatorOptions> = {}): 
   let pitBbl: number = SIMULATED_WELL.pitBbl;
   let pumpGpm: number = drillingRateGpm;
   let returnsGpm: number = drillingRateGpm;
-  let linesBbl = options.drainBackBbl;
+  let pitInGpm: number = drillingRateGpm;
+  let drain = { bbl: options.drainBackBbl, seconds: options.drainBackSeconds };
+  let drainedBbl = 0;
+  let tailBbl = 0;
   let gainedBbl = 0;
 
-  const sizeOf = (fault: Fault): number => measureFault(faults, fault, now);
+  const sizeOf = (fault: Fault): number =>
+    measureFault(faults, fault, now) / (FAULTS[fault].unit === 'gpm' ? scale : 1);
+  const stray = (value: number): number =>
+    value * (1 + options.drainBackScatter * (2 * randomForStops() - 1));
 
   function findBottomholePsi(): number {
     const frictionPsi = scaleFriction(annularFrictionPsi + sizeOf('packOff'), well.bitGpm);
@@ -120,12 +142,15 @@ export function createWellSimulator(overrides: Partial<SimulatorOptions> = {}): 
     stepController(controller, well, STEP_SECONDS);
 
     const bblPerGpm = STEP_SECONDS / 60 / GALLONS_PER_BBL;
-    const surplusBbl = linesBbl - (options.drainBackBbl * pumpGpm) / drillingRateGpm;
-    const drainGpm = (surplusBbl * GALLONS_PER_BBL * 60) / options.drainBackSeconds;
+    const emptiedBbl = drain.bbl * (1 - pumpGpm / drillingRateGpm);
+    tailBbl = lag(tailBbl, emptiedBbl * options.drainBackTail, STEP_SECONDS, TAIL_SLOWNESS * drain.seconds);
+    const surplusBbl = emptiedBbl * (1 - options.drainBackTail) + tailBbl - drainedBbl;
+    const drainGpm = (surplusBbl * GALLONS_PER_BBL * 60) / drain.seconds;
     returnsGpm = Math.max(0, chokeGpm + drainGpm);
-    linesBbl += (chokeGpm - returnsGpm) * bblPerGpm;
-    pitBbl += (returnsGpm - pumpGpm + sizeOf('pitTransfer')) * bblPerGpm;
-    gainedBbl += formationGpm * bblPerGpm;
+    drainedBbl += (returnsGpm - chokeGpm) * bblPerGpm;
+    pitInGpm = lag(pitInGpm, returnsGpm, STEP_SECONDS, options.flowLineSeconds);
+    pitBbl += (pitInGpm - pumpGpm + sizeOf('pitTransfer')) * bblPerGpm * scale;
+    gainedBbl += formationGpm * bblPerGpm * scale;
     if (!connection) depthFt += (SIMULATED_WELL.penetrationFtPerHour * STEP_SECONDS) / 3600;
   }
 
@@ -138,15 +163,19 @@ export function createWellSimulator(overrides: Partial<SimulatorOptions> = {}): 
       owedSeconds -= steps * STEP_SECONDS;
       for (let done = 0; done < steps; done++) step();
     },
-    sample: () =>
-      readSensors({ ...well, depthFt, pumpGpm, returnsGpm, chokePct: getChokePct(), pitBbl }, faults),
+    sample() {
+      const flows = { pumpGpm: pumpGpm * scale, returnsGpm: returnsGpm * scale };
+      return readSensors({ ...well, ...flows, depthFt, chokePct: getChokePct(), pitBbl }, faults);
+    },
     getSetpointPsi: () => controller.setpointPsi,
     setSetpointPsi(psi) {
       controller.setpointPsi = psi;
     },
     getChokePct,
     startConnection(plan = STEPPED_CONNECTION) {
-      connection ??= { plan, atSeconds: now };
+      if (connection) return;
+      connection = { plan, atSeconds: now };
+      drain = { bbl: stray(options.drainBackBbl), seconds: stray(options.drainBackSeconds) };
     },
     isConnecting: () => connection !== null,
     injectFault(fault, size = FAULTS[fault].size) {
