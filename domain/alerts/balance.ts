@@ -61,6 +61,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
   let history = memory.meterStops;
   let baseline = findBaseline(history);
   let lastGpm: number | null = null;
+  let lastStepGpm = 0;
 
   /** Only a well that has long been steady, with nothing building up, shows the meters' own error. */
   function isStatic({ pumps, signals }: WellView): boolean {
@@ -91,7 +92,9 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       LIMIT_GAL,
       limitForNoise(noiseGpm, slackGpm, signals.flowOutGpm.periodMs / MINUTE_MS),
     );
-    const blurGal = SAMPLING_DOUBT * Math.abs(pumps.stepGpm) * minutes;
+    // A steady ramp adds up exactly from its rows, so only its steepening counts.
+    const blurGal = SAMPLING_DOUBT * Math.max(0, Math.abs(pumps.stepGpm) - lastStepGpm) * minutes;
+    lastStepGpm = Math.abs(pumps.stepGpm);
     // A baseline was measured with the same estimate of compression, so it already holds that error.
     const isMeasured = baseline !== null && pumps.slowedAt > time - TRANSIENT_MS;
     const canRecover = pumps.isSettled;

@@ -18,6 +18,8 @@ const MAX_TOLERANCE = 0.5;
 /** A few stops understate how far the next may stray. */
 const SCATTER_MARGIN = 3;
 const FALL_MARGIN = 1.5;
+/** A faster pump means a larger hole and fuller lines, so the stated volume grows with any rate above this. */
+const STATED_AT_GPM = 500;
 
 /** A stop's flow-back as a first-order lag, which makes stops with different ramps comparable. */
 export interface FlowBack {
@@ -81,9 +83,9 @@ export function addStop(history: StopHistory, stop: StopHistory['stops'][number]
 interface Stop {
   fromGpm: number;
   gal: number;
-  /** Time integrals of the volume returned and of the share of the rate lost. Their gap is the lag. */
+  /** Time integrals of the volume returned and of the rate lost, which give the lag. */
   galSeconds: number;
-  shareSeconds: number;
+  lostGpmSeconds: number;
   tailGpm: number;
 }
 
@@ -95,7 +97,7 @@ export function createStopRecorder(): (well: WellView, gal: number, quietGpm: nu
   return ({ pumps, signals }, gal, quietGpm) => {
     const { seconds, time, isAfterGap } = signals;
     if (pumps.stepGpm < 0 && wasCirculating) {
-      stop = { fromGpm: pumps.gpm - pumps.stepGpm, gal: 0, galSeconds: 0, shareSeconds: 0, tailGpm: 0 };
+      stop = { fromGpm: pumps.gpm - pumps.stepGpm, gal: 0, galSeconds: 0, lostGpmSeconds: 0, tailGpm: 0 };
     }
     wasCirculating = pumps.isRunning && pumps.isSettled;
     if (isAfterGap || (stop && pumps.gpm >= stop.fromGpm)) stop = null;
@@ -103,14 +105,15 @@ export function createStopRecorder(): (well: WellView, gal: number, quietGpm: nu
 
     stop.gal += gal;
     stop.galSeconds += stop.gal * seconds;
-    stop.shareSeconds += (1 - pumps.gpm / stop.fromGpm) * seconds;
+    stop.lostGpmSeconds += (stop.fromGpm - pumps.gpm) * seconds;
     if (seconds > 0) stop.tailGpm = lag(stop.tailGpm, (gal * 60) / seconds, seconds, TAIL_SECONDS / 2);
     if (pumps.isRunning || time - pumps.changedAt < MIN_STOP_MS || Math.abs(stop.tailGpm) > quietGpm)
       return null;
 
-    const lagSeconds = stop.gal > 0 ? stop.shareSeconds - stop.galSeconds / stop.gal : 0;
+    const lostGpm = stop.fromGpm - pumps.gpm;
+    const lagSeconds = stop.gal > 0 ? stop.lostGpmSeconds / lostGpm - stop.galSeconds / stop.gal : 0;
     const flowBack = {
-      galPerGpm: Math.max(0, stop.gal) / stop.fromGpm,
+      galPerGpm: Math.max(0, stop.gal) / lostGpm,
       lagSeconds: clamp(lagSeconds, MIN_LAG_SECONDS, MAX_LAG_SECONDS),
     };
     stop = null;
@@ -139,7 +142,7 @@ export function createFlowBackModel(
     const slowedGpm = Math.max(0, -pumps.stepGpm);
     const spedGpm = Math.max(0, pumps.stepGpm);
     if (!baseline) {
-      const galPerGpm = statedGal / Math.max(pumps.fullGpm, 1);
+      const galPerGpm = statedGal / clamp(pumps.fullGpm, 1, STATED_AT_GPM);
       return { expectedGal: 0, allowedGal: galPerGpm * slowedGpm, refillGal: galPerGpm * spedGpm };
     }
     return {

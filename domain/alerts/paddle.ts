@@ -25,6 +25,8 @@ const UNCONFIRMED_MS = 10 * MINUTE_MS;
 /** With the pumps off, as shares of the circulating level. */
 const REBOUND_SHARE = 0.08;
 const STILL_FLOWING_SHARE = 0.15;
+/** Above the lowest that it has ever read, which is enough when the pits agree. */
+const TRICKLE_SHARE = 0.02;
 const DRAINED_MS = 3 * MINUTE_MS;
 const FLOWING_MS = 30 * SECOND_MS;
 
@@ -63,25 +65,37 @@ function learnLevel(level: Level, value: number, seconds: number): void {
 }
 
 /** Returns whether the well flows with its pumps off: returns come back, or never fall away. */
-function createFlowCheck(): (well: WellView, value: number, level: number, pipeGal: number) => boolean {
+function createFlowCheck(): (
+  well: WellView,
+  value: number,
+  level: number,
+  pits: PitTrend,
+  pipeGal: number,
+) => boolean {
   const flowingFor = createTimer();
-  const watchDecay = createDecayWatch(90 * SECOND_MS, MINUTE_MS);
-  let smoothed = 0;
+  const watchDecay = createDecayWatch(MINUTE_MS, MINUTE_MS);
+  let smoothed: number | null = null;
+  let rest = Infinity;
   let lowest = Infinity;
   let pipeMovedAt = -Infinity;
 
-  return (well, value, level, pipeGal) => {
+  return (well, value, level, pits, pipeGal) => {
     const { pumps } = well;
     const { time, seconds } = well.signals;
-    smoothed = lag(smoothed, value, seconds, 15);
+    smoothed = lag(smoothed ?? value, value, seconds, 15);
+    rest = Math.min(rest, smoothed);
     if (pipeGal !== 0) pipeMovedAt = time;
     const isStill = !pumps.isRunning && time - pipeMovedAt > MINUTE_MS;
     lowest = isStill ? Math.min(lowest, smoothed) : Infinity;
     const hasRebounded = smoothed - lowest > REBOUND_SHARE * level;
     const isDying = watchDecay(well, smoothed);
+    const isTrickling = pits !== null && smoothed - rest > TRICKLE_SHARE * level;
     const neverDrained =
-      !isDying && time - pumps.changedAt > DRAINED_MS && smoothed > STILL_FLOWING_SHARE * level;
-    return flowingFor(time, isStill && level > 0 && (hasRebounded || neverDrained)) >= FLOWING_MS;
+      !isDying &&
+      time - pumps.changedAt > DRAINED_MS &&
+      (isTrickling || smoothed > STILL_FLOWING_SHARE * level);
+    const flowingMs = flowingFor(time, isStill && level > 0 && (hasRebounded || neverDrained));
+    return flowingMs >= FLOWING_MS && (pits === null || pits === 'rising');
   };
 }
 
@@ -133,7 +147,8 @@ export function createPaddle(): Paddle {
       paddle.isSteady =
         !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
     }
-    if (signal.isNew && isFilled && (!isLearned || paddle.isSteady))
+    // A level taken while the pits rise could hold a kick.
+    if (signal.isNew && isFilled && (isLearned ? paddle.isSteady : pits !== 'rising'))
       learnLevel(level, value, signal.periodMs / SECOND_MS);
   }
 
@@ -165,7 +180,7 @@ export function createPaddle(): Paddle {
 
       paddle.gain = report(gain, 1, pits === null || pits === 'rising');
       paddle.loss = report(loss, -1, pits === 'falling');
-      if (checkFlow(well, signal.value, level?.mean ?? 0, pipeGal) && (pits === null || pits === 'rising')) {
+      if (checkFlow(well, signal.value, level?.mean ?? 0, pits, pipeGal)) {
         paddle.gain = { severity: 'critical', describe: () => 'The well is flowing with the pumps off.' };
       }
       return true;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../dates';
+import { MINUTE_MS } from '../dates';
 import { formatNumber } from '../numbers';
 import { createFollower, lag } from './filters';
 import { addStop, createFlowBackModel, createStopRecorder, findBaseline } from './flowBack';
@@ -12,6 +12,7 @@ import { createTally, type Tally } from './tally';
 /** The flowline and shakers drain to the pits too, so they get back more than a meter sees. */
 export const STATED_PIT_DRAIN_BBL = 15;
 const LIMIT_BBL = 3.5;
+const MIN_GROWTH_BBL = 0.5;
 const SLACK_GPM = 3;
 const LAPSE_SECONDS = 150;
 /** Evens out the slosh of a mud tank. */
@@ -38,12 +39,13 @@ export function createPits(memory: WellMemory): Pits {
   const measureRise = createFollower();
   const expectDrain = createFlowBackModel(STATED_PIT_DRAIN_BBL * GALLONS_PER_BBL);
   const recordStop = createStopRecorder();
-  const watchDecay = createDecayWatch(90 * SECOND_MS, MINUTE_MS);
+  const watchDecay = createDecayWatch(MINUTE_MS, MINUTE_MS);
   let history = memory.pitStops;
   let baseline = findBaseline(history);
   let levelBbl: number | null = null;
   let trendGpm = 0;
   let isDraining = false;
+  let excusedBbl = 0;
 
   function update(well: WellView, pipeGal: number): boolean {
     const { time, seconds, pitBbl } = well.signals;
@@ -67,7 +69,7 @@ export function createPits(memory: WellMemory): Pits {
       allowedGal: allowedGal + Math.max(0, pipeGal),
       deferredGal: expectedGal,
       slackGpm: SLACK_GPM,
-      limitGal: (LIMIT_BBL + 3 * noise) * GALLONS_PER_BBL,
+      limitGal: Math.hypot(LIMIT_BBL, 5 * noise) * GALLONS_PER_BBL,
       canRecover: well.pumps.isSettled,
     });
     const stop = recordStop(well, gal, QUIET_GPM);
@@ -84,10 +86,16 @@ export function createPits(memory: WellMemory): Pits {
   }
 
   function judge(well: WellView, witness: Witness): Finding | null {
-    if (!tally.isTripped) return null;
+    if (!tally.isTripped) {
+      excusedBbl = 0;
+      return null;
+    }
     const volumeBbl = tally.totalGal / GALLONS_PER_BBL;
-    // Once the rise has stopped there is nothing new to escalate for.
-    const cause = tally.rateGpm < SLACK_GPM ? 'The rise has stopped.' : findInnocentCause(well, witness);
+    const excuse = findInnocentCause(well, witness);
+    if (excuse) excusedBbl = volumeBbl;
+    // Only a gain beyond what had a harmless cause is worth escalating for, and slosh is not one.
+    const hasGrown = volumeBbl - excusedBbl > MIN_GROWTH_BBL + 3 * well.signals.pitBbl.noise;
+    const cause = excuse ?? (hasGrown && tally.rateGpm >= SLACK_GPM ? null : 'The rise has stopped.');
     return {
       severity: cause === null ? 'critical' : 'warning',
       volumeBbl,

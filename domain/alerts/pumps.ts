@@ -16,6 +16,9 @@ const GPM_PER_ROOT_PSI = 10;
 const GPM_PER_PADDLE_PCT = 10;
 const PADDLE_CHANGE_SHARE = 0.3;
 const FULL_RATE_MEMORY_SECONDS = 3 * 3600;
+/** Pressure left in the string passes for at most this share of the full rate. */
+const TRAPPED_BELOW_SHARE = 0.6;
+const RETURNS_MEMORY_SECONDS = 60;
 
 export interface Pumps {
   source: 'flow' | 'pressure' | 'paddle' | null;
@@ -31,6 +34,9 @@ export interface Pumps {
   slowedAt: number;
   /** The highest recent rate. */
   fullGpm: number;
+  /** What the paddle reads for each gpm near the full rate; 0 until that has been seen. */
+  paddlePctPerGpm: number;
+  /** False also when `gpm` is only trapped pressure. */
   isRunning: boolean;
   /** Running or stopped, but unchanged for a minute. */
   isSettled: boolean;
@@ -45,6 +51,7 @@ export function createPumps(): Pumps {
     changedAt: -Infinity,
     slowedAt: -Infinity,
     fullGpm: 0,
+    paddlePctPerGpm: 0,
     isRunning: false,
     isSettled: false,
   };
@@ -72,6 +79,18 @@ function findPlayGpm({ flowInGpm, flowOutPct }: Signals, { source, gpm }: Pumps)
   return Math.max(PADDLE_CHANGE_SHARE * gpm, 3 * GPM_PER_PADDLE_PCT * flowOutPct.noise);
 }
 
+/** A float valve or a shut choke holds pressure in a stopped string. Returns that fall away give it away. */
+function checkTrapped(pumps: Pumps, { flowOutPct, seconds }: Signals): boolean {
+  const { source, gpm, fullGpm, slowedAt, paddlePctPerGpm } = pumps;
+  if (source !== 'pressure' || flowOutPct.value === null || gpm === 0) return false;
+  const pctPerGpm = flowOutPct.value / gpm;
+  if (gpm >= TRAPPED_BELOW_SHARE * fullGpm) {
+    pumps.paddlePctPerGpm = lag(paddlePctPerGpm || pctPerGpm, pctPerGpm, seconds, RETURNS_MEMORY_SECONDS);
+    return false;
+  }
+  return slowedAt > -Infinity && (!pumps.isRunning || pctPerGpm < paddlePctPerGpm / 2);
+}
+
 export function updatePumps(pumps: Pumps, signals: Signals): void {
   const { time, seconds } = signals;
   const source = findSource(signals);
@@ -87,9 +106,12 @@ export function updatePumps(pumps: Pumps, signals: Signals): void {
     pumps.slowedAt = pumps.stepGpm < 0 ? time : -Infinity;
     pumps.gpm = gpm;
     pumps.changedAt = pumps.steppedAt = time;
+  } else if (!pumps.isSettled && time - pumps.changedAt >= SETTLE_MS) {
+    // A ramp's last part is too small to count as a change, yet decides the rate that is compared from now on.
+    pumps.gpm = gpm;
   }
   pumps.source = source;
   pumps.fullGpm = Math.max(pumps.gpm, lag(pumps.fullGpm, pumps.gpm, seconds, FULL_RATE_MEMORY_SECONDS));
-  pumps.isRunning = pumps.gpm > 0;
+  pumps.isRunning = !checkTrapped(pumps, signals) && pumps.gpm > 0;
   pumps.isSettled = time - pumps.changedAt >= SETTLE_MS;
 }

@@ -4,6 +4,7 @@ import {
   catchInfluxAtStop,
   catchOnPaddle,
   catchSteadyFlow,
+  drawVariedWell,
   PADDLE_ONLY,
   startRoughTrial,
   startTrial,
@@ -58,6 +59,24 @@ test.each([
   trial.run(900);
   trial.well.injectFault('influx', 60);
   expect(criticals(trial.run(400))).not.toEqual([]);
+});
+
+test('without flow in, pressure trapped in the string is a pump stop, and an influx there is caught', () => {
+  const trial = startRoughTrial(1, { channels: PADDLE_ONLY });
+  expect(trial.drillStands(3)).toEqual([]);
+  trial.run(600);
+  trial.well.startConnection({ ...trial.planConnection(), stoppedSeconds: 600 });
+  trial.run(300);
+  expect(trial.readings.at(-1).sppPsi).toBeGreaterThan(400);
+  expect(trial.engine.getStatus()).toMatchObject({ pumps: 'stopped', stopCount: 4 });
+  expect(catchInfluxAtStop(1, 3, { channels: PADDLE_ONLY }).bbl).toBeLessThan(6);
+});
+
+test.each([
+  ['meters', {}],
+  ['a paddle and pits', { channels: PADDLE_ONLY }],
+])("a large well's first stops raise nothing critical with %s", (_, options) => {
+  expect(criticals(startRoughTrial(7, { ...drawVariedWell(7), ...options }).drillStands(5))).toEqual([]);
 });
 
 describe('the flow-back baseline', () => {
