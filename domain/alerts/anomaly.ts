@@ -28,12 +28,13 @@ function createChannelWatch(channel: Scored): (well: WellView, isExplained: bool
   const outsideFor = createTimer();
   let held: { band: Band; side: number; since: number; finding: Finding } | null = null;
 
-  function describe(value: number, band: Band): string {
+  function describe(value: number, band: Band, isRateKnown: boolean): string {
     const move = `${value > band.mean ? 'rose' : 'fell'} ${formatNumber(Math.abs(value - band.mean))} psi`;
-    return `${CHANNEL_INFO[channel].label} ${move}, to ${formatNumber(value)} psi, at a steady pump rate.`;
+    const pumps = isRateKnown ? ', with no change of pump rate.' : '. Check whether the pump rate changed.';
+    return `${CHANNEL_INFO[channel].label} ${move}, to ${formatNumber(value)} psi${pumps}`;
   }
 
-  return ({ signals }, isExplained) => {
+  return ({ signals, pumps }, isExplained) => {
     const { time } = signals;
     const { raw: value, isNew } = signals[channel];
     if (isExplained || value === null || (held && time - held.since > NEW_NORMAL_MS)) {
@@ -60,11 +61,12 @@ function createChannelWatch(channel: Scored): (well: WellView, isExplained: bool
     const outsideMs = outsideFor(time, score > SCORE_LIMIT);
     if (outsideMs < 0 && !held) window.add(time, value);
     if (outsideMs >= PERSIST_MS) {
+      const isRateKnown = pumps.source === 'flow';
       held ??= {
         band,
         side,
         since: time,
-        finding: { severity: 'warning', describe: () => describe(value, band) },
+        finding: { severity: 'warning', describe: () => describe(value, band, isRateKnown) },
       };
     }
     return held?.finding ?? null;

@@ -47,8 +47,9 @@ export function limitForNoise(noise: number, slack: number, period: number): num
   return (NOISE_EXPONENT * noise * noise * period) / (2 * slack);
 }
 
+/** A tally leaves out whatever it had allowed for, so the true volume may be larger. */
 function describeTally({ totalGal, latestGpm }: Tally, verb: string): string {
-  const volume = `${formatNumber(totalGal / GALLONS_PER_BBL, 1)} bbl ${verb}`;
+  const volume = `at least ${formatNumber(totalGal / GALLONS_PER_BBL, 1)} bbl ${verb}`;
   return latestGpm >= MIN_SLACK_GPM ? `${volume}, at about ${formatNumber(latestGpm)} gpm.` : `${volume}.`;
 }
 

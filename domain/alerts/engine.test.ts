@@ -35,6 +35,15 @@ describe('back pressure', () => {
     expect(brief(reviewLog(log, { limits: LIMITS }), 'highBackPressure')).toEqual(['raised critical 0']);
   });
 
+  test('the message follows a pressure that goes on rising, and keeps its peak', () => {
+    const log = rows(0, 300, (second) => ({ sbpPsi: [320, 655, 900, 700, 320][Math.floor(second / 60)] }));
+    const events = reviewLog(log, { limits: LIMITS }).filter(({ rule }) => rule === 'highBackPressure');
+    expect(events.map(({ type, message }) => `${type}: ${message}`)).toEqual([
+      'raised: Back pressure reached 655 psi, above the maximum of 650 psi.',
+      'updated: Back pressure reached 900 psi, above the maximum of 650 psi.',
+    ]);
+  });
+
   test('a bottomhole pressure below the pore pressure is critical once the friction is gone', () => {
     const limits = { ...LIMITS, formations: [{ name: 'Sand', topFt: 0, porePpg: 11, fracPpg: 14 }] };
     const inputs = { mudWeightPpg: 10, tvdFt: 10_000, frictionPsi: 300, frictionFlowGpm: 500 };
@@ -149,6 +158,21 @@ describe('the lifecycle', () => {
     expect(types.filter((type) => type === 'raised')).toHaveLength(2);
     expect(types.filter((type) => type === 'renewed')).toHaveLength(7);
   });
+});
+
+test('a meter that ignores the pumps is doubted until it moves, and still raises its loss and its influx', () => {
+  const log = rows(0, 3000, (second) => ({
+    flowInGpm: (second >= 60 && second < 600) || second >= 2400 ? 500 : 0,
+    flowOutGpm: (second >= 2400 ? 500 : 8) + (second % 10) / 50,
+    sppPsi: null,
+  }));
+  const events = reviewLog(log);
+  expect(brief(events, 'sensor').map((line) => line.split(' ')[0])).toEqual(['raised', 'cleared']);
+  expect(events.find(({ rule }) => rule === 'sensor').message).toContain('does not follow the pumps');
+  expect(events.find(({ rule, type }) => rule === 'sensor' && type === 'cleared').time).toBeGreaterThan(
+    2_400_000,
+  );
+  expect(events.filter(isNews).map(({ rule }) => rule)).toEqual(expect.arrayContaining(['loss', 'influx']));
 });
 
 test('pipe run into the hole is not a gain', () => {

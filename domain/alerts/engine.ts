@@ -32,7 +32,11 @@ export interface AlertEngine {
   getStatus(): DetectionStatus;
 }
 
-const SILENCE: Finding = { severity: 'critical', describe: () => 'No readings from the rig for 30 s.' };
+const SILENCE: Finding = {
+  severity: 'critical',
+  describe: () =>
+    'No readings from the rig for 30 s or more. No other alert can be raised until they return.',
+};
 
 type Sources = Record<'hasMeters' | 'hadMeters' | 'trustsMeters' | 'hasPaddle', boolean>;
 
@@ -96,7 +100,9 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
       chokeResponse: judgeChokeResponse(well),
       anomaly: judgeAnomaly(well),
       sensor:
-        found.length > 0 ? { severity: 'warning', describe: () => found.map(describeDoubt).join(' ') } : null,
+        found.length > 0
+          ? { severity: 'warning', size: found.length, describe: () => found.map(describeDoubt).join(' ') }
+          : null,
     };
   }
 

@@ -1,9 +1,15 @@
 import { countOf, sum } from '../numbers';
 import type { Explanation, LikelyCause } from '../protocol/alerts';
 import type { Reading } from '../readings';
-import type { Alert } from '../records/alerts';
 import type { Rule } from './rules';
-import { findSymptoms, type Move, type Symptom, type Symptoms } from './symptoms';
+import {
+  findSymptoms,
+  type Circumstances,
+  type Move,
+  type Subject,
+  type Symptom,
+  type Symptoms,
+} from './symptoms';
 
 interface Cause {
   title: string;
@@ -21,7 +27,8 @@ export const CAUSES = {
     title: 'Influx',
     rules: ['influx', 'flowGain', 'pitGain', 'lowBackPressure'],
     signs: { returns: ['up', 4], pits: ['up', 1], chokeDrag: ['level', 1] },
-    check: "Flow-check the well and follow the rig's influx procedure.",
+    check:
+      "Confirm it against the pits and follow the well's influx procedure. Hold the bottomhole pressure during any flow check.",
   },
   loss: {
     title: 'Losses',
@@ -75,12 +82,13 @@ export const CAUSES = {
 } satisfies Record<string, Cause>;
 
 const RULE_WEIGHT = 2;
-const DOUBT_WEIGHT = 0.5;
+/** A harmless cause is never the first answer while a dangerous one fits about as well. */
+const HARMLESS_WEIGHT = 0.5;
 const LEAST_MATCH = 0.5;
 const MAX_CAUSES = 3;
 
 const FEED_EXPLANATION: Explanation = {
-  observations: ['No new readings arrived for 30 s, so no other alert could be raised meanwhile.'],
+  observations: ['No new readings arrived for 30 s or more, so no other alert could be raised meanwhile.'],
   causes: [
     {
       title: 'Link or WITSML store down',
@@ -90,8 +98,6 @@ const FEED_EXPLANATION: Explanation = {
   ],
   basis: 'The time since the last reading.',
 };
-
-type Subject = Pick<Alert, 'rule' | 'time' | 'severity'>;
 
 function matchCause(cause: Cause, alert: Subject, { moves }: Symptoms): number {
   const signs = Object.entries(cause.signs) as [Symptom, [Move, number]][];
@@ -109,19 +115,26 @@ function matchCause(cause: Cause, alert: Subject, { moves }: Symptoms): number {
 }
 
 /** The same alert and readings always give the same answer. */
-export function explainAlert(alert: Subject, readings: readonly Reading[], auxFlowGpm = 0): Explanation {
+export function explainAlert(
+  alert: Subject,
+  readings: readonly Reading[],
+  circumstances: Circumstances = { auxFlowGpm: 0, standingDoubt: null },
+): Explanation {
   if (alert.rule === 'lostFeed') return FEED_EXPLANATION;
-  const symptoms = findSymptoms(readings, alert.time, auxFlowGpm);
-  // A sensor is seldom the first answer to another rule's alert.
-  const weigh = (cause: Cause): number =>
-    cause === CAUSES.sensor && alert.rule !== 'sensor' ? DOUBT_WEIGHT : 1;
+  const symptoms = findSymptoms(readings, alert, circumstances);
+  const harmless: Cause[] = [
+    ...(alert.rule === 'sensor' ? [] : [CAUSES.sensor]),
+    ...(alert.severity === 'critical' ? [CAUSES.pitTransfer, CAUSES.flowBack] : []),
+  ];
+  const weigh = ({ title, match }: LikelyCause): number =>
+    harmless.some((cause) => cause.title === title) ? HARMLESS_WEIGHT * match : match;
   const ranked = Object.values<Cause>(CAUSES)
     .map((cause): LikelyCause => ({
       title: cause.title,
-      match: weigh(cause) * matchCause(cause, alert, symptoms),
+      match: matchCause(cause, alert, symptoms),
       check: cause.check,
     }))
-    .sort((a, b) => b.match - a.match);
+    .sort((a, b) => weigh(b) - weigh(a));
   const isDoubted = symptoms.moves.sensorDoubt === 'up';
   return {
     observations: symptoms.sentences,

@@ -48,12 +48,18 @@ export function createFlowGainRule(): (well: WellView, isWithinBaseline: boolean
     if (heldMs < FLOW_GAIN_MS + (time - flowOutGpm.time)) return null;
 
     const isFlowBack = isDying && isWithinBaseline;
-    const above = (): string => `Flow out is ${formatNumber(netGpm)} gpm above flow in`;
+    const above = (): string => `Flow out exceeded flow in by ${formatNumber(netGpm)} gpm`;
+    const pumpsOff = well.pumps.isRunning ? '' : ' with the pumps off';
     return isFlowBack
       ? {
           severity: 'warning',
-          describe: () => `${above()} as the pumps slow. It is dying away, like flow-back.`,
+          describe: () =>
+            `${above()} after the pumps slowed. So far it looks like flow-back: check that it stops.`,
         }
-      : { severity: 'critical', describe: () => `${above()}, for more than 30 s.` };
+      : {
+          severity: 'critical',
+          size: netGpm,
+          describe: () => `${above()}${pumpsOff}, and by over ${FLOW_GAIN_GPM} gpm for 30 s or more.`,
+        };
   };
 }

@@ -10,6 +10,7 @@ const UPDATE_MS = 15 * SECOND_MS;
 /** A gain sounds again each time that it has doubled, within these steps. */
 const MIN_GROWTH_BBL = 3;
 const MAX_GROWTH_BBL = 20;
+const WORSE_FACTOR = 1.2;
 
 export interface AlertEvent {
   /** `renewed` sounds a standing critical alert again; `updated` only refreshes its figures. */
@@ -37,6 +38,7 @@ export interface Lifecycle {
 interface Standing extends StandingAlert {
   soundedBbl: number;
   reportedAt: number;
+  reportedSize: number;
   holdOffMs: number;
   absentSince: number | null;
   /** It went away and came back as only a warning, so the next critical finding is a new event. */
@@ -59,6 +61,7 @@ export function createLifecycle(rule: Rule): Lifecycle {
       soundedBbl,
       holdOffMs,
       reportedAt: -Infinity,
+      reportedSize: 0,
       absentSince: null,
       hasEased: false,
     };
@@ -67,6 +70,7 @@ export function createLifecycle(rule: Rule): Lifecycle {
   function report(type: AlertEvent['type'], time: number, alert: Standing, finding?: Finding): AlertEvent {
     if (finding) {
       alert.message = finding.describe();
+      alert.reportedSize = finding.size ?? 0;
       alert.volumeBbl = finding.volumeBbl === undefined ? null : Math.round(finding.volumeBbl * 10) / 10;
     }
     if (type !== 'updated') alert.soundedBbl = alert.volumeBbl ?? 0;
@@ -96,7 +100,9 @@ export function createLifecycle(rule: Rule): Lifecycle {
       return report('renewed', time, alert, finding);
     }
     const changeBbl = Math.abs(volumeBbl) - Math.abs(alert.volumeBbl ?? 0);
-    const isWorthTelling = changeBbl >= Math.max(0.2, 0.05 * Math.abs(volumeBbl));
+    const isWorse =
+      finding.severity === alert.severity && (finding.size ?? 0) > WORSE_FACTOR * alert.reportedSize;
+    const isWorthTelling = isWorse || changeBbl >= Math.max(0.2, 0.05 * Math.abs(volumeBbl));
     return isWorthTelling && time - alert.reportedAt >= UPDATE_MS
       ? report('updated', time, alert, finding)
       : null;

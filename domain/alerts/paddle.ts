@@ -161,7 +161,7 @@ export function createPaddle(): Paddle {
       severity: isConfirmed || share >= STRONG_SHARE ? 'critical' : 'warning',
       volumeBbl: sign * volumeBbl,
       describe: () =>
-        `Returns read ${formatNumber(share * 100)}% ${side} their level at this pump rate: ` +
+        `Returns read ${formatNumber(share * 100)}% ${side} normal for this pump rate: ` +
         `roughly ${formatNumber(volumeBbl, 1)} bbl ${verb}.`,
     };
   }
@@ -181,7 +181,10 @@ export function createPaddle(): Paddle {
       paddle.gain = report(gain, 1, pits === null || pits === 'rising');
       paddle.loss = report(loss, -1, pits === 'falling');
       if (checkFlow(well, signal.value, level?.mean ?? 0, pits, pipeGal)) {
-        paddle.gain = { severity: 'critical', describe: () => 'The well is flowing with the pumps off.' };
+        paddle.gain = {
+          severity: 'critical',
+          describe: () => 'Mud is still coming back with the pumps off. The well may be flowing.',
+        };
       }
       return true;
     },

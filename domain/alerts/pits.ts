@@ -80,9 +80,11 @@ export function createPits(memory: WellMemory): Pits {
   function findInnocentCause({ pumps }: WellView, witness: Witness): string | null {
     // The meters raise their own alert for a kick, and one kick should not sound twice.
     if (witness === 'meter') return 'Compare with the flow balance, and ask about transfers.';
-    if (isDraining && !baseline) return 'The rise is dying away, like drain-back.';
+    if (isDraining && !baseline) return 'So far it looks like drain-back: check that it stops.';
     const isObvious = tally.rateGpm > OBVIOUS_SHARE * pumps.gpm;
-    return witness === 'paddle' && isObvious ? 'Returns have not risen, so ask about transfers.' : null;
+    return witness === 'paddle' && isObvious
+      ? 'The paddle shows no rise in returns, so ask about transfers.'
+      : null;
   }
 
   function judge(well: WellView, witness: Witness): Finding | null {
@@ -95,11 +97,13 @@ export function createPits(memory: WellMemory): Pits {
     if (excuse) excusedBbl = volumeBbl;
     // Only a gain beyond what had a harmless cause is worth escalating for, and slosh is not one.
     const hasGrown = volumeBbl - excusedBbl > MIN_GROWTH_BBL + 3 * well.signals.pitBbl.noise;
-    const cause = excuse ?? (hasGrown && tally.rateGpm >= SLACK_GPM ? null : 'The rise has stopped.');
+    const cause =
+      excuse ?? (hasGrown && tally.rateGpm >= SLACK_GPM ? null : 'Check whether they are still rising.');
     return {
       severity: cause === null ? 'critical' : 'warning',
       volumeBbl,
-      describe: () => `The pits have gained ${formatNumber(volumeBbl, 1)} bbl. ${cause ?? 'Check for flow.'}`,
+      describe: () =>
+        `The pits have gained at least ${formatNumber(volumeBbl, 1)} bbl. ${cause ?? 'The well may be flowing.'}`,
     };
   }
 

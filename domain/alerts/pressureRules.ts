@@ -24,8 +24,9 @@ export function judgeHighBackPressure({ signals, setup: { limits } }: WellView):
   if (sbpPsi <= limits.maxSurfacePsi) return null;
   return {
     severity: 'critical',
+    size: sbpPsi - limits.maxSurfacePsi,
     describe: () =>
-      `Back pressure is ${psi(Math.ceil(sbpPsi))}, above the maximum of ${psi(limits.maxSurfacePsi)}.`,
+      `Back pressure reached ${psi(Math.ceil(sbpPsi))}, above the maximum of ${psi(limits.maxSurfacePsi)}.`,
   };
 }
 
@@ -66,9 +67,10 @@ export function createLowBackPressureRule(): (well: WellView) => Verdict {
     }
     return {
       severity: 'critical',
+      size: neededPsi - actualPsi,
       describe: () =>
-        `At ${psi(actualPsi)} of back pressure, the bottom of the hole is ` +
-        `${psi(neededPsi - actualPsi)} below the plan's pore pressure.`,
+        `Calculated bottomhole pressure fell to ${psi(Math.ceil(neededPsi - actualPsi))} below the plan's pore pressure, ` +
+        `with ${psi(actualPsi)} of back pressure.`,
     };
   };
 }
@@ -90,8 +92,9 @@ export function createChokeResponseRule(): (well: WellView) => Verdict {
     if (offFor(signals.time, isOff && (errorPsi < 0 || isAtFullRate)) < OFF_SETPOINT_MS) return null;
     return {
       severity: 'warning',
+      size: Math.abs(errorPsi),
       describe: () =>
-        `Back pressure is ${psi(sbpPsi)} and is not following the setpoint of ${psi(setpointPsi)}.`,
+        `Back pressure is not following the setpoint of ${psi(setpointPsi)}: it read ${psi(sbpPsi)}.`,
     };
   }
 

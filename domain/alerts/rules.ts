@@ -33,6 +33,8 @@ export interface Finding {
   describe(): string;
   /** Gained, or lost when negative. */
   volumeBbl?: number;
+  /** How far out it is, in any unit. The message is written again when this grows. */
+  size?: number;
 }
 
 /** Null when all is well; `unknown` when the rule's channels are absent, which never clears an alert. */

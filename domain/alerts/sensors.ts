@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../dates';
 import { CHANNEL_INFO, type Channel } from '../readings';
+import { measureNetGpm } from './balance';
 import { createTimer, smooth } from './filters';
 import type { WellView } from './setup';
 
@@ -13,16 +14,25 @@ const COPYING_MS = MINUTE_MS;
 /** A sensor that changed on this share of its rows does not repeat itself by chance. */
 const LIVELY_SHARE = 0.8;
 const LARGE_PUMP_CHANGE = 0.3;
+/** Flow out must move by the first within the time, once flow in has moved by the second. */
+const FOLLOWED_GPM = 25;
+const LEAD_GPM = 100;
+const FOLLOW_MS = MINUTE_MS;
+
+const FAULT_WORDS = {
+  missing: 'has stopped arriving.',
+  frozen: 'is frozen at one value.',
+  copying: 'is an exact copy of flow in.',
+  unmoved: 'does not follow the pumps: either there are no returns, or the meter is bypassed or faulty.',
+};
 
 export interface SensorDoubt {
   channel: Channel;
-  fault: 'missing' | 'frozen' | 'copying';
+  fault: keyof typeof FAULT_WORDS;
 }
 
 export function describeDoubt({ channel, fault }: SensorDoubt): string {
-  const { label } = CHANNEL_INFO[channel];
-  if (fault === 'missing') return `${label} has stopped arriving.`;
-  return fault === 'frozen' ? `${label} is frozen at one value.` : `${label} is an exact copy of flow in.`;
+  return `${CHANNEL_INFO[channel].label} ${FAULT_WORDS[fault]}`;
 }
 
 function createChannelWatch(channel: Channel): (well: WellView) => SensorDoubt | null {
@@ -76,9 +86,30 @@ function createCopyWatch(): (well: WellView) => SensorDoubt | null {
   };
 }
 
+/** The doubt outlasts the pumping that showed it, since such a meter is no better with the pumps off. */
+function createFollowWatch(): (well: WellView) => SensorDoubt | null {
+  const unmoved: SensorDoubt = { channel: 'flowOutGpm', fault: 'unmoved' };
+  const ledFor = createTimer();
+  let from: { inGpm: number; outGpm: number } | null = null;
+  let isUnmoved = false;
+
+  return (well) => {
+    const outGpm = well.signals.flowOutGpm.value;
+    const netGpm = measureNetGpm(well, 'value');
+    if (outGpm === null || netGpm === null) return null;
+    const inGpm = outGpm - netGpm;
+    if (!from || Math.abs(outGpm - from.outGpm) > FOLLOWED_GPM) {
+      from = { inGpm, outGpm };
+      isUnmoved = false;
+    }
+    if (ledFor(well.signals.time, Math.abs(inGpm - from.inGpm) > LEAD_GPM) >= FOLLOW_MS) isUnmoved = true;
+    return isUnmoved ? unmoved : null;
+  };
+}
+
 /** Returns the sensors that are in doubt. No other rule is held back by them. */
 export function createSensorWatch(): (well: WellView) => SensorDoubt[] {
-  const watches = [createCopyWatch(), ...WATCHED.map(createChannelWatch)];
+  const watches = [createCopyWatch(), createFollowWatch(), ...WATCHED.map(createChannelWatch)];
   return (well) => {
     const doubts: SensorDoubt[] = [];
     for (const watch of watches) {

@@ -73,10 +73,10 @@ test('without flow in, pressure trapped in the string is a pump stop, and an inf
 });
 
 test.each([
-  ['meters', {}],
-  ['a paddle and pits', { channels: PADDLE_ONLY }],
+  ['meters', { scale: 1.75, drainBackBbl: 5, drainBackSeconds: 30 }],
+  ['a paddle and pits', { ...drawVariedWell(7), channels: PADDLE_ONLY }],
 ])("a large well's first stops raise nothing critical with %s", (_, options) => {
-  expect(criticals(startRoughTrial(7, { ...drawVariedWell(7), ...options }).drillStands(5))).toEqual([]);
+  expect(criticals(startRoughTrial(7, options).drillStands(5))).toEqual([]);
 });
 
 describe('the flow-back baseline', () => {
@@ -163,6 +163,20 @@ test.each([
   expect(explanation.causes[0].title).toBe(title);
   expect(explanation.observations).not.toEqual([]);
   expect(JSON.stringify(explanation)).not.toMatch(/setpoint/i);
+});
+
+test.each([
+  ['meters', {}],
+  ['a paddle and pits', { channels: PADDLE_ONLY }],
+])('with %s, a small kick is explained as an influx, while drilling and at a stop', (_, options) => {
+  for (const seed of [1, 2, 4, 5]) {
+    const trial = startRoughTrial(seed, { ...drawVariedWell(seed), ...options });
+    trial.drillStands(seed < 3 ? 0 : 1);
+    trial.run(900);
+    if (seed % 2) trial.well.startConnection({ ...trial.planConnection(), stoppedSeconds: 1500 });
+    trial.well.injectFault('influx', 30);
+    expect(explainFirst(trial, criticals(trial.run(1200))).causes[0].title).toBe('Influx');
+  }
 });
 
 test('a frozen meter hides no kick, and the explanation names it', () => {

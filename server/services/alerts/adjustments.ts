@@ -33,7 +33,7 @@ function adjust(ctx: Context, actor: Actor, wellId: string, adjusting: Adjusting
       throw new HttpError(
         409,
         'flowAlertStands',
-        'A flow alert stands, and this could hide it. Flow-check the well, and try again once the alert has cleared.',
+        'A flow alert stands, and this could hide it. Make sure that the well is static, and try again once the alert has cleared or while monitoring is paused.',
       );
     }
     const { action, detail, change } = adjusting;

@@ -4,7 +4,7 @@ import type { Explanation } from '@domain/protocol/alerts';
 import { adjustmentIdOf } from '@domain/records/alerts';
 import type { Context } from '../../context';
 import { listReadings } from '../../db/readings';
-import { findRecord } from '../../db/records';
+import { findRecord, listRecords } from '../../db/records';
 import { HttpError } from '../../errors';
 
 /** Sixteen minutes of a store that sends each channel on its own row every second. */
@@ -24,5 +24,11 @@ export async function loadExplanation({ db }: Context, orgId: string, alertId: s
     throw new HttpError(404, 'noReadings', 'The server holds no readings from the time of this alert.');
   }
   const adjustment = await findRecord(db, orgId, 'flowAdjustment', adjustmentIdOf(wellId));
-  return explainAlert(alert, readings, adjustment && adjustment.setAt <= time ? adjustment.auxFlowGpm : 0);
+  const doubt = (await listRecords(db, orgId, 'alert', { wellId })).find(
+    (other) => other.rule === 'sensor' && other.time <= time && time < (other.clearedAt ?? Infinity),
+  );
+  return explainAlert(alert, readings, {
+    auxFlowGpm: adjustment && adjustment.setAt <= time ? adjustment.auxFlowGpm : 0,
+    standingDoubt: doubt?.message ?? null,
+  });
 }

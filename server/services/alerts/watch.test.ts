@@ -284,16 +284,60 @@ test('an auxiliary flow is logged and counted, and cannot be raised while a flow
   expect((await operator.http.post(`/api/wells/${wellId}/flow-baseline`, {})).status).toBe(409);
 });
 
+test('a meter offset that holds its own alert standing can be zeroed during a pause', async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'alerts-'));
+  cleanups.push(() => rmSync(dataDir, { recursive: true }));
+  const well = await openWell({ dataDir });
+  const { wellId, engineer } = well;
+  const operator = await well.server.as('mpdOperator');
+  const offset = { flowInGpm: 0, flowOutGpm: 5 };
+  const zero = async () =>
+    (await operator.http.put(`/api/wells/${wellId}/flow-adjustment`, { auxFlowGpm: 0, meterZeroGpm: 5 }))
+      .status;
+  well.feed(600, offset);
+  await well.alert('influx');
+  expect(await zero()).toBe(409);
+
+  const pause = {
+    id: pauseIdOf(wellId),
+    wellId,
+    reason: 'Zeroing',
+    until: well.now() + 60_000,
+    pausedBy: 'x',
+  };
+  await engineer.save('monitoringPause', pause);
+  await well.alert('influx', ({ clearedAt }) => clearedAt);
+  expect(await zero()).toBe(200);
+  await well.restart();
+  well.feed(900, offset);
+  const quietUntil = well.now();
+  well.feed(60, { ...offset, flowOutGpm: 50 });
+  expect((await well.alert('influx', ({ clearedAt }) => !clearedAt)).time).toBeGreaterThan(quietUntil);
+});
+
 test('an explanation says what moved, to this organization only', async () => {
   const well = await openWell();
   const { server } = well;
   await storeReadings(server.ctx.db, [...well.feed(300), ...well.feed(60, KICK)]);
   const path = `/api/alerts/${(await well.alert('influx')).id}/explanation`;
   const { data } = await (await server.as('crew')).http.get(path);
-  expect(data.observations).toEqual(['Flow out is 45 gpm above flow in.']);
+  expect(data.observations).toEqual(['Flow out read 45 gpm above flow in.']);
   expect(data.causes[0].title).toBe('Influx');
   const stranger = await (await addTeam(server, 'other.test')).as('admin');
   expect((await stranger.http.get(path)).status).toBe(404);
+});
+
+test('an explanation names a meter that was put in doubt long before the alert', async () => {
+  const well = await openWell();
+  const idle = { flowInGpm: 0, flowOutGpm: 0, sppPsi: null, sbpPsi: null };
+  well.feed(30, idle);
+  well.feed(90, { ...idle, flowInGpm: 500 });
+  const readings = [...well.feed(1200, idle), ...well.feed(300, { ...idle, flowOutGpm: 8 })];
+  await storeReadings(well.server.ctx.db, readings);
+  const path = `/api/alerts/${(await well.alert('influx')).id}/explanation`;
+  const { data } = await (await well.server.as('crew')).http.get(path);
+  expect(data.observations).toContainEqual(expect.stringContaining('does not follow the pumps'));
+  expect(data.causes.map(({ title }) => title)).toEqual(['Influx', 'Sensor fault']);
 });
 
 test('completing a well clears its standing alerts', async () => {
