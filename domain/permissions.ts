@@ -74,5 +74,5 @@ export function can(role: Role, permission: Permission): boolean {
 /** Why a role is refused, and whom to ask. */
 export function describeRefusal(role: Role, permission: Permission): string {
   const allowed = GRANTS[permission].map((holder) => ROLE_LABELS[holder]).join(', ');
-  return `The ${ROLE_LABELS[role]} role is not allowed this. It is open to: ${allowed}.`;
+  return `The ${ROLE_LABELS[role]} role cannot do this. These roles can: ${allowed}.`;
 }

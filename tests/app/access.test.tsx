@@ -46,7 +46,7 @@ test.each([
   const server = await startTestServer();
   const well = await (await server.as('admin')).save('well', wellFields());
   await openApp(server, 'crew', path.replace(':id', well.id));
-  expect(await screen.findByText(/The Crew role is not allowed this/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The Crew role cannot do this/)).toBeOnTheScreen();
 });
 
 test('a cancelled or failed purchase changes nothing, and a lapse reaches the server', async () => {

@@ -24,6 +24,16 @@ test('check 11: a rejected plan returns to Draft, and the engineer sees the comm
   await expect(shown(page, 'revision 1 · draft')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Formation' }).first()).toBeEditable();
 
+  const rows = page.getByTestId('plan-row');
+  await page.getByRole('button', { name: 'Remove formation 1' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Red beds');
+  await expectAccessible(page, 'Remove row dialog');
+  await page.getByRole('button', { name: 'Keep' }).click();
+  await expect(rows).toHaveCount(4);
+  await page.getByRole('button', { name: 'Remove formation 1' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(rows).toHaveCount(3);
+
   await expect(shown(approver, 'If you change this draft, another approver must decide')).toBeVisible();
   await approver.getByRole('button', { name: 'Edit the draft' }).click();
   await expect(approver.getByRole('textbox', { name: 'Formation' }).first()).toBeEditable();

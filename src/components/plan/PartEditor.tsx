@@ -1,7 +1,17 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { draftRow, PART_COLUMNS, type DesignDraft, type Part, type RowDraft } from '@domain/drafts/plans';
-import { Button, Card, FieldRow, IconButton, NumberField, Row, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FieldRow,
+  IconButton,
+  NumberField,
+  RemoveRowButton,
+  Row,
+  Text,
+  TextField,
+} from '@/components/ui';
 
 const FIELD_WIDTH = 150;
 
@@ -37,7 +47,7 @@ export function PartEditor({ part }: { part: Part }): ReactElement {
   return (
     <>
       <Text color="secondary">{words.hint}</Text>
-      {rows.map((_, index) => (
+      {rows.map((row, index) => (
         <Card
           key={index}
           testID="plan-row"
@@ -49,10 +59,10 @@ export function PartEditor({ part }: { part: Part }): ReactElement {
                 label={`Insert above ${noun} ${index + 1}`}
                 onPress={() => insertAt(index)}
               />
-              <IconButton
-                icon="delete-outline"
-                label={`Remove ${noun} ${index + 1}`}
-                onPress={() => setRows(rows.filter((_, other) => other !== index))}
+              <RemoveRowButton
+                name={`${noun} ${index + 1}`}
+                typed={Object.values(row)}
+                onRemove={() => setRows(rows.filter((_, other) => other !== index))}
               />
             </Row>
           }

@@ -13,6 +13,7 @@ import {
   FieldRow,
   IconButton,
   Notice,
+  RemoveRowButton,
   Row,
   SectionLabel,
   SelectField,
@@ -111,7 +112,7 @@ function HazardRows(): ReactElement {
       {({ push, remove, swap }) => (
         <Column gap="sm">
           <SectionLabel>{isJsa ? 'Steps, hazards and controls' : 'Hazards and controls'}</SectionLabel>
-          {values.hazards.map((_, index) => (
+          {values.hazards.map((row, index) => (
             <Card key={index}>
               <Row align="flex-end" gap="xs">
                 <Column grow>
@@ -129,10 +130,10 @@ function HazardRows(): ReactElement {
                       onPress={() => swap(index, index - 1)}
                     />
                   )}
-                  <IconButton
-                    icon="trash-can-outline"
-                    label={`Remove ${noun} ${index + 1}`}
-                    onPress={() => remove(index)}
+                  <RemoveRowButton
+                    name={`${noun} ${index + 1}`}
+                    typed={Object.values(row)}
+                    onRemove={() => remove(index)}
                   />
                 </Column>
               </Row>

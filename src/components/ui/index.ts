@@ -18,6 +18,7 @@ export {
 } from './form/fields';
 export { Form, FormDialog, hasUnsavedInput, SubmitButton } from './form/Form';
 export { Input } from './form/Input';
+export { RemoveRowButton } from './form/RemoveRowButton';
 export { Select } from './form/Select';
 export { Icon, type IconName, TONE_ICONS } from './Icon';
 export { Column, Divider, Fact, Panes, Row, SectionLabel, useLayout } from './layout';

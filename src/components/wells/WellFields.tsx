@@ -14,8 +14,8 @@ import {
   DateField,
   Divider,
   FieldRow,
-  IconButton,
   NumberField,
+  RemoveRowButton,
   SectionLabel,
   Text,
   TextField,
@@ -119,11 +119,14 @@ function SectionFields({
 }): ReactElement {
   const title = `Section ${index + 1}`;
   const path = `sections.${index}`;
+  const section = useFormikContext<WellDraft>().values.sections[index];
+  // The top is filled in from the section above.
+  const typed = [section?.name, section?.sizeIn, section?.bottomFt, section?.afeAmount];
   return (
     <Column role="group" aria-label={title} gap="sm">
       <Divider />
       <SectionLabel
-        aside={<IconButton icon="delete-outline" label={`Remove section ${index + 1}`} onPress={onRemove} />}
+        aside={<RemoveRowButton name={`section ${index + 1}`} typed={typed} onRemove={onRemove} />}
       >
         {title}
       </SectionLabel>
