@@ -1,14 +1,13 @@
 import { CHANNEL_INFO, CHANNELS } from '@domain/readings';
 import { findFactor, findQuantity } from '@domain/units';
 import type { Line } from './csvLines';
-import { quote, WitsmlError } from './errors';
 import type { Column } from './table';
 import { parseUtcOffset } from './timestamps';
 
-/** The last bracket, which may hold the (g) of a gauge pressure. */
-const BRACKETED_UNIT = /^(.+?)\s*[([{]((?:[^()[\]{}]|\(\w\))*)[)\]}]$/s;
+/** The last bracket, which may hold another, such as the (g) of a gauge pressure. */
+const BRACKETED_UNIT = /^(.+?)\s*[([{]((?:[^()[\]{}]|\([^()]*\))*)[)\]}]$/s;
 const TRAILING_UNIT = /^(.+)[\s_,.:]+([^\s_]+)$/s;
-const OFFSET_ZONE = /(?:UTC|GMT)(?:\s*[-+−–]\s*[\d:.,]*)?|[-+−–]\d\d:?\d\d\b/i;
+const OFFSET_ZONE = /(?:UTC|GMT)(?:\s*[-+−–]\s*\d[\d:.,]*)?|(?<!\d)[-+−–]\d\d:?\d\d\b/i;
 /** CET, CST, MDT and the like. Several mean different offsets in different countries. */
 const NAMED_ZONE = /(?:^|[\s([])((?:[A-Z]{1,2}[SD]|[CEW]E|[EW]A)T|MSK)(?:$|[)\]])/;
 const TRAILING_ZONE = /^(.+?)[\s_]+((?:UTC|GMT)\s*[-+−–][\s\d:.]+)$/i;
@@ -39,12 +38,10 @@ export function readHeading(heading: string, unitBelow = ''): Column {
   const quantity = findQuantity(unitBelow);
   if (!quantity || !unit) return column;
   // Above a unit, the (out) of "Mud Weight (out)" is part of the name.
-  if (!isUnit(unit)) return { ...column, mnemonic: text };
-  if (findFactor(unit, quantity) === findFactor(unitBelow, quantity)) return column;
-  throw new WitsmlError(
-    'unreadable',
-    `The column ${quote(text)} is in ${unit} by its name, but in ${unitBelow} by the line below. Correct one of them.`,
-  );
+  if (/^(in|out)$/i.test(unit)) return { ...column, mnemonic: text };
+  const isContradicted = isUnit(unit) && findFactor(unit, quantity) !== findFactor(unitBelow, quantity);
+  // That is no unit that we know, so the column is refused until one is given.
+  return isContradicted ? { ...column, unit: `both ${unit} and ${unitBelow}` } : column;
 }
 
 /** Units may stand on a line of their own under the names. */

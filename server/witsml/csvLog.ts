@@ -19,6 +19,7 @@ const TIME_NAME =
   /^(rig|log|local|utc)?(time|datetime|dateandtime|timestamp|dtim|hhmmss|epoch)(utc|gmt|local|stamp|s|ms)?$/;
 /** Too short for an epoch time or a spreadsheet's serial date. */
 const ELAPSED_TIME = /^\d{1,7}([.,]\d{1,3})?$/;
+const EPOCH_TIME = /^\d{9,13}([.,]\d+)?$/;
 /** The time of day after a date. Spreadsheets write midnight there for a plain date. */
 const DATE_CLOCK = /[T\s](\d\d?:[\d:.]+).*$/;
 
@@ -84,7 +85,8 @@ export function readCsvLog(text: string, options: CsvOptions): CsvLog {
     [timeColumn, dateColumn].flatMap((index) => [unitLine?.cells[index], header.cells[index]]),
   );
   const utcOffsetMinutes = options.utcOffsetMinutes ?? (zone ? zone.offsetMinutes : 0);
-  if (zone && utcOffsetMinutes === null && !hasZone(rows[0]?.cells[timeColumn] ?? 'Z')) {
+  const firstTime = rows[0]?.cells[timeColumn] ?? 'Z';
+  if (zone && utcOffsetMinutes === null && !hasZone(firstTime) && !EPOCH_TIME.test(firstTime)) {
     throw new WitsmlError(
       'unreadable',
       `The times are in ${quote(zone.name)}, which does not settle their offset from UTC. Add it, as in --utc-offset +02:00.`,

@@ -141,6 +141,10 @@ describe('a CSV', () => {
     'Time UTC+5:30,SPPA (psi)\n2026-01-02 15:30,1234.5',
     'Time (+01:00),SPPA (psi)\n,psig\n2026-01-02 11:00,1234.5',
     `Time (CET),SPPA (psi)\n${at(0)},1234.5`,
+    `Time (CST),SPPA (psi)\n${Date.parse(at(0)) / 1000},1234.5`,
+    'Time (UTC - rig clock),SPPA (psi)\n2026-01-02 10:00,1234.5',
+    'Time (00:00-23:59),SPPA (psi)\n2026-01-02 10:00,1234.5',
+    `Time (rig (local)),Standpipe Pressure (SPPA),Tank m\n,psi,bbl\n${at(0)},1234.5,7`,
     `"time","sppPsi","Remark"\r\n${at(0)},1234.5,"two\r\nlines"\r\n,,`,
     'time,sppPsi\n46024.4166666667,1234.5',
   ])('%j is read', (text) => {
@@ -159,6 +163,12 @@ describe('a CSV', () => {
     const text = `${header}\n${at(0)},${cells}`;
     expect(read(text)).toEqual([[0, values]]);
     expect(readLogText(text).warnings).toEqual([]);
+  });
+
+  test('a column whose name and units line disagree is left out, and the rest are read', () => {
+    const { readings, warnings } = readLogText(`Time,SPPA (kPa),DMEA (MD)\n,psi,ft\n${at(0)},1,2`);
+    expect(readings).toMatchObject([{ sppPsi: null, depthFt: 2 }]);
+    expect(warnings).toEqual([expect.stringContaining('SPPA is in both kPa and psi')]);
   });
 
   test('a flow out with no unit is warned of once', () => {
@@ -207,7 +217,6 @@ describe('a CSV', () => {
 
   test.each([
     [`time,SPPA\n${at(0)},1`, '--map "sppPsi=SPPA:UNIT"'],
-    [`Time,SPPA (kPa)\n,psi\n${at(0)},1`, 'in kPa by its name, but in psi by the line below'],
     ['Time (CST),sppPsi\n2026-01-02 04:00,1', /"CST".*--utc-offset/],
     ['Time,SPPA\nUTC+5.5,psi\n2026-01-02 04:00,1', /"UTC\+5.5".*--utc-offset/],
     [`time,sppPsi,Remark\n${at(0)},1,"never closed\n${at(1)},2,`, 'malformed CSV'],
