@@ -42,6 +42,8 @@ export async function copySqliteFile(
   finish: (target: Database) => Promise<void>,
 ): Promise<void> {
   const names = await listTables(db);
+  // Undoing these statements takes a copy of every page that they change, too much to hold in memory.
+  await sql`pragma temp_store = file`.execute(db);
   await sql`attach ${file} as source`.execute(db);
   try {
     await db.transaction().execute(async (target) => {
