@@ -27,9 +27,9 @@ test('names each changed figure, and an inserted row does not disturb those belo
   };
   expect(listDesignChanges(DESIGN, revised)).toEqual([
     'Maximum surface pressure: 650 psi → 1,000 psi',
-    'Casing Surface: added',
+    'Casing Surface: added (size 13.375 in, weight 47 lb/ft, grade L-80, set depth 2,000 ft TVD)',
     'Casing Intermediate, set depth: 9,400 → 9,800 ft TVD',
-    'Casing Liner: removed',
+    'Casing Liner: removed (size 7 in, weight 47 lb/ft, grade L-80, set depth 14,000 ft TVD)',
     'Mud from 9,400 ft, mud type: Oil → Brine',
   ]);
 });

@@ -11,6 +11,8 @@ const NAMES: Record<Part, (row: Row) => string> = {
   mudProgram: ({ topFt }) => `Mud from ${AS_ENTERED.format(Number(topFt))} ft`,
 };
 
+const unitOf = ({ unit }: Column): string => (unit ? ` ${unit}` : '');
+
 export function formatCell(row: Row, { key, unit }: Column): string {
   return unit ? AS_ENTERED.format(Number(row[key])) : String(row[key]);
 }
@@ -28,16 +30,22 @@ export function listDesignChanges(before: Design, after: Design): string[] {
 
 function listRowChanges(part: Part, before: readonly Row[], after: readonly Row[]): string[] {
   const nameOf = NAMES[part];
+  const describeRow = (row: Row, fate: string): string =>
+    `${nameOf(row)}: ${fate} (${PART_COLUMNS[part]
+      .slice(1)
+      .map((column) => `${column.label.toLowerCase()} ${formatCell(row, column)}${unitOf(column)}`)
+      .join(', ')})`;
   const unpaired = [...before];
   const changes = after.flatMap((row) => {
     const index = unpaired.findIndex((other) => nameOf(other) === nameOf(row));
     const [old] = index < 0 ? [] : unpaired.splice(index, 1);
-    if (!old) return [`${nameOf(row)}: added`];
+    if (!old) return [describeRow(row, 'added')];
     return PART_COLUMNS[part]
       .filter(({ key }) => old[key] !== row[key])
-      .map((column) =>
-        `${nameOf(row)}, ${column.label.toLowerCase()}: ${formatCell(old, column)} → ${formatCell(row, column)} ${column.unit ?? ''}`.trim(),
+      .map(
+        (column) =>
+          `${nameOf(row)}, ${column.label.toLowerCase()}: ${formatCell(old, column)} → ${formatCell(row, column)}${unitOf(column)}`,
       );
   });
-  return [...changes, ...unpaired.map((row) => `${nameOf(row)}: removed`)];
+  return [...changes, ...unpaired.map((row) => describeRow(row, 'removed'))];
 }

@@ -6,7 +6,7 @@ export interface Difference {
   current: string | null;
 }
 
-/** The lines in which two copies of a record differ. A label that repeats, as in a list, is paired in order. */
+/** The lines in which two copies of a record differ. A label that repeats is paired in order. */
 export function listDifferences(mine: readonly InputLine[], current: readonly InputLine[]): Difference[] {
   const unpaired = [...current];
   const pairs = mine.map(({ label, value }): Difference => {

@@ -211,7 +211,7 @@ test('a text that the server refused can be read in the "Not applied" list', () 
   expect(listInputs('safetyRevision', revision, 'USD')).toEqual(
     expect.arrayContaining([
       { label: 'Job', value: 'Replacing a choke trim' },
-      { label: 'Control', value: 'Line up the second' },
+      { label: 'Hazards 1 · Control', value: 'Line up the second' },
     ]),
   );
 });
