@@ -90,13 +90,7 @@ function judgeEvidence(evidence: Evidence, expectedKey: string | null): Verdict 
 function describeContent({ document, revisions, signatures }: Evidence): string[] {
   const describeSignature = ({ printedName, signedAt, personId, signedInId, signedInName }: Entry): string =>
     `  ${signedAt}  ${printedName}${personId === signedInId ? '' : `, witnessed by ${signedInName}`}`;
-  const current = revisions.find(({ id }) => id === document.currentRevisionId);
-  const describeFate = (revision: Entry): string =>
-    revision === current
-      ? ''
-      : Number(revision.number) < Number(current?.number)
-        ? ' (replaced)'
-        : ' (not applied)';
+  const describeFate = ({ id }: Entry): string => (id === document.currentRevisionId ? '' : ' (not current)');
   return [
     `Document ${document.id}: ${document.kind} on ${document.wellName}, ${document.state}`,
     ...revisions.flatMap((revision) => [

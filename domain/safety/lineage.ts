@@ -39,7 +39,11 @@ function followEdits(revisions: Revisions): StoredRevision | undefined {
 }
 
 function findParent(revisions: Revisions, edit: StoredRevision): StoredRevision | undefined {
-  return revisions.find((revision) => isEditOf(revision, edit));
+  const [nearest, ...others] = revisions.filter((revision) => isEditOf(revision, edit));
+  // Of two texts with one number, an edit that names neither most likely followed its own author's.
+  const isOwn = ({ number, createdBy }: StoredRevision): boolean =>
+    number === nearest?.number && createdBy === edit.createdBy;
+  return nearest && ([nearest, ...others].find(isOwn) ?? nearest);
 }
 
 /** A revision that names no parent counts as an edit of any earlier one. */
