@@ -47,6 +47,7 @@ test('an alert sounds above a dialog, is acknowledged offline, and is explained 
   await button(banner, 'Mute the sound').click();
   await expect.poll(countSounds(page)).toBe(0);
   await expect(page.getByRole('heading', { name: 'Detections' })).toBeVisible();
+  await expectAccessible(page, 'the banner above Detections');
   await button(page, 'Close').click();
 
   await expect(button(crewBanner, 'Mute the sound')).toBeVisible();

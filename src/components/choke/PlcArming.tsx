@@ -12,13 +12,12 @@ import {
   Card,
   Chip,
   ConfirmDialog,
-  Dialog,
   FieldFrame,
   Form,
+  FormDialog,
   Notice,
   NumberField,
   Row,
-  SubmitButton,
   Text,
 } from '@/components/ui';
 import { usePlcActions } from '@/hooks/plc';
@@ -93,17 +92,7 @@ export function PlcArming({ wellId, plc, hasUnsavedSettings }: PlcArmingProps): 
           validate={validate}
           onSubmit={submit}
         >
-          <Dialog
-            visible
-            title="Arm choke control"
-            onDismiss={close}
-            actions={
-              <>
-                <Button kind="tint" label="Cancel" onPress={close} />
-                <SubmitButton label="Check and arm" />
-              </>
-            }
-          >
+          <FormDialog title="Arm choke control" submitLabel="Check and arm" onClose={close}>
             <OperatorsField candidates={candidates} />
             <NumberField
               name="panelPsi"
@@ -111,7 +100,7 @@ export function PlcArming({ wellId, plc, hasUnsavedSettings }: PlcArmingProps): 
               unit="psi"
               hint="Read it from the panel itself, not from this app. It must not be zero."
             />
-          </Dialog>
+          </FormDialog>
         </Form>
       )}
       <ConfirmDialog

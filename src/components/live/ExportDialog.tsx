@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { TimeRange } from '@domain/chart/series';
 import { DAY_MS, MINUTE_MS } from '@domain/dates';
 import type { Well } from '@domain/records/wells';
-import { Button, DateTimeField, Dialog, Form, SubmitButton, Text } from '@/components/ui';
+import { DateTimeField, Form, FormDialog, Text } from '@/components/ui';
 import { shareReadings } from '@/services/feed/export';
 
 /** A tablet holds the whole file in memory to share it, and a week at one row a second is about 50 MB. */
@@ -32,19 +32,13 @@ export function ExportDialog({ well, range, onClose }: ExportDialogProps): React
     onClose();
   }
 
-  const actions = (
-    <>
-      <Button kind="tint" label="Cancel" onPress={onClose} />
-      <SubmitButton label="Share CSV" icon="share-variant" />
-    </>
-  );
   return (
     <Form initialValues={initialValues} validate={checkPeriod} onSubmit={share}>
-      <Dialog visible title="Export readings" onDismiss={onClose} actions={actions}>
+      <FormDialog title="Export readings" submitLabel="Share CSV" onClose={onClose}>
         <Text color="secondary">Every row that the server holds for the period, with times in UTC.</Text>
         <DateTimeField name="from" label="From" />
         <DateTimeField name="to" label="To" />
-      </Dialog>
+      </FormDialog>
     </Form>
   );
 }

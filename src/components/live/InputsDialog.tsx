@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { NO_INPUTS, type Downhole, type SourcedValue, type TypedInputs } from '@domain/hydraulics';
 import { formatNumber, parseNumber } from '@domain/numbers';
 import { inputsIdOf, type WellInputs } from '@domain/records/monitoring';
-import { Button, Dialog, FieldRow, Form, NumberField, SubmitButton, Text } from '@/components/ui';
+import { FieldRow, Form, FormDialog, NumberField, Text } from '@/components/ui';
 import { useRecord, useRecordWriter } from '@/hooks/records';
 import { RecordError } from '@/services/records/write';
 
@@ -45,15 +45,9 @@ function InputsForm({
     onClose();
   }
 
-  const actions = (
-    <>
-      <Button kind="tint" label="Cancel" onPress={onClose} />
-      <SubmitButton label="Save inputs" />
-    </>
-  );
   return (
     <Form initialValues={initialValues} validate={(texts) => parseInputs(texts).errors} onSubmit={submit}>
-      <Dialog visible title="Pressure window inputs" onDismiss={onClose} actions={actions}>
+      <FormDialog title="Pressure window inputs" submitLabel="Save inputs" onClose={onClose}>
         <Text color="secondary">Enter what the feed lacks. A value that the feed sends is used instead.</Text>
         <FieldRow>
           <NumberField
@@ -73,7 +67,7 @@ function InputsForm({
           <NumberField name="frictionPsi" label="Annular friction" unit="psi" />
           <NumberField name="frictionFlowGpm" label="At pump rate" unit="gpm" />
         </FieldRow>
-      </Dialog>
+      </FormDialog>
     </Form>
   );
 }

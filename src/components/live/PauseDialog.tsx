@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { HOUR_MS, MINUTE_MS } from '@domain/dates';
 import * as field from '@domain/records/fields';
-import { Button, ChipsField, Dialog, Form, Notice, SubmitButton, TextField } from '@/components/ui';
+import { ChipsField, Form, FormDialog, Notice, TextField } from '@/components/ui';
 import { usePauseWriter } from '@/hooks/monitoring';
 
 const LENGTHS = [
@@ -22,26 +22,20 @@ export function PauseDialog({ wellId, onClose }: { wellId: string; onClose: () =
     onClose();
   }
 
-  const actions = (
-    <>
-      <Button kind="tint" label="Cancel" onPress={onClose} />
-      <SubmitButton label="Pause" />
-    </>
-  );
   return (
     <Form
       initialValues={{ lengthMs: 15 * MINUTE_MS, reason: '' }}
       validationSchema={formSchema}
       onSubmit={pause}
     >
-      <Dialog visible title="Pause monitoring" onDismiss={onClose} actions={actions}>
+      <FormDialog title="Pause monitoring" submitLabel="Pause" onClose={onClose}>
         <Notice tone="warning">
           While paused, this well raises no alerts on any tablet and its choke panel is disabled. The pause is
           logged.
         </Notice>
         <ChipsField name="lengthMs" label="For" options={LENGTHS} />
         <TextField name="reason" label="Reason" />
-      </Dialog>
+      </FormDialog>
     </Form>
   );
 }
