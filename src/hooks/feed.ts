@@ -8,6 +8,7 @@ import { HISTORY_MS, NO_SETUP, slotOf, type WellSetup } from '@domain/protocol/l
 import { isPaused } from '@domain/records/monitoring';
 import {
   followWell,
+  getFeedView,
   getTrace,
   keepWatching,
   onFeedChange,
@@ -16,7 +17,7 @@ import {
 } from '@/services/feed';
 import { sendNow } from '@/services/socket';
 import { useAppSelector } from '@/store';
-import { useIsSocketOpen, useServerTime } from './socket';
+import { getTickedTime, subscribeToTicks, useIsSocketOpen, useServerTime } from './socket';
 
 export interface LiveFeed extends Omit<FeedView, 'setup'> {
   /** The server's time. */
@@ -50,13 +51,19 @@ export function useFeed(wellId: string): LiveFeed {
   };
 }
 
-/** One fact about a followed well, as a primitive, so that a reading that leaves it alone draws nothing. */
+function subscribeToFeedsAndTicks(listener: () => void): () => void {
+  const unsubscribes = [onFeedChange(listener), subscribeToTicks(listener)];
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
+
+/** One fact about a followed well, as a primitive, so that a reading or a second that leaves it alone draws nothing. */
 export function useFeedFact<Fact extends string | number | boolean | null>(
   wellId: string,
   read: (view: FeedView, now: number) => Fact,
 ): Fact {
-  const now = useServerTime();
-  return useAppSelector((state) => read(state.live.feeds[wellId] ?? UNKNOWN_FEED, now));
+  return useSyncExternalStore(subscribeToFeedsAndTicks, () =>
+    read(getFeedView(wellId) ?? UNKNOWN_FEED, getTickedTime()),
+  );
 }
 
 /** A little before the oldest moment that a followed well's chart can show. It moves on every half hour. */

@@ -59,7 +59,7 @@ function startTicking(): () => void {
   };
 }
 
-function subscribeToTicks(listener: () => void): () => void {
+export function subscribeToTicks(listener: () => void): () => void {
   tickListeners.add(listener);
   stopTicking ??= startTicking();
   return () => {
@@ -68,12 +68,13 @@ function subscribeToTicks(listener: () => void): () => void {
   };
 }
 
+export function getTickedTime(): number {
+  return (tickedTime ??= getServerTime());
+}
+
 const ignoreTicks = () => (): void => {};
 
 /** The server's time, once a second. All callers share one tick, so they agree on what is stale. */
 export function useServerTime(isTicking = true): number {
-  return useSyncExternalStore(
-    isTicking ? subscribeToTicks : ignoreTicks,
-    () => (tickedTime ??= getServerTime()),
-  );
+  return useSyncExternalStore(isTicking ? subscribeToTicks : ignoreTicks, getTickedTime);
 }

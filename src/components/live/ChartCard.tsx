@@ -9,8 +9,8 @@ import type { ChartView } from '@/hooks/chartView';
 import { useTrace, type LiveFeed } from '@/hooks/feed';
 import { useStableHandler } from '@/hooks/stableHandler';
 import { space } from '@/theme';
+import type { ChartMark } from './ChartPlot';
 import { StreamChart } from './StreamChart';
-import { useChartMarks } from './useChartMarks';
 
 /** A mark this share of the chart's width from the cursor counts as pointed at. */
 const MARK_REACH = 0.015;
@@ -22,11 +22,11 @@ interface ChartCardProps {
   wellId: string;
   live: LiveFeed;
   view: ChartView;
+  marks: readonly ChartMark[];
 }
 
-export function ChartCard({ wellId, live, view }: ChartCardProps): ReactElement {
+export function ChartCard({ wellId, live, view, marks }: ChartCardProps): ReactElement {
   const trace = useTrace(wellId);
-  const marks = useChartMarks(wellId);
   const { feed, now, freshness, setup } = live;
   const { cursorTime, spanMs, isLive } = view;
   const setSpan = useStableHandler(view.setSpan);

@@ -10,9 +10,11 @@ import { useChartView, type ChartView } from '@/hooks/chartView';
 import { useFeed } from '@/hooks/feed';
 import { space } from '@/theme';
 import { ChartCard } from './ChartCard';
+import type { ChartMark } from './ChartPlot';
 import { FeedNotices } from './FeedNotices';
 import { LiveTiles } from './LiveTiles';
 import { PressureWindowCard } from './PressureWindowCard';
+import { useChartMarks } from './useChartMarks';
 import { WellTools } from './WellTools';
 
 const SIDE_WIDTH = 344;
@@ -27,6 +29,7 @@ interface LiveBoardProps {
 export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProps): ReactElement {
   const { twoPane, compact } = useLayout();
   const chart = useRef<ChartView>(null);
+  const marks = useChartMarks(well.id);
   const scroller = useRef<ScrollView>(null);
   const firstScreenHeight = useRef(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
@@ -39,7 +42,7 @@ export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProp
 
   const monitor = (
     <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
-      <Monitor ref={chart} well={well} moment={moment} onShowWindow={showWindow} />
+      <Monitor ref={chart} well={well} moment={moment} marks={marks} onShowWindow={showWindow} />
     </Column>
   );
   const isSideInRow = !twoPane && !compact;
@@ -78,11 +81,12 @@ const KeptFlowBalanceNote = memo(FlowBalanceNote);
 
 interface MonitorProps extends LiveBoardProps {
   ref: Ref<ChartView>;
+  marks: readonly ChartMark[];
   onShowWindow: () => void;
 }
 
 /** The part of the first screen that each reading draws again. The board around it stays as it is. */
-function Monitor({ ref, well, moment, onShowWindow }: MonitorProps): ReactElement {
+function Monitor({ ref, well, moment, marks, onShowWindow }: MonitorProps): ReactElement {
   const live = useFeed(well.id);
   const view = useChartView(findLiveEnd(live.feed, live.now), moment);
   useImperativeHandle(ref, () => view);
@@ -91,7 +95,7 @@ function Monitor({ ref, well, moment, onShowWindow }: MonitorProps): ReactElemen
       <FeedNotices well={well} live={live} />
       <LiveTiles wellId={well.id} live={live} onShowWindow={onShowWindow} />
       <KeptFlowBalanceNote wellId={well.id} />
-      <ChartCard wellId={well.id} live={live} view={view} />
+      <ChartCard wellId={well.id} live={live} view={view} marks={marks} />
     </>
   );
 }
