@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { createRecordCache, type CachedRecord } from '../../db/recordCache';
 import { toSyncRow, type SentColumns } from '../../db/records';
 import { HttpError } from '../../errors';
+import { createPacer } from './pacer';
 
 const MAX_PAGE_CHARS = 2_000_000;
 const ROWS_PER_QUERY = 1000;
@@ -54,6 +55,7 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
 
   const access = new Map(ENTITIES.map((entity) => [entity, accessTo(entity, actor.role)]));
   const { lookup } = createRecordCache(ctx.db, actor.orgId);
+  const giveWay = createPacer();
   const texts: string[] = [];
   let chars = 0;
 
@@ -62,11 +64,14 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
     queries < MAX_QUERIES_PER_PAGE && seq < newestSeq && chars < MAX_PAGE_CHARS;
     queries++
   ) {
+    await giveWay();
     const rows = await ctx.db
       .selectFrom('records')
       .select(['entity', 'id', 'version', 'opId', 'body', 'seq'])
       .where('orgId', '=', actor.orgId)
       .where('seq', '>', seq)
+      // A later row could be judged by what `lookup` read before it was written, and be passed over for good.
+      .where('seq', '<=', newestSeq)
       .orderBy('seq')
       .limit(ROWS_PER_QUERY)
       .execute();
@@ -76,6 +81,7 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
       seq = row.seq;
       const reach = access.get(row.entity);
       if (reach === 'none') continue;
+      if (reach === 'some') await giveWay();
       const text =
         reach === 'all' ? spliceRow(row) : JSON.stringify(await viewSyncRow(toSyncRow(row), actor, lookup));
       if (text === 'null') continue;

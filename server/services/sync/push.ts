@@ -14,13 +14,14 @@ import {
   type BaseFields,
   type Problem,
 } from '@domain/records/definition';
-import { definitionOf, describeRecord, isEntity, type Entity } from '@domain/records/registry';
+import { definitionOf, describeRecord, isEntity } from '@domain/records/registry';
 import type { Context } from '../../context';
 import { insertMany } from '../../db/bulk';
 import type { RecordRow } from '../../db/tables/records';
 import { recordAudit } from '../audit';
 import { writeRecords, type RecordBatch } from '../records';
 import { createLapseCheck } from '../subscription';
+import { createPacer } from './pacer';
 import { viewRow, writeCursor } from './pull';
 
 const ID = /^[\w:.-]{1,200}$/;
@@ -31,6 +32,7 @@ export function pushOperations(ctx: Context, actor: Actor, received: unknown[]):
   const operations = new Set(received.filter(isOperation));
 
   return writeRecords(ctx, orgId, async (batch) => {
+    const giveWay = createPacer();
     const versions = await findApplied(batch, orgId, [...operations]);
     const checkLapse = await createLapseCheck(batch, actor);
     await preload(batch, [...operations]);
@@ -38,6 +40,7 @@ export function pushOperations(ctx: Context, actor: Actor, received: unknown[]):
     const results: OperationResult[] = [];
 
     for (const operation of received as Operation[]) {
+      await giveWay();
       if (!operations.has(operation)) {
         const message = 'The server does not understand this operation. Update the app and the server.';
         results.push({ id: String(operation?.id).slice(0, 200), status: 'invalid', message, row: null });

@@ -1,0 +1,25 @@
+import { useSyncScene } from '../../../tests/support/syncing';
+import { writeRecords } from '../records';
+import { pullPage } from './pull';
+
+const scene = useSyncScene();
+
+test('a change that commits while a page is being read is left for the next page', async () => {
+  const { server, office } = scene;
+  const report = scene.report(1);
+  let saving;
+  const db = server.ctx.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      // Not awaited, as the page's query still has the connection.
+      saving ??= writeRecords(server.ctx, server.orgId, (batch) => batch.put('dailyCost', report));
+      return result;
+    },
+  });
+
+  const page = JSON.parse(await pullPage({ ...server.ctx, db }, office.actor, ''));
+  await saving;
+  expect(page.rows.map(({ id }) => id)).not.toContain(report.id);
+  const next = JSON.parse(await pullPage(server.ctx, office.actor, page.cursor));
+  expect(next.rows).toMatchObject([{ id: report.id }]);
+});
