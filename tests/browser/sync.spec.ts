@@ -114,3 +114,18 @@ test('all seven members can sign in on one browser, one after another', async ({
     await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   }
 });
+
+test('a page that finds the data held waits for it, or says so and opens on a retry', async ({
+  page,
+  context,
+}) => {
+  await signIn(page, 'engineer');
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('open in another tab')).toBeVisible();
+
+  await second.getByRole('button', { name: 'Retry' }).click();
+  await expect(second.getByText('open in another tab')).toBeHidden();
+  await page.close();
+  await expect(second.getByRole('heading', { name: 'Wells', exact: true })).toBeVisible();
+});
