@@ -10,6 +10,16 @@ import { waitUntil } from '../support/wait';
 const scene = useSyncScene();
 const mudOf = (reports) => reports.map(({ amounts }) => amounts.mud);
 
+/** Three pages of a pull. */
+async function addLongEvents() {
+  const events = Array.from({ length: 300 }, (_, day) =>
+    makeNpt(day + 1, 1, { wellId: scene.well.id, description: 'x'.repeat(19_000) }),
+  );
+  await writeRecords(scene.server.ctx, scene.server.orgId, async (batch) => {
+    for (const event of events) await batch.put('nptEvent', event);
+  });
+}
+
 describe('a bad link', () => {
   test('a record edited again while its push is under way lands, with no conflict', async () => {
     const tablet = await scene.tablet();
@@ -85,12 +95,7 @@ describe('a bad link', () => {
 
   test('an app that dies halfway through a pull skips no row, and a save meanwhile commits', async () => {
     const tablet = await scene.tablet();
-    const events = Array.from({ length: 300 }, (_, day) =>
-      makeNpt(day + 1, 1, { wellId: scene.well.id, description: 'x'.repeat(19_000) }),
-    );
-    await writeRecords(scene.server.ctx, scene.server.orgId, async (batch) => {
-      for (const event of events) await batch.put('nptEvent', event);
-    });
+    await addLongEvents();
     let pulls = 0;
     tablet.link.fault = ({ path }) => path.startsWith('/sync/pull') && ++pulls > 1 && 'down';
     await tablet.sync.request();
@@ -103,6 +108,20 @@ describe('a bad link', () => {
     await Promise.all([tablet.sync.run('pull'), ...saves]);
     expect(await tablet.records.list('nptEvent')).toHaveLength(300);
     expect(await tablet.waiting()).toHaveLength(3);
+  });
+
+  test('a long pull that nobody asked for turns the dot amber and counts what has come', async () => {
+    const tablet = await scene.tablet();
+    await addLongEvents();
+    const statuses = [];
+    tablet.sync.subscribe((status) => statuses.push(status));
+    await tablet.sync.request();
+
+    const [first, second, last] = statuses;
+    expect(statuses.map(({ phase }) => phase)).toEqual(['syncing', 'syncing', 'online']);
+    expect(first.received).toBeGreaterThan(0);
+    expect(second.received).toBeGreaterThan(first.received);
+    expect(last.received).toBe(0);
   });
 
   test('a tablet whose clock is a day out learns by how much, and remembers', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '@domain/numbers';
 import { Icon, Text, Touchable, useLayout, type IconName } from '@/components/ui';
 import { useNotApplied, useSyncStatus } from '@/hooks/sync';
 import type { SyncStatus } from '@/services/sync/runner';
@@ -15,13 +16,20 @@ export const PHASES: Record<SyncStatus['phase'], { word: string; icon: IconName;
 /** The header's connection status, for a signed-in member. It opens the Sync screen. */
 export function SyncDot(): ReactElement {
   const { compact } = useLayout();
-  const { phase, waiting } = useSyncStatus();
+  const { phase, waiting, received } = useSyncStatus();
   const notApplied = useNotApplied().data?.length ?? 0;
 
   const { word } = PHASES[phase];
-  const parts = [word, waiting > 0 && `${waiting} to send`, notApplied > 0 && `${notApplied} not applied`];
+  const parts = [
+    word,
+    received > 0 && `${formatNumber(received)} received`,
+    waiting > 0 && `${waiting} to send`,
+    notApplied > 0 && `${notApplied} not applied`,
+  ];
   const label = parts.filter(Boolean).join(' · ');
-  const shortLabel = [word, waiting, notApplied > 0 && '!'].filter(Boolean).join(' · ');
+  const shortLabel = [word, received > 0 ? `↓${formatNumber(received)}` : waiting, notApplied > 0 && '!']
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable

@@ -22,6 +22,7 @@ export async function pullChanges(run: Run): Promise<void> {
     next = page.hasMore ? fetchPage(run, page.cursor) : null;
     if (next) await letLeave(next);
     await takePage(run, page);
+    if (next) run.onProgress();
   }
 
   const lost = await listDoubtedRows(run.database);

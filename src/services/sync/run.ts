@@ -18,6 +18,8 @@ export interface Run extends SyncOptions {
   signal: AbortSignal;
   /** Told of each reply that came from our own server, with its clock when the reply holds that. */
   onReply(serverTime?: number): void;
+  /** Told between the pages of a long pull, once `tally` has grown. */
+  onProgress(): void;
 }
 
 export interface MergeSteps {

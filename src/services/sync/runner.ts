@@ -22,6 +22,8 @@ export interface SyncStatus {
   /** `online` means that our own server answered the last run. */
   phase: 'online' | 'syncing' | 'offline';
   waiting: number;
+  /** Records taken so far by a pull of several pages, and 0 at other times. */
+  received: number;
   /** Why the last run failed. */
   error: string | null;
   /** False until the first page of records has reached this tablet. */
@@ -34,6 +36,7 @@ export interface SyncStatus {
 export const INITIAL_SYNC_STATUS: SyncStatus = {
   phase: 'syncing',
   waiting: 0,
+  received: 0,
   error: null,
   hasPulled: false,
   syncedAt: null,
@@ -87,7 +90,9 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     const waitingBefore = await countWaiting(database);
     // Retries stay red until the server answers, and a check-in with nothing to send stays green.
     if (!isAutomatic || (status.phase === 'online' && waitingBefore > 0)) report({ phase: 'syncing' });
-    const run: Run = { ...options, tally: createTally(), signal: stopping.signal, onReply };
+    const tally = createTally();
+    const onProgress = (): void => report({ phase: 'syncing', received: tally.pulled });
+    const run: Run = { ...options, tally, signal: stopping.signal, onReply, onProgress };
 
     let error: string | null = null;
     try {
@@ -109,6 +114,7 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
       phase: error ? 'offline' : 'online',
       error,
       waiting,
+      received: 0,
       hasPulled,
       ...(!error && { syncedAt: now() }),
     });
@@ -126,7 +132,7 @@ export async function createSync(options: SyncOptions): Promise<Sync> {
     queue = queue
       .then(task)
       .catch((error: Error) =>
-        report({ phase: 'offline', error: `This tablet's storage failed: ${error.message}` }),
+        report({ phase: 'offline', received: 0, error: `This tablet's storage failed: ${error.message}` }),
       )
       .then(waitForNextRun);
     return queue;
