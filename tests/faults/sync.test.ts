@@ -244,6 +244,8 @@ describe('runs and their history', () => {
     await tablet.records.save('dailyCost', scene.report(3, 400));
     const { id } = await tablet.records.save('dailyCost', scene.report(4, 500));
     await tablet.sync.runSingle('push', { entity: 'dailyCost', id });
+    expect((await tablet.history())[0]).toMatchObject({ mode: 'single', pushed: 1, result: 'ok' });
+    expect(await tablet.waiting()).toHaveLength(1);
     await tablet.sync.runSingle('pull', { entity: 'dailyCost', id: stored[0].id });
 
     expect(mudOf(await scene.office.pull('dailyCost'))).toEqual([300, 300, 500]);

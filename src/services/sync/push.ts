@@ -56,7 +56,7 @@ export async function pushRecord(run: Run, ref: RecordRef): Promise<void> {
       );
       return;
     }
-    await takeResults(run, [operation], reply);
+    await takeReply(run, [operation], reply);
   }
 }
 
