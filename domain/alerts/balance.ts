@@ -11,6 +11,8 @@ import { createTally, type Tally } from './tally';
 
 /** What a stop may return, beyond the mud's own expansion, until the well has a baseline. */
 export const STATED_FLOW_BACK_BBL = 6;
+/** A faster pump means fuller lines. A meter can allow for that, since it also sees whether the flow dies away. */
+const STATED_AT_GPM = 500;
 const LIMIT_GAL = 0.4 * GALLONS_PER_BBL;
 const MIN_SLACK_GPM = 2;
 const SLACK_SHARE = 0.004;
@@ -57,7 +59,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
   const gain = createTally(LAPSE_SECONDS);
   const loss = createTally(LAPSE_SECONDS);
   const compress = createCompressionModel();
-  const expectFlowBack = createFlowBackModel(STATED_FLOW_BACK_BBL * GALLONS_PER_BBL);
+  const expectFlowBack = createFlowBackModel(STATED_FLOW_BACK_BBL * GALLONS_PER_BBL, STATED_AT_GPM);
   const recordStop = createStopRecorder();
   let history = memory.meterStops;
   let baseline = findBaseline(history);

@@ -175,6 +175,51 @@ test('a meter that ignores the pumps is doubted until it moves, and still raises
   expect(events.filter(isNews).map(({ rule }) => rule)).toEqual(expect.arrayContaining(['loss', 'influx']));
 });
 
+test('one wild value does not become the size of a flow gain', () => {
+  const log = rows(0, 400, (second) => ({ flowOutGpm: second < 100 ? 500 : second === 200 ? 790 : 525 }));
+  const messages = reviewLog(log).flatMap(({ rule, message }) => (rule === 'flowGain' ? [message] : []));
+  expect(messages.at(-1)).toContain('by 25 gpm');
+});
+
+describe('with only standpipe pressure, a paddle and pits', () => {
+  /** The pumps slow from 500 gpm at 20 minutes. */
+  function findLosses({ slowGpm, paddleAt = (gpm) => gpm / 10, lostGpm, lostFrom, transferGpmAt = () => 0 }) {
+    let pitBbl = 800;
+    const valuesAt = (second) => {
+      const gpm = second < 1200 ? 500 : slowGpm;
+      const lost = second >= lostFrom ? lostGpm : 0;
+      pitBbl += ((transferGpmAt(second) - lost) * 5) / 60 / 42;
+      const noise = Math.sin(second) / 20;
+      return { sppPsi: (gpm / 10) ** 2 + noise, flowOutPct: paddleAt(gpm - lost) + noise, pitBbl };
+    };
+    return reviewLog(rows(0, 3000, valuesAt, 5, {})).filter(
+      ({ rule, severity }) => rule === 'loss' && severity === 'critical',
+    );
+  }
+
+  test.each([
+    ['long after a slowdown', { slowGpm: 250, lostGpm: 150, lostFrom: 2400 }],
+    ['that begins with the slowdown', { slowGpm: 250, lostGpm: 240, lostFrom: 1200 }],
+    [
+      'behind a paddle that reads low at a slow rate',
+      { slowGpm: 250, paddleAt: (gpm) => 50 * (gpm / 500) ** 2.5, lostGpm: 60, lostFrom: 2400 },
+    ],
+    [
+      'after a transfer across a rate change',
+      {
+        slowGpm: 400,
+        lostGpm: 80,
+        lostFrom: 2000,
+        transferGpmAt: (second) => (second > 1100 && second < 2000 ? 40 : 0),
+      },
+    ],
+  ])('a loss %s is critical within 150 s', (_, well) => {
+    const afterSeconds = findLosses(well)[0].time / 1000 - well.lostFrom;
+    expect(afterSeconds).toBeGreaterThan(0);
+    expect(afterSeconds).toBeLessThanOrEqual(150);
+  });
+});
+
 test('pipe run into the hole is not a gain', () => {
   const log = rows(0, 600, (second) => ({ flowOutGpm: 8, bitDepthFt: 2000 + second / 6 }), 5, {
     flowInGpm: 0,

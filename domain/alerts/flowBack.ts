@@ -18,8 +18,6 @@ const MAX_TOLERANCE = 0.5;
 /** A few stops understate how far the next may stray. */
 const SCATTER_MARGIN = 3;
 const FALL_MARGIN = 1.5;
-/** A faster pump means a larger hole and fuller lines, so the stated volume grows with any rate above this. */
-const STATED_AT_GPM = 500;
 
 /** A stop's flow-back as a first-order lag, which makes stops with different ramps comparable. */
 export interface FlowBack {
@@ -130,9 +128,13 @@ export interface Expectation {
   refillGal: number;
 }
 
-/** `statedGal` is what a stop from the full rate may return until there is a baseline. */
+/**
+ * `statedGal` is what a stop from the full rate may return until there is a baseline. It grows in proportion
+ * to a full rate above `statedAtGpm`.
+ */
 export function createFlowBackModel(
   statedGal: number,
+  statedAtGpm = Infinity,
 ): (well: WellView, baseline: Baseline | null) => Expectation {
   let laggedGpm: number | null = null;
 
@@ -142,7 +144,7 @@ export function createFlowBackModel(
     const slowedGpm = Math.max(0, -pumps.stepGpm);
     const spedGpm = Math.max(0, pumps.stepGpm);
     if (!baseline) {
-      const galPerGpm = statedGal / clamp(pumps.fullGpm, 1, STATED_AT_GPM);
+      const galPerGpm = statedGal / clamp(pumps.fullGpm, 1, statedAtGpm);
       return { expectedGal: 0, allowedGal: galPerGpm * slowedGpm, refillGal: galPerGpm * spedGpm };
     }
     return {

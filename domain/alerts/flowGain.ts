@@ -43,12 +43,13 @@ export function createFlowGainRule(): (well: WellView, isWithinBaseline: boolean
     if (isAfterGap) aboveFor(time, false);
     const heldMs = aboveFor(time, netGpm !== null && netGpm > FLOW_GAIN_GPM);
     if (netGpm === null) return 'unknown';
-    const isDying = watchDecay(well, measureNetGpm(well, 'value') ?? netGpm);
+    const steadyGpm = measureNetGpm(well, 'value') ?? netGpm;
+    const isDying = watchDecay(well, steadyGpm);
     // A value that is only being held proves nothing about the time since it was measured.
     if (heldMs < FLOW_GAIN_MS + (time - flowOutGpm.time)) return null;
 
     const isFlowBack = isDying && isWithinBaseline;
-    const above = (): string => `Flow out exceeded flow in by ${formatNumber(netGpm)} gpm`;
+    const above = (): string => `Flow out exceeded flow in by ${formatNumber(steadyGpm)} gpm`;
     const pumpsOff = well.pumps.isRunning ? '' : ' with the pumps off';
     return isFlowBack
       ? {
@@ -58,7 +59,7 @@ export function createFlowGainRule(): (well: WellView, isWithinBaseline: boolean
         }
       : {
           severity: 'critical',
-          size: netGpm,
+          size: steadyGpm,
           describe: () => `${above()}${pumpsOff}, and by over ${FLOW_GAIN_GPM} gpm for 30 s or more.`,
         };
   };

@@ -104,6 +104,7 @@ export function createPaddle(): Paddle {
   const loss = createTally(1);
   const checkFlow = createFlowCheck();
   const unconfirmedFor = createTimer();
+  const drainingFor = createTimer();
   let level: Level | null = null;
 
   function relearn(pumpGpm: number): Level {
@@ -147,8 +148,7 @@ export function createPaddle(): Paddle {
       paddle.isSteady =
         !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
     }
-    // A level taken while the pits rise could hold a kick.
-    if (signal.isNew && isFilled && (isLearned ? paddle.isSteady : pits !== 'rising'))
+    if (signal.isNew && isFilled && (!isLearned || paddle.isSteady))
       learnLevel(level, value, signal.periodMs / SECOND_MS);
   }
 
@@ -180,6 +180,14 @@ export function createPaddle(): Paddle {
 
       paddle.gain = report(gain, 1, pits === null || pits === 'rising');
       paddle.loss = report(loss, -1, pits === 'falling');
+      // What passes for trapped pressure may be slow pumping with the returns lost.
+      const isDraining = !pumps.isRunning && pumps.gpm > 0 && pits === 'falling';
+      if (drainingFor(signals.time, isDraining) >= MINUTE_MS) {
+        paddle.loss = {
+          severity: 'critical',
+          describe: () => 'The pits are falling, with pressure on the standpipe and little coming back.',
+        };
+      }
       if (checkFlow(well, signal.value, level?.mean ?? 0, pits, pipeGal)) {
         paddle.gain = {
           severity: 'critical',

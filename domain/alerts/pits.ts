@@ -61,7 +61,8 @@ export function createPits(memory: WellMemory): Pits {
     const noiseGpm = (noise * GALLONS_PER_BBL * 60) / TREND_SECONDS;
     const isMoving = Math.abs(trendGpm) > Math.max(TREND_GPM, noiseGpm);
     isDraining = watchDecay(well, trendGpm);
-    pits.trend = isMoving && !isDraining ? (trendGpm > 0 ? 'rising' : 'falling') : 'level';
+    if (isMoving && trendGpm < 0) pits.trend = 'falling';
+    else pits.trend = isMoving && !isDraining ? 'rising' : 'level';
     tally.add({
       time,
       seconds,

@@ -18,6 +18,8 @@ const PADDLE_CHANGE_SHARE = 0.3;
 const FULL_RATE_MEMORY_SECONDS = 3 * 3600;
 /** Pressure left in the string passes for at most this share of the full rate. */
 const TRAPPED_BELOW_SHARE = 0.6;
+/** Returns that fall away later than this after a slowdown are being lost. */
+const DRAIN_MS = 90 * SECOND_MS;
 const RETURNS_MEMORY_SECONDS = 60;
 
 export interface Pumps {
@@ -80,7 +82,7 @@ function findPlayGpm({ flowInGpm, flowOutPct }: Signals, { source, gpm }: Pumps)
 }
 
 /** A float valve or a shut choke holds pressure in a stopped string. Returns that fall away give it away. */
-function checkTrapped(pumps: Pumps, { flowOutPct, seconds }: Signals): boolean {
+function checkTrapped(pumps: Pumps, { flowOutPct, time, seconds }: Signals): boolean {
   const { source, gpm, fullGpm, slowedAt, paddlePctPerGpm } = pumps;
   if (source !== 'pressure' || flowOutPct.value === null || gpm === 0) return false;
   const pctPerGpm = flowOutPct.value / gpm;
@@ -88,7 +90,8 @@ function checkTrapped(pumps: Pumps, { flowOutPct, seconds }: Signals): boolean {
     pumps.paddlePctPerGpm = lag(paddlePctPerGpm || pctPerGpm, pctPerGpm, seconds, RETURNS_MEMORY_SECONDS);
     return false;
   }
-  return slowedAt > -Infinity && (!pumps.isRunning || pctPerGpm < paddlePctPerGpm / 2);
+  if (!pumps.isRunning) return slowedAt > -Infinity;
+  return time - slowedAt <= DRAIN_MS && pctPerGpm < paddlePctPerGpm / 2;
 }
 
 export function updatePumps(pumps: Pumps, signals: Signals): void {

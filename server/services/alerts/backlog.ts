@@ -7,7 +7,12 @@ import { HOLD_MS } from '@domain/alerts/signals';
 import type { Reading } from '@domain/readings';
 import { withState, type Alert } from '@domain/records/alerts';
 
-type Review = (readings: readonly Reading[], setup: Partial<AlertSetup>, memory: WellMemory) => Alert[];
+type Review = (
+  readings: readonly Reading[],
+  setup: Partial<AlertSetup>,
+  memory: WellMemory,
+  wasPausedAt: (time: number) => boolean,
+) => Alert[];
 
 /** Judges rows that filled a gap, on an engine of their own. Its alerts are over, so none of them stands. */
 export function createBacklogReview(wellId: string): Review {
@@ -15,18 +20,24 @@ export function createBacklogReview(wellId: string): Review {
   let engine: AlertEngine | null = null;
   let lastTime = 0;
 
-  return (readings, setup, memory) => {
+  return (readings, setup, memory, wasPausedAt) => {
     const found = new Map<string, Alert>();
     const note = (alert: Alert): unknown =>
       found.set(alert.id, withState({ ...alert, clearedAt: alert.clearedAt ?? lastTime }));
 
     for (const reading of readings) {
-      if (!engine || Math.abs(reading.time - lastTime) > HOLD_MS) {
+      // As on the live feed, a pause ends its alerts, and its rows are learned from but not judged.
+      const isPaused = wasPausedAt(reading.time);
+      if (!engine || Math.abs(reading.time - lastTime) > HOLD_MS || (isPaused && open.size > 0)) {
         open.forEach(note);
         open.clear();
         engine = createAlertEngine(setup, memory);
       }
       lastTime = reading.time;
+      if (isPaused) {
+        engine.prime(reading);
+        continue;
+      }
       for (const event of engine.push(reading)) {
         const standing = open.get(event.rule);
         // Nobody heard it at the time, so there is nothing to sound again.

@@ -113,8 +113,8 @@ export const watchAlerts: WellWorker = async (ctx, lease) => {
       setpointPsi: null,
       ...(!wasAdjusted && { auxFlowGpm: 0, meterZeroGpm: 0 }),
     };
-    const monitored = readings.filter(({ time }) => !wasPaused(wellSetup.pause, time));
-    reviewBacklog(monitored, setup, engine.getMemory()).forEach(keeper.keepAlert);
+    const wasPausedAt = (time: number): boolean => wasPaused(wellSetup.pause, time);
+    reviewBacklog(readings, setup, engine.getMemory(), wasPausedAt).forEach(keeper.keepAlert);
   }
 
   /** With nothing being judged they would never clear, and an old acknowledgement would cover a new event. */
