@@ -51,6 +51,14 @@ export function useFeed(wellId: string): LiveFeed {
   };
 }
 
+/** A followed well's downhole figures, worked out once a second however many readings come. */
+export function useDownhole(wellId: string): Pick<LiveFeed, 'downhole' | 'setup'> {
+  const now = useServerTime();
+  const view = getFeedView(wellId) ?? UNKNOWN_FEED;
+  const setup = view.setup ?? NO_SETUP;
+  return { setup, downhole: assessDownhole(view.feed, setup, now) };
+}
+
 function subscribeToFeedsAndTicks(listener: () => void): () => void {
   const unsubscribes = [onFeedChange(listener), subscribeToTicks(listener)];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

@@ -12,7 +12,7 @@ import { formatNumber, NO_VALUE } from '@domain/numbers';
 import type { WellSetup } from '@domain/protocol/live';
 import { Badge, Button, Card, Column, Fact, Notice, Row, SectionLabel, Table, Text } from '@/components/ui';
 import { useCanWrite } from '@/hooks/costs';
-import { useFeed } from '@/hooks/feed';
+import { useDownhole } from '@/hooks/feed';
 import { InputsDialog } from './InputsDialog';
 import { WindowGauge } from './WindowGauge';
 
@@ -26,7 +26,7 @@ const PLACES = {
 
 /** Bottomhole pressure against the plan's pore and fracture pressures, and how it was worked out. */
 export function PressureWindowCard({ wellId }: { wellId: string }): ReactElement {
-  const { downhole, setup } = useFeed(wellId);
+  const { downhole, setup } = useDownhole(wellId);
   const [isEditing, setIsEditing] = useState(false);
   const edit = useCallback(() => setIsEditing(true), []);
   const { bhpPsi, window, maasp, friction, flowInGpm, sbpPsi } = downhole;
