@@ -20,6 +20,7 @@ test('a change that commits while a page is being read is left for the next page
   const page = JSON.parse(await pullPage({ ...server.ctx, db }, office.actor, ''));
   await saving;
   expect(page.rows.map(({ id }) => id)).not.toContain(report.id);
+  expect(page.hasMore).toBe(true);
   const next = JSON.parse(await pullPage(server.ctx, office.actor, page.cursor));
   expect(next.rows).toMatchObject([{ id: report.id }]);
 });

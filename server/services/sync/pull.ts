@@ -46,11 +46,8 @@ export async function pullRecord(
 
 /** One page of changes after a cursor, as the JSON text of a `PullReply`. */
 export async function pullPage(ctx: Context, actor: Actor, cursor: string): Promise<string> {
-  const { epoch, seq: newestSeq } = await ctx.db
-    .selectFrom('sequences')
-    .select(['epoch', 'seq'])
-    .where('orgId', '=', actor.orgId)
-    .executeTakeFirstOrThrow();
+  const sequence = ctx.db.selectFrom('sequences').select(['epoch', 'seq']).where('orgId', '=', actor.orgId);
+  const { epoch, seq: newestSeq } = await sequence.executeTakeFirstOrThrow();
   let { seq, reset } = readCursor(cursor, epoch, newestSeq, actor);
 
   const access = new Map(ENTITIES.map((entity) => [entity, accessTo(entity, actor.role)]));
@@ -92,7 +89,8 @@ export async function pullPage(ctx: Context, actor: Actor, cursor: string): Prom
 
   const rest: Omit<PullReply, 'rows'> = {
     cursor: writeCursor(epoch, seq, actor),
-    hasMore: seq < newestSeq,
+    // A record edited meanwhile has moved past this page. After a restore, a tablet drops what it was not sent.
+    hasMore: seq < (await sequence.executeTakeFirstOrThrow()).seq,
     reset,
     epoch,
     serverTime: ctx.now(),
