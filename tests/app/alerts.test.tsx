@@ -72,3 +72,18 @@ test("one tap acknowledges both of a kick's alerts, and a second tap does not co
   await waitFor(async () => expect(await listAcknowledged()).toEqual(['flowGain', 'influx']));
   expect(isPlaying()).toBe(true);
 });
+
+test("a card's button pauses when acknowledging another moves it", async () => {
+  const { well, store } = await openWithWell('mpdOperator');
+  for (const rule of ['influx', 'highBackPressure'])
+    await store(openAlert(well.id, describeEvent('raised', 'critical', `About ${rule}.`, rule)));
+  fireEvent.press(screen.getByText(well.name));
+  const list = within(await screen.findByTestId('alert-list'));
+  const listButtons = (disabled) => list.queryAllByRole('button', { name: 'Acknowledge', disabled });
+  await waitFor(() => expect(listButtons(false)).toHaveLength(2));
+
+  fireEvent.press(listButtons(false)[0]);
+  await list.findByText(/^Acknowledged/, {}, { interval: 1 });
+  expect(listButtons(false)).toEqual([]);
+  await waitFor(() => expect(listButtons(false)).toHaveLength(1));
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Alert } from '@domain/records/alerts';
 import { PausedButton } from '@/components/choke/PausedButton';
 import { Dialog, type ButtonKind } from '@/components/ui';
-import { useAcknowledge, useMayAcknowledge } from '@/hooks/alerts';
+import { useAcknowledge, useMayAcknowledge, useUnsettledAlerts } from '@/hooks/alerts';
 import { isOwnAlert } from '@/services/alerts/current';
 
 /** Longer than a double tap, and than it takes to stop a finger that is already on its way. */
@@ -16,11 +16,14 @@ interface AcknowledgeButtonProps {
 }
 
 /**
- * Covers the alerts that it stands beside. It pauses whenever they change, so that no tap covers one that
- * came too late to be seen. Nothing shows to a member who may not acknowledge them.
+ * Covers the alerts that it stands beside. It pauses whenever the well's waiting alerts change, so that no tap
+ * covers one that has only just come, or moved under the finger. Nothing shows to a member who may not
+ * acknowledge them.
  */
 export function AcknowledgeButton({ alerts, kind }: AcknowledgeButtonProps): ReactElement | null {
-  const isAllowed = useMayAcknowledge(alerts[0]?.wellId ?? '');
+  const wellId = alerts[0]?.wellId ?? '';
+  const isAllowed = useMayAcknowledge(wellId);
+  const waiting = useUnsettledAlerts().filter((alert) => alert.wellId === wellId && alert.ackAt === null);
   const { mutate, isPending, error, reset } = useMutation({ mutationFn: useAcknowledge() });
   const isOwn = alerts.every(isOwnAlert);
   if (alerts.length === 0 || (!isAllowed && !isOwn)) return null;
@@ -29,7 +32,7 @@ export function AcknowledgeButton({ alerts, kind }: AcknowledgeButtonProps): Rea
   return (
     <>
       <PausedButton
-        key={alerts.map(({ id, sounding }) => `${id} ${sounding}`).join()}
+        key={[...alerts, ...waiting].map(({ id, sounding }) => `${id} ${sounding}`).join()}
         pauseMs={PAUSE_MS}
         kind={kind}
         label={isOwn ? 'Dismiss' : alerts.length === 1 ? 'Acknowledge' : `Acknowledge ${count}`}

@@ -33,7 +33,7 @@ interface AlertCardProps {
 
 export function AlertCard({ alerts, onShowMoment, isDetailed = false }: AlertCardProps): ReactElement {
   const [first] = alerts;
-  const [isExplaining, setExplaining] = useState(false);
+  const [explained, setExplained] = useState<Alert | null>(null);
   const waiting = alerts.filter((alert) => isUnsettled(alert) && alert.ackAt === null);
   const isFull = isDetailed || isUnsettled(first);
 
@@ -44,13 +44,15 @@ export function AlertCard({ alerts, onShowMoment, isDetailed = false }: AlertCar
       ))}
       {isFull && (
         <Row gap="sm" justify="flex-end" wrap>
-          {!isOwnAlert(first) && <Button kind="plain" label="Explain" onPress={() => setExplaining(true)} />}
+          {!isOwnAlert(first) && <Button kind="plain" label="Explain" onPress={() => setExplained(first)} />}
           <AcknowledgeButton kind="slate" alerts={waiting} />
         </Row>
       )}
-      <Dialog visible={isExplaining} title={RULES[first.rule].title} onDismiss={() => setExplaining(false)}>
-        <Explanation alert={first} />
-      </Dialog>
+      {explained && (
+        <Dialog visible title={RULES[explained.rule].title} onDismiss={() => setExplained(null)}>
+          <Explanation alert={explained} />
+        </Dialog>
+      )}
     </Card>
   );
 }

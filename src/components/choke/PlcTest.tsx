@@ -26,6 +26,8 @@ export function PlcTest({ wellId }: { wellId: string }): ReactElement {
     },
   });
   const { data: reading, error } = attempt;
+  // A result says nothing about settings that were edited while it was awaited.
+  const hasResult = (attempt.isSuccess || attempt.isError) && attempt.variables === values;
 
   return (
     <>
@@ -37,7 +39,7 @@ export function PlcTest({ wellId }: { wellId: string }): ReactElement {
         onPress={() => attempt.mutate(values)}
       />
       <Dialog
-        visible={attempt.isSuccess || attempt.isError}
+        visible={hasResult}
         title={reading ? 'The PLC answered' : 'The PLC was not read'}
         onDismiss={attempt.reset}
       >
