@@ -25,7 +25,7 @@ test("only the well's own alerts and commands since a time are read, an old aler
   const commands = [99, 100].map((time) =>
     draftCommand({ commandId: `at ${time}`, wellId: 'well' }, 'me', time),
   );
-  await putRows(database, [...alerts.map(toRow('alert')), ...commands.map(toRow('chokeCommand'))]);
+  await putRows(database, [...alerts.map(toRow('alert')), ...commands.map(toRow('chokeCommand'))], new Map());
 
   expect(listIds(await loadAlertsSince(database, 'well', 100))).toEqual(['lasted', 'standing']);
   expect(listIds(await loadCommandsSince(database, 'well', 100))).toEqual(['at 100']);
