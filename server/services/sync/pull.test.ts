@@ -1,4 +1,5 @@
 import { useSyncScene } from '../../../tests/support/syncing';
+import { isPostgres } from '../../db/open';
 import { writeRecords } from '../records';
 import { pullPage } from './pull';
 
@@ -11,8 +12,9 @@ test('a change that commits while a page is being read is left for the next page
   const db = server.ctx.db.withPlugin({
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
-      // Not awaited, as the page's query still has the connection.
       saving ??= writeRecords(server.ctx, server.orgId, (batch) => batch.put('dailyCost', report));
+      // SQLite has one connection, which the page's query still holds: the write is next in line for it.
+      if (isPostgres(server.ctx.db)) await saving;
       return result;
     },
   });
