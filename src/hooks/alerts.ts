@@ -38,8 +38,11 @@ export function useStandingAlerts(): Alert[] {
 }
 
 export function useAlertsSince(wellId: string, since: number): Alert[] | undefined {
-  return useLocalQuery(['alertsSince', wellId, since], ['alert'], ({ database }) =>
-    loadAlertsSince(database, wellId, since),
+  return useLocalQuery(
+    ['alertsSince', wellId],
+    ['alert'],
+    ({ database }) => loadAlertsSince(database, wellId, since),
+    since,
   ).data;
 }
 

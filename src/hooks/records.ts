@@ -1,5 +1,5 @@
 import type { Entity, Stored } from '@domain/records/registry';
-import { useQuery, type Query, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, useQuery, type Query, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { RecordFilter } from '@/services/records/rows';
@@ -11,16 +11,23 @@ export function useWorkspace(): Workspace {
   return useState(getWorkspace)[0];
 }
 
-/** Any read of the tablet's database, repeated whenever one of `subjects` changes. */
+/**
+ * Any read of the tablet's database, repeated whenever one of `subjects` changes. For a window that moves
+ * with time, give its start as `since`: the last window's rows then stay until the next one's are read.
+ */
 export function useLocalQuery<T>(
   key: readonly unknown[],
   subjects: readonly Subject[],
   read: (workspace: Workspace) => Promise<T>,
+  since?: number,
 ): UseQueryResult<T> {
   const workspace = useWorkspace();
-  return useQuery({
-    queryKey: ['local', workspace.actor, ...key],
+  const name = ['local', workspace.actor, ...key];
+  return useQuery<T>({
+    queryKey: [...name, since],
     queryFn: () => read(workspace),
+    placeholderData: (rows, last) =>
+      last && hashKey(last.queryKey.slice(0, -1)) === hashKey(name) ? rows : undefined,
     meta: { subjects },
     // A covered screen catches up when it shows again.
     subscribed: useIsFocused(),

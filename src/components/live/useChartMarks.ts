@@ -13,9 +13,10 @@ export function useChartMarks(wellId: string): ChartMark[] {
   const since = useHistoryStart(wellId);
   const alerts = useAlertsSince(wellId, since);
   const { data: commands } = useLocalQuery(
-    ['commandsSince', wellId, since],
+    ['commandsSince', wellId],
     ['chokeCommand'],
     ({ database }) => loadCommandsSince(database, wellId, since),
+    since,
   );
 
   return useMemo(() => {
