@@ -10,7 +10,7 @@ import { checkSeal } from '../server/services/safety/sealKey';
 import { addVerifyCommand } from './verify';
 
 // Written by release 0.1.0. Every later release must still verify it, so it is never made again.
-const ORIGINAL = readFileSync(join(__dirname, '../tests/fixtures/meeting.evidence.json'), 'utf8');
+const ORIGINAL = readFileSync(join(__dirname, '../tests/fixtures/0.1.0/meeting.evidence.json'), 'utf8');
 const FINGERPRINT = 'EA1A-3555-1DF6-A050-D58C-5927-280C-1BA8';
 
 const folder = mkdtempSync(join(tmpdir(), 'drillops-verify-'));
