@@ -162,6 +162,28 @@ describe('conflicts', () => {
     expect((await tablet.history())[0].conflicts).toBe(1);
   });
 
+  test.each(['before', 'after'])(
+    'a report whose reply was lost stays when its next edit takes a day that was booked %s it',
+    async (order) => {
+      const tablet = await scene.tablet();
+      const theirs = scene.report(2, 300);
+      const mine = await tablet.records.save('dailyCost', scene.report(1, 200));
+      if (order === 'before') await scene.office.save('dailyCost', theirs);
+      tablet.link.fault = onPush('loseReply');
+      await tablet.sync.run('push');
+      if (order === 'after') await scene.office.save('dailyCost', theirs);
+      await tablet.records.save('dailyCost', { ...mine, date: theirs.date });
+      tablet.link.fault = () => {};
+      await tablet.sync.run('pull');
+      await tablet.sync.run('full');
+
+      expect(mudOf(await tablet.records.list('dailyCost')).sort()).toEqual([200, 300]);
+      expect(await tablet.notApplied()).toContainEqual(
+        expect.objectContaining({ payload: expect.objectContaining({ date: theirs.date }) }),
+      );
+    },
+  );
+
   test("a cost queued before its well's currency changed is not read in the new one", async () => {
     const tablet = await scene.tablet();
     await tablet.records.save('dailyCost', scene.report(1));

@@ -44,12 +44,11 @@ export function beginMerge(
     const ref = refOf(operation);
     operations.set(operation.id, operation);
     edits.set(refKey(ref), [...(edits.get(refKey(ref)) ?? []), operation]);
-    if (operation.naturalKey && operation.baseVersion === 0)
-      editsByNaturalKey.set(`${ref.entity} ${operation.naturalKey}`, ref);
+    if (operation.naturalKey) editsByNaturalKey.set(`${ref.entity} ${operation.naturalKey}`, ref);
   }
 
   const kept = new Map<string, LocalRow>();
-  const dropped: RecordRef[] = [];
+  const dropped = new Map<string, RecordRef>();
   const accepted: string[] = [];
   const turnedDown: [string, string][] = [];
   const lost: Omit<NotApplied, 'id'>[] = [];
@@ -60,6 +59,7 @@ export function beginMerge(
     const row = { entity, id, version, foreignVersion, record, isDoubted: false };
     held.set(key, row);
     kept.set(key, row);
+    dropped.delete(key);
   }
 
   function accept(operation: Waiting, version: number, row: SyncRow | null): void {
@@ -76,7 +76,7 @@ export function beginMerge(
     } else if (row) {
       if (row.version > version) countReplacement(row);
       keep(row, row.version > version);
-    } else dropped.push(ref);
+    } else dropped.set(refKey(ref), ref);
   }
 
   /** Later edits of a record build on its first, so they go with it. */
@@ -96,7 +96,7 @@ export function beginMerge(
       `${rejected[0].title}: ${status === 'conflict' ? 'the server overrode your edit' : 'failed'}. ${reason}`,
     );
     if (row) keep(row, row.version !== held.get(refKey(ref))?.version);
-    else dropped.push(ref);
+    else dropped.set(refKey(ref), ref);
   }
 
   function countReplacement({ entity, record }: SyncRow): void {
@@ -125,11 +125,13 @@ export function beginMerge(
   }
 
   /** Two tablets made a record for one key, such as a report for one day. Showing both would sum them. */
-  function rejectRival({ entity, id, record }: SyncRow): void {
+  function rejectRival({ entity, record }: SyncRow): void {
     if (editsByNaturalKey.size === 0) return;
     const rival = editsByNaturalKey.get(`${entity} ${keysOf(entity, record).naturalKey}`);
     const reason = definitionOf(entity).naturalKey?.takenMessage;
-    if (rival && rival.id !== id && reason) reject(rival, 'conflict', reason, null);
+    // One that the server has must stay, since no pull would bring it again. Its push will be refused.
+    const isUnsent = rival && !held.get(refKey(rival))?.version;
+    if (isUnsent && reason) reject(rival, 'conflict', reason, null);
   }
 
   const merge: Merge = {
@@ -166,16 +168,16 @@ export function beginMerge(
     takeLoss(row) {
       if (edits.has(refKey(row))) return reject(row, 'conflict', LOST, null);
       if (row.record) offerBack(row, null);
-      dropped.push(row);
+      dropped.set(refKey(row), row);
     },
 
     async finish(sql) {
       await putRows(sql, [...kept.values()], stored);
-      await dropRows(sql, dropped);
+      await dropRows(sql, [...dropped.values()]);
       await removeWaiting(sql, accepted);
       await addNotApplied(sql, lost);
       await turnDown(sql, turnedDown);
-      return new Set([...kept.values(), ...dropped].map(({ entity }) => entity));
+      return new Set([...kept.values(), ...dropped.values()].map(({ entity }) => entity));
     },
   };
   return merge;
