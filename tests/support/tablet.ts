@@ -40,6 +40,8 @@ export async function startLink(target) {
       response.destroy();
     }
   });
+  // The tablet shares this thread, so after a long write it would reuse a connection just as that times out.
+  relay.keepAliveTimeout = 0;
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   link.url = `http://127.0.0.1:${relay.address().port}`;
 
