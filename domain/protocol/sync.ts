@@ -63,6 +63,8 @@ export interface PullReply {
 export const pushSchema = field.shape({
   /** Whose outbox this is. The server refuses it under any other member's token. */
   memberId: field.id().optional(),
+  /** The sender's pull cursor. The server refuses one from before a restore, which gives versions out again. */
+  cursor: yup.string().max(200),
   operations: yup
     .array()
     .required()

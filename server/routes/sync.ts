@@ -27,7 +27,7 @@ export function syncRoutes(app: FastifyInstance, ctx: Context): void {
           'These changes were made by another member, who must send them.',
         );
       }
-      return pushOperations(ctx, actor, body.operations);
+      return pushOperations(ctx, actor, body.operations, body.cursor);
     },
   );
 

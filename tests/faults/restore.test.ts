@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { draftRevision } from '@domain/plans/approval';
+import { budgetIdOf } from '@domain/records/costs';
 import { DEMO_DESIGN } from '../../cli/demo/plans';
 import { openDatabase } from '../../server/db/open';
 import { restoreBackup, using, writeBackup } from '../../server/services/backup';
@@ -48,6 +49,62 @@ test('after the server goes back to a backup, tablets resync and offer back what
   await tablet.sync.request();
   const reports = await (await signIn(restored.url, scene.office.email)).pull('dailyCost');
   expect(reports.map(({ amounts }) => amounts.mud)).toEqual([11, 21, 30]);
+});
+
+describe("an edit queued on a version that the backup lacks does not overwrite somebody's later one", () => {
+  async function restoreUnder(tablet) {
+    tablet.link.target = (await restoreAndStart(join(folder, 'backup'))).url;
+    await tablet.signIn();
+    return signIn(tablet.link.target, scene.office.email);
+  }
+
+  async function pullFirstPageOnly({ link, sync }) {
+    let pages = 0;
+    link.fault = ({ path }) => (path.startsWith('/sync/pull') && ++pages > 1 ? 'down' : undefined);
+    await sync.run('pull');
+    expect(pages).toBe(2);
+    link.fault = () => undefined;
+  }
+
+  test.each([
+    ['in a full sync', 0, () => {}],
+    ['when it is pushed alone', 0, ({ sync }, id) => sync.runSingle('push', { entity: 'dailyCost', id })],
+    ['after a pull that broke off', 110, pullFirstPageOnly],
+  ])('%s', async (_, longRecords, begin) => {
+    const stored = await scene.office.save('dailyCost', scene.report(1, 10));
+    const tablet = await scene.tablet();
+    await writeBackup(scene.server.ctx.db, join(folder, 'backup'));
+    const lost = await scene.office.save('dailyCost', withMud(stored, 11));
+    await tablet.sync.request();
+    await tablet.records.save('dailyCost', withMud(lost, 12));
+
+    const office = await restoreUnder(tablet);
+    const delay = { wellId: scene.well.id, date: stored.date, hours: 0.1, cost: 0, category: 'other' };
+    for (let count = 0; count < longRecords; count++)
+      await office.save('nptEvent', { ...delay, id: `delay-${count}`, description: 'x'.repeat(20_000) });
+    await office.save('dailyCost', withMud(stored, 20));
+    await begin(tablet, stored.id);
+    await tablet.sync.request();
+
+    for (const held of [await office.pull('dailyCost'), await tablet.records.list('dailyCost')])
+      expect(held).toMatchObject([{ amounts: { mud: 20 } }]);
+    expect(await tablet.notApplied()).toMatchObject([{ payload: { amounts: { mud: 12 } } }]);
+  });
+
+  test('when the record was made again under the same id', async () => {
+    const budget = { id: budgetIdOf(scene.well.id, 'mud'), wellId: scene.well.id, category: 'mud' };
+    await scene.server.as('engineer');
+    await writeBackup(scene.server.ctx.db, join(folder, 'backup'));
+    const lost = await scene.office.save('categoryBudget', { ...budget, amount: 11 });
+    const tablet = await scene.tablet();
+    await tablet.records.save('categoryBudget', { ...lost, amount: 12 });
+
+    const office = await restoreUnder(tablet);
+    await office.save('categoryBudget', { ...budget, amount: 20 });
+    await tablet.sync.request();
+    expect(await office.pull('categoryBudget')).toMatchObject([{ amount: 20 }]);
+    expect(await tablet.notApplied()).toMatchObject([{ payload: { amount: 12 } }]);
+  });
 });
 
 test('a submitted plan that the backup lacks comes back as a draft', async () => {

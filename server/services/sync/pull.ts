@@ -102,7 +102,7 @@ export function writeCursor(epoch: number, seq: number, { role }: Actor): string
   return `${epoch}.${role}.${seq}`;
 }
 
-function readCursor(
+export function readCursor(
   cursor: string,
   epoch: number,
   newestSeq: number,

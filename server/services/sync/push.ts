@@ -18,20 +18,29 @@ import { definitionOf, describeRecord, isEntity } from '@domain/records/registry
 import type { Context } from '../../context';
 import { insertMany } from '../../db/bulk';
 import type { RecordRow } from '../../db/tables/records';
+import { HttpError } from '../../errors';
 import { recordAudit } from '../audit';
 import { writeRecords, type RecordBatch } from '../records';
 import { createLapseCheck } from '../subscription';
 import { createPacer } from './pacer';
-import { viewRow, writeCursor } from './pull';
+import { readCursor, viewRow, writeCursor } from './pull';
 
 const ID = /^[\w:.-]{1,200}$/;
 
 /** Applies a tablet's operations in order, in one transaction. One that is refused does not stop the rest. */
-export function pushOperations(ctx: Context, actor: Actor, received: unknown[]): Promise<PushReply> {
+export function pushOperations(
+  ctx: Context,
+  actor: Actor,
+  received: unknown[],
+  cursor = '',
+): Promise<PushReply> {
   const { orgId } = actor;
   const operations = new Set(received.filter(isOperation));
 
   return writeRecords(ctx, orgId, async (batch) => {
+    const { epoch, fromSeq } = batch.listChanges();
+    if (readCursor(cursor, epoch, fromSeq, actor).reset === 'restored')
+      throw new HttpError(409, 'restored', 'The server was restored from a backup. Pull before you push.');
     const giveWay = createPacer();
     const versions = await findApplied(batch, orgId, [...operations]);
     const checkLapse = await createLapseCheck(batch, actor);

@@ -143,14 +143,17 @@ export function beginMerge(
       else reject(refOf(operation), status, message, row);
     },
 
-    takeRow(row, epoch = Infinity) {
+    takeRow(row, epoch = 0) {
       const local = held.get(refKey(row));
       const [edit] = edits.get(refKey(row)) ?? [];
       if (local && !local.isDoubted && row.version <= local.version) return;
       if (edit && edit.id === row.opId) return accept(edit, row.version, row);
 
       if (edit) {
-        if (row.version === local?.version) return keep({ ...row, record: local.record }, false);
+        // A write since the restore can have the number of the version that was edited, and other content.
+        const isFromBackup = row.record !== null && row.record.updatedAt < epoch;
+        if (isFromBackup && row.version === local?.version)
+          return keep({ ...row, record: local.record }, false);
         reject(row, 'conflict', local?.isDoubted ? LOST : OVERRIDDEN, row);
       } else if (local?.isDoubted) {
         if (JSON.stringify(row.record) === JSON.stringify(local.record)) return keep(row, false);

@@ -1,8 +1,10 @@
 import { MAX_PUSH_OPERATIONS, type Operation, type PushReply } from '@domain/protocol/sync';
 import type { RecordRef } from '@domain/records/definition';
 import { isAxiosError } from 'axios';
+import { getFailureCode } from '../api';
 import { listWaiting, loadPayloads, refOf, type Waiting } from '../records/outbox';
-import { refKey } from '../records/rows';
+import { listDoubtedRows, refKey } from '../records/rows';
+import { pullChanges, readCursor } from './pull';
 import { commitMerge, letLeave, requireReply, type Run } from './run';
 
 /** Small enough to cross a slow satellite link within the time-out. */
@@ -18,7 +20,28 @@ interface Parcel {
 }
 
 /** Sends the outbox in order. An operation that the server cannot answer stays queued while the rest go on. */
-export async function pushOutbox(run: Run): Promise<void> {
+export function pushOutbox(run: Run): Promise<void> {
+  return afterAnyRestore(run, () => sendOutbox(run));
+}
+
+/** Sends one record's edits ahead of the rest. */
+export function pushRecord(run: Run, ref: RecordRef): Promise<void> {
+  return afterAnyRestore(run, () => sendRecord(run, ref));
+}
+
+/** A restored server gives out versions again, so a whole pull must first check what each edit was made from. */
+async function afterAnyRestore(run: Run, push: () => Promise<void>): Promise<void> {
+  if ((await listDoubtedRows(run.database)).length > 0) await pullChanges(run);
+  try {
+    await push();
+  } catch (error) {
+    if (getFailureCode(error) !== 'restored') throw error;
+    await pullChanges(run);
+    await push();
+  }
+}
+
+async function sendOutbox(run: Run): Promise<void> {
   const setAside = new Set<string>();
   let size = MAX_PUSH_OPERATIONS;
 
@@ -41,8 +64,7 @@ export async function pushOutbox(run: Run): Promise<void> {
   }
 }
 
-/** Sends one record's edits ahead of the rest. */
-export async function pushRecord(run: Run, ref: RecordRef): Promise<void> {
+async function sendRecord(run: Run, ref: RecordRef): Promise<void> {
   for (;;) {
     const waiting = await listWaiting(run.database);
     const operation = waiting.find((candidate) => refKey(refOf(candidate)) === refKey(ref));
@@ -129,7 +151,8 @@ async function pack({ database, actor }: Run, batch: Waiting[]): Promise<Parcel>
       };
     },
   );
-  return { operations, body: JSON.stringify({ memberId: actor.memberId, operations: sent }) };
+  const cursor = await readCursor(database);
+  return { operations, body: JSON.stringify({ memberId: actor.memberId, cursor, operations: sent }) };
 }
 
 async function send({ api, signal, onReply }: Run, { operations, body }: Parcel): Promise<PushReply> {
