@@ -165,6 +165,27 @@ test('several files are each judged, and one that fails or cannot be read fails 
   expect(output).toMatch(/no such file[^]*is a folder[^]*was removed[^]*VERIFIED[^]*2 of 5 files verified/);
 });
 
+test('a file that cannot be judged does not stop the others', async () => {
+  const files = {
+    textless: tamper((file) => (delete file.revisions[0].body, resealWithOwnKey(file))),
+    deep: ORIGINAL.replace('"Driller"', '['.repeat(50_000) + ']'.repeat(50_000)),
+  };
+  for (const [name, text] of Object.entries(files)) writeFileSync(join(folder, name), text);
+  const { output, exitCode } = await verify(
+    ORIGINAL,
+    ...Object.keys(files).map((name) => join(folder, name)),
+  );
+  expect(exitCode).toBe(1);
+  expect(output).toContain('1 of 3 files verified');
+});
+
+test('refuses a number so large that it hashes as the null that was sealed', async () => {
+  const sealed = tamper((file) => ((file.signatures[0].clockSkewMs = null), resealWithOwnKey(file)));
+  await expect(verify(sealed.replace('"clockSkewMs":null', '"clockSkewMs":1e999'))).rejects.toThrow(
+    'clockSkewMs',
+  );
+});
+
 test('names the current revision, although an edit that lost has a higher number', async () => {
   const { output } = await verify(
     tamper((file) => {

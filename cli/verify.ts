@@ -27,7 +27,7 @@ export function addVerifyCommand(program: Command): void {
     .option('--key <fingerprint>', 'insist on the sealing key that the app shows', readKeyOption)
     .action(async (files: [string, ...string[]], { key = null }: { key?: string | null }) => {
       const { isGenuine, lines } =
-        files.length === 1 ? judgeEvidence(await readEvidence(files[0]), key) : await judgeAll(files, key);
+        files.length === 1 ? await judgeFile(files[0], key) : await judgeAll(files, key);
       console.log(lines.map(makePrintable).join('\n'));
       if (!isGenuine) process.exitCode = 1;
     });
@@ -38,10 +38,10 @@ async function judgeAll(files: readonly string[], expectedKey: string | null): P
   const lines: string[] = [];
   const failed: string[] = [];
   for (const file of files) {
-    const verdict = await readEvidence(file).then(
-      (evidence) => judgeEvidence(evidence, expectedKey),
-      ({ message }: Error) => ({ isGenuine: false, lines: [`FAILED: ${message}`] }),
-    );
+    const verdict = await judgeFile(file, expectedKey).catch(({ message }: Error) => ({
+      isGenuine: false,
+      lines: [`FAILED: ${message}`],
+    }));
     if (!verdict.isGenuine) failed.push(file);
     lines.push(`== ${file}`, ...verdict.lines, '');
   }
@@ -56,11 +56,12 @@ function readKeyOption(text: string): string {
   return digits;
 }
 
-async function readEvidence(file: string): Promise<Evidence> {
+async function judgeFile(file: string, expectedKey: string | null): Promise<Verdict> {
   try {
     if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
       throw new Error(`It is larger than ${MAX_FILE_MB} MB.`);
-    return parseEvidence(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+    return judgeEvidence(parseEvidence(text), expectedKey);
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
     const cause = READ_FAILURES[code] ?? `${makePrintable(message).replace(/\.?$/, '.')} ${USE_EXPORT}`;

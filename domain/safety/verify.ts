@@ -64,7 +64,7 @@ const evidenceSchema = yup
 export function parseEvidence(text: string): Evidence {
   let file: Partial<Evidence> | null;
   try {
-    file = JSON.parse(text) as Partial<Evidence> | null;
+    file = JSON.parse(text, refuseOverflow) as Partial<Evidence> | null;
   } catch (error) {
     throw new Error(`It is not JSON (${(error as Error).message}).`, { cause: error });
   }
@@ -76,6 +76,12 @@ export function parseEvidence(text: string): Evidence {
   const repeated = findRepeatedKey(text);
   if (repeated !== null) throw new Error(`It has the key ${JSON.stringify(repeated)} twice in one object.`);
   return file as Evidence;
+}
+
+/** A number such as 1e999 reads as Infinity, which hashes as null does. */
+function refuseOverflow(key: string, value: unknown): unknown {
+  if (value === Infinity || value === -Infinity) throw new Error(`${key} is too large a number`);
+  return value;
 }
 
 /** In valid JSON. `JSON.parse` keeps the last of two equal keys, while a reader may believe the first. */
