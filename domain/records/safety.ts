@@ -46,6 +46,16 @@ async function findName({ memberId }: Actor, lookup: Lookup): Promise<string> {
   return (await lookup.get('member', memberId))?.displayName ?? memberId;
 }
 
+/** Rival edits rank by this time, so it must rise even when the clock is set back or another node's is behind. */
+async function findReceiptTime(
+  { docId, number }: parts.Revision,
+  now: number,
+  lookup: Lookup,
+): Promise<number> {
+  const rivals = (await lookup.inGroup('safetyRevision', docId)).filter((other) => other.number === number);
+  return Math.max(now, ...rivals.map(({ receivedAt }) => receivedAt + 1));
+}
+
 const safetyDoc: RecordDefinition<parts.SafetyDoc> = {
   label: 'Safety document',
   schema: parts.safetyDocSchema,
@@ -67,7 +77,7 @@ const safetyRevision: RecordDefinition<parts.Revision> = {
   stamp: async ({ after, actor, now }, lookup) => ({
     ...after,
     writtenByName: await findName(actor, lookup),
-    receivedAt: now,
+    receivedAt: await findReceiptTime(after, now, lookup),
   }),
   check: checkRevision,
 };

@@ -8,6 +8,7 @@ import {
   startDocument,
 } from '@domain/safety/actions';
 import { hashBody } from '@domain/safety/body';
+import { loadDocument } from '@domain/safety/document';
 import {
   asPerson,
   assembleWrites,
@@ -22,14 +23,16 @@ import {
   pushWrites,
 } from '../../../tests/support/safety';
 import { operation, startTestServer, wellFields } from '../../../tests/support/server';
+import { createRecordCache } from '../../db/recordCache';
 
 // What the server refuses, whatever a tablet sends.
 
 let server, well, hse, crew, approver, engineer;
 let inkCount = 0;
+let clockErrorMs = 0;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ now: () => Date.now() + clockErrorMs });
   [hse, crew, approver, engineer] = await Promise.all(
     ['hse', 'crew', 'approver', 'engineer'].map((role) => server.as(role)),
   );
@@ -237,4 +240,16 @@ test('a permit is signed off by its approver alone, from their own session', asy
   }
   expect(await sign(other, permit, asPerson(other, 'relief'))).toMatchObject({ status: 'forbidden' });
   expect(await sign(approver, permit, named)).toMatchObject({ status: 'applied' });
+});
+
+test("a later edit does not displace the first, although the server's clock was set back between them", async () => {
+  const { doc, current } = await start(meetingBody(), []);
+  const edit = (client, notes) =>
+    outcomeOf(client, reviseDocument(current, meetingBody({ notes }), momentOf(client)));
+  clockErrorMs = 60_000;
+  await edit(hse, 'Hold 400 psi');
+  clockErrorMs = 0;
+  expect(await edit(engineer, 'Hold 500 psi')).toMatchObject({ status: 'applied' });
+  const document = await loadDocument(createRecordCache(server.ctx.db, server.orgId).lookup, doc.id);
+  expect(document.current.body.notes).toBe('Hold 400 psi');
 });
