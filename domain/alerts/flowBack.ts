@@ -24,6 +24,8 @@ export interface FlowBack {
   /** For each gpm that the pumps lost. */
   galPerGpm: number;
   lagSeconds: number;
+  /** The share of the full rate that pressure left in the string passed for. */
+  trappedShare?: number;
 }
 
 /** Plain JSON, so that it outlives a restart. */
@@ -54,6 +56,7 @@ export function summarizeStops({ stops }: StopHistory): Baseline | null {
   return {
     galPerGpm,
     lagSeconds: median(stops.map((stop) => stop.lagSeconds)),
+    trappedShare: median(stops.map((stop) => stop.trappedShare ?? 0)),
     tolerance: clamp((SCATTER_MARGIN * spread) / scaleOf(galPerGpm), MIN_TOLERANCE, MAX_TOLERANCE),
   };
 }
@@ -79,7 +82,9 @@ export function addStop(history: StopHistory, stop: StopHistory['stops'][number]
 }
 
 interface Stop {
+  fullGpm: number;
   fromGpm: number;
+  toGpm: number;
   gal: number;
   /** Time integrals of the volume returned and of the rate lost, which give the lag. */
   galSeconds: number;
@@ -95,24 +100,28 @@ export function createStopRecorder(): (well: WellView, gal: number, quietGpm: nu
   return ({ pumps, signals }, gal, quietGpm) => {
     const { seconds, time, isAfterGap } = signals;
     if (pumps.stepGpm < 0 && wasCirculating) {
-      stop = { fromGpm: pumps.gpm - pumps.stepGpm, gal: 0, galSeconds: 0, lostGpmSeconds: 0, tailGpm: 0 };
+      const rates = { fullGpm: pumps.fullGpm, fromGpm: pumps.gpm - pumps.stepGpm, toGpm: pumps.gpm };
+      stop = { ...rates, gal: 0, galSeconds: 0, lostGpmSeconds: 0, tailGpm: 0 };
     }
     wasCirculating = pumps.isRunning && pumps.isSettled;
     if (isAfterGap || (stop && pumps.gpm >= stop.fromGpm)) stop = null;
     if (!stop) return null;
 
+    if (pumps.changedAt === time) stop.toGpm = pumps.gpm;
+    const lostGpm = stop.fromGpm - stop.toGpm;
     stop.gal += gal;
     stop.galSeconds += stop.gal * seconds;
-    stop.lostGpmSeconds += (stop.fromGpm - pumps.gpm) * seconds;
+    stop.lostGpmSeconds += lostGpm * seconds;
     if (seconds > 0) stop.tailGpm = lag(stop.tailGpm, (gal * 60) / seconds, seconds, TAIL_SECONDS / 2);
     if (pumps.isRunning || time - pumps.changedAt < MIN_STOP_MS || Math.abs(stop.tailGpm) > quietGpm)
       return null;
 
-    const lostGpm = stop.fromGpm - pumps.gpm;
+    const trappedShare = stop.toGpm / stop.fullGpm;
     const lagSeconds = stop.gal > 0 ? stop.lostGpmSeconds / lostGpm - stop.galSeconds / stop.gal : 0;
     const flowBack = {
-      galPerGpm: Math.max(0, stop.gal) / lostGpm,
+      galPerGpm: (Math.max(0, stop.gal) / lostGpm) * (1 - trappedShare),
       lagSeconds: clamp(lagSeconds, MIN_LAG_SECONDS, MAX_LAG_SECONDS),
+      trappedShare,
     };
     stop = null;
     return flowBack;
@@ -139,9 +148,13 @@ export function createFlowBackModel(
   let laggedGpm: number | null = null;
 
   return ({ pumps, signals }, baseline) => {
-    const before = laggedGpm ?? pumps.gpm;
-    laggedGpm = lag(before, pumps.gpm, signals.seconds, baseline?.lagSeconds ?? MIN_LAG_SECONDS);
-    const slowedGpm = Math.max(0, -pumps.stepGpm);
+    // Trapped pressure is recognised only once the lines have drained, so its usual level counts as stopped.
+    const trappedShare = baseline?.trappedShare ?? 0;
+    const aboveGpm = pumps.isRunning ? Math.max(0, pumps.gpm - trappedShare * pumps.fullGpm) : 0;
+    const gpm = aboveGpm / (1 - trappedShare);
+    const before = laggedGpm ?? gpm;
+    laggedGpm = lag(before, gpm, signals.seconds, baseline?.lagSeconds ?? MIN_LAG_SECONDS);
+    const slowedGpm = Math.max(0, -pumps.stepGpm) / (1 - trappedShare);
     const spedGpm = Math.max(0, pumps.stepGpm);
     if (!baseline) {
       const galPerGpm = statedGal / clamp(pumps.fullGpm, 1, statedAtGpm);

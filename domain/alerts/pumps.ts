@@ -105,10 +105,13 @@ export function updatePumps(pumps: Pumps, signals: Signals): void {
     pumps.gpm = gpm;
     pumps.changedAt = time;
   } else if (Math.abs(gpm - pumps.gpm) > playGpm || (gpm === 0 && pumps.gpm > 0)) {
-    pumps.stepGpm = gpm - pumps.gpm;
-    pumps.slowedAt = pumps.stepGpm < 0 ? time : -Infinity;
+    // Trapped pressure that leaks away or is bled off is no slowing of the pumps, and excuses no flow.
+    if (pumps.isRunning || gpm > pumps.gpm) {
+      pumps.stepGpm = gpm - pumps.gpm;
+      pumps.slowedAt = pumps.stepGpm < 0 ? time : -Infinity;
+      pumps.changedAt = pumps.steppedAt = time;
+    }
     pumps.gpm = gpm;
-    pumps.changedAt = pumps.steppedAt = time;
   } else if (!pumps.isSettled && time - pumps.changedAt >= SETTLE_MS) {
     // A ramp's last part is too small to count as a change, yet decides the rate that is compared from now on.
     pumps.gpm = gpm;
