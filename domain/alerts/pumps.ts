@@ -9,6 +9,7 @@ const MIN_CHANGE_GPM = 5;
 const MIN_CHANGE_SHARE = 0.012;
 /** Without flow in, standpipe pressure stands in for it, and only a large move counts as the pumps. */
 const PRESSURE_CHANGE_SHARE = 0.05;
+const MIN_CHANGE_PSI = 25;
 const STOPPED_BELOW_PSI = 100;
 /** A typical string: 2,500 psi at 500 gpm. Volumes that rest on it are rough. */
 const GPM_PER_ROOT_PSI = 10;
@@ -75,9 +76,14 @@ function measureGpm({ flowInGpm, sppPsi, sbpPsi, flowOutPct }: Signals, source: 
 }
 
 /** The least change that is not noise. */
-function findPlayGpm({ flowInGpm, flowOutPct }: Signals, { source, gpm }: Pumps): number {
+function findPlayGpm({ flowInGpm, sppPsi, sbpPsi, flowOutPct }: Signals, { source, gpm }: Pumps): number {
   if (source === 'flow') return Math.max(MIN_CHANGE_GPM, MIN_CHANGE_SHARE * gpm, 4 * flowInGpm.noise);
-  if (source === 'pressure') return PRESSURE_CHANGE_SHARE * gpm;
+  if (source === 'pressure') {
+    // At a low pressure, a few psi pass for many gpm.
+    const heldPsi = Math.max(STOPPED_BELOW_PSI, (gpm / GPM_PER_ROOT_PSI) ** 2);
+    const playPsi = Math.max(MIN_CHANGE_PSI, 5 * Math.hypot(sppPsi.noise, sbpPsi.noise));
+    return Math.max(PRESSURE_CHANGE_SHARE * gpm, GPM_PER_ROOT_PSI * Math.sqrt(heldPsi + playPsi) - gpm);
+  }
   return Math.max(PADDLE_CHANGE_SHARE * gpm, 3 * GPM_PER_PADDLE_PCT * flowOutPct.noise);
 }
 

@@ -1,0 +1,51 @@
+import { createAlertEngine } from '@domain/alerts/engine';
+import { lag } from '@domain/alerts/filters';
+import { createReading } from '@domain/readings';
+
+const WARM_UP_ROWS = 144;
+
+/** A rig with standpipe pressure, a paddle and pits, whose four stops have each drained 8.4 bbl. */
+export function learnStops(leftPsiAt) {
+  let engine = createAlertEngine();
+  const readings = [];
+  const latest = new Map();
+  let [time, returnsGpm, pitBbl, bitDepthFt] = [0, 500, 800, 9000];
+
+  /** Returns the critical events, each with the volume that had flowed by then. */
+  function run(seconds, gpm, psiAt, influxGpm = 0, liftFt = 0) {
+    const events = [];
+    for (let second = 0; second < seconds; second += 5) {
+      time += 5000;
+      returnsGpm = lag(returnsGpm, gpm + influxGpm, 5, 45);
+      pitBbl += ((returnsGpm - gpm) * 5) / 60 / 42;
+      bitDepthFt -= (liftFt * 5) / seconds;
+      const noise = Math.sin(time) / 20;
+      const values = { sppPsi: psiAt(second) + noise, flowOutPct: returnsGpm / 10 + noise, pitBbl };
+      readings.push(createReading('well', time, { ...values, depthFt: 9000, bitDepthFt }));
+      for (const event of engine.push(readings.at(-1))) {
+        latest.set(event.rule, event);
+        if (event.severity === 'critical') events.push({ ...event, bbl: (influxGpm * second) / 60 / 42 });
+      }
+    }
+    return events;
+  }
+
+  function restartServer() {
+    engine = createAlertEngine({}, engine.getMemory());
+    readings.slice(-WARM_UP_ROWS).forEach(engine.prime);
+    for (const event of latest.values()) if (event.type !== 'cleared') engine.resume(event);
+  }
+
+  const drill = () => run(900, 500, () => 2500);
+  for (let count = 0; count < 4; count++) {
+    drill();
+    run(400, 0, leftPsiAt);
+  }
+  drill();
+  return {
+    run,
+    restartServer,
+    getStatus: () => engine.getStatus(),
+    stop: (psiAt, influxGpm) => run(1500, 0, psiAt, influxGpm),
+  };
+}
