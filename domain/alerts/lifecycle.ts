@@ -30,8 +30,8 @@ export interface StandingAlert {
 }
 
 export interface Lifecycle {
-  /** Returns what the verdict changed, if anything. */
-  advance(time: number, verdict: Verdict): AlertEvent | null;
+  /** Returns what the verdict changed, if anything. A held alert stands, and sounds if its cause returns. */
+  advance(time: number, verdict: Verdict, isHeld?: boolean): AlertEvent | null;
   resume(alert: StandingAlert): void;
 }
 
@@ -109,7 +109,7 @@ export function createLifecycle(rule: Rule): Lifecycle {
   }
 
   return {
-    advance(time, verdict) {
+    advance(time, verdict, isHeld = false) {
       if (verdict === 'unknown') {
         if (standing) standing.absentSince = null;
         return null;
@@ -117,7 +117,7 @@ export function createLifecycle(rule: Rule): Lifecycle {
       if (verdict) return standing ? sustain(time, standing, verdict) : raise(time, verdict);
       if (!standing) return null;
       standing.absentSince ??= time;
-      if (time - standing.absentSince < standing.holdOffMs) return null;
+      if (isHeld || time - standing.absentSince < standing.holdOffMs) return null;
       const event = report('cleared', time, standing);
       standing = null;
       clearedAt = time;

@@ -11,7 +11,7 @@ import { createTally, type Tally } from './tally';
 
 const SETTLE_MS = 90 * SECOND_MS;
 /** Returns read low for this long after a pump change, while the lines fill. */
-const REFILL_MS = 4 * MINUTE_MS;
+export const REFILL_MS = 4 * MINUTE_MS;
 const LEARN_SECONDS = 60;
 const MIN_LEARN_VALUES = 6;
 const MEMORY_SECONDS = 600;

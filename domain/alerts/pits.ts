@@ -4,7 +4,7 @@ import { createFollower, lag } from './filters';
 import { addStop, createFlowBackModel, createStopRecorder, findBaseline } from './flowBack';
 import { createDecayWatch } from './flowGain';
 import type { WellMemory } from './memory';
-import type { PitTrend } from './paddle';
+import { REFILL_MS, type PitTrend } from './paddle';
 import { GALLONS_PER_BBL, type Finding } from './rules';
 import type { WellView } from './setup';
 import { createTally, type Tally } from './tally';
@@ -32,6 +32,8 @@ export interface Pits {
   /** False when the rig reports no pit volume. */
   update(well: WellView, pipeGal: number): boolean;
   judge(well: WellView, witness: Witness): Finding | null;
+  /** True also while the lines fill after the pumps speed up, which hides a gain. */
+  mayBeGaining(well: WellView): boolean;
 }
 
 export function createPits(memory: WellMemory): Pits {
@@ -108,6 +110,11 @@ export function createPits(memory: WellMemory): Pits {
     };
   }
 
-  const pits: Pits = { tally, trend: null, update, judge };
+  function mayBeGaining({ pumps, signals }: WellView): boolean {
+    const isRefilling = pumps.slowedAt < pumps.steppedAt && signals.time - pumps.steppedAt < REFILL_MS;
+    return isRefilling || tally.isTripped || pits.trend === 'rising';
+  }
+
+  const pits: Pits = { tally, trend: null, update, judge, mayBeGaining };
   return pits;
 }

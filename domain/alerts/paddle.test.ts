@@ -1,0 +1,32 @@
+import { learnStops } from '../../tests/support/paddleRig';
+
+const OPEN = () => 0;
+const KICK_GPM = 25;
+const listRules = (events, wanted) => events.flatMap(({ type, rule }) => (type === wanted ? rule : []));
+
+describe('a kick that a paddle and the pits have found', () => {
+  let rig;
+  beforeEach(() => {
+    rig = learnStops(OPEN);
+    expect(listRules(rig.stop(OPEN, KICK_GPM), 'raised')).toEqual(['influx', 'pitGain']);
+  });
+
+  test('stands while the pipe moves, and sounds again once it is still', () => {
+    expect(listRules(rig.run(180, 0, OPEN, KICK_GPM, 90), 'cleared')).toEqual([]);
+    expect(listRules(rig.stop(OPEN, KICK_GPM), 'renewed')).toContain('influx');
+  });
+
+  test('stands through a restart of the server', () => {
+    rig.restartServer();
+    expect(listRules(rig.stop(OPEN, KICK_GPM), 'cleared')).toEqual([]);
+  });
+
+  test('stands when the pumps start again', () => {
+    const events = rig.run(900, 500, () => 2500, KICK_GPM);
+    expect(listRules(events, 'cleared')).toEqual([]);
+  });
+
+  test('clears once the well is static', () => {
+    expect(listRules(rig.run(360, 0, OPEN), 'cleared')).toEqual(['influx', 'pitGain']);
+  });
+});
