@@ -7,7 +7,10 @@ import { parseUtcOffset } from './timestamps';
 /** The last bracket, which may hold another, such as the (g) of a gauge pressure. */
 const BRACKETED_UNIT = /^(.+?)\s*[([{]((?:[^()[\]{}]|\([^()]*\))*)[)\]}]$/s;
 const TRAILING_UNIT = /^(.+)[\s_,.:]+([^\s_]+)$/s;
-const OFFSET_ZONE = /(?:UTC|GMT)(?:\s*[-+−–]\s*\d[\d:.,]*)?|(?<!\d)[-+−–]\d\d:?\d\d\b/i;
+const DASH = /[−\p{Pd}]/gu;
+/** Etc/GMT+6 is six hours behind UTC, so it is kept whole and settles nothing. */
+const OFFSET_ZONE =
+  /Etc\/GMT[-+]\d+|(?:UTC|GMT)(?:[\s([]*(?:offset:?\s*)?([-+]\s*\d[\d:.,]*))?|(?<!\d)[-+]\d\d:?\d\d\b/i;
 /** CET, CST, MDT and the like. Several mean different offsets in different countries. */
 const NAMED_ZONE = /(?:^|[\s([])((?:[A-Z]{1,2}[SD]|[CEW]E|[EW]A)T|MSK)(?:$|[)\]])/;
 const TRAILING_ZONE = /^(.+?)[\s_]+((?:UTC|GMT)\s*[-+−–][\s\d:.]+)$/i;
@@ -55,15 +58,25 @@ export function readColumns(header: Line, next?: Line): { columns: Column[]; uni
   return { columns, unitLine: (areUnits && next) || null };
 }
 
-/** The first zone that the texts name, as in "Time (UTC+2)". */
-export function readZone(
-  texts: readonly (string | undefined)[],
-): { name: string; offsetMinutes: number | null } | null {
-  for (const text of texts) {
-    const name = OFFSET_ZONE.exec(text ?? '')?.[0] ?? NAMED_ZONE.exec(text ?? '')?.[1];
-    if (name) return { name, offsetMinutes: parseUtcOffset(name.replace(/[−–]/, '-').replaceAll(' ', '')) };
-  }
-  return null;
+interface Zone {
+  name: string;
+  offsetMinutes: number | null;
+}
+
+function findZone(text: string): Zone | null {
+  const [offsetName, offset] = OFFSET_ZONE.exec(text.replace(DASH, '-')) ?? [];
+  const name = offsetName ?? NAMED_ZONE.exec(text)?.[1];
+  return name ? { name, offsetMinutes: parseUtcOffset((offset ?? name).replaceAll(' ', '')) } : null;
+}
+
+/** The first zone that the texts name, as in "Time (UTC+2)". Two offsets that disagree settle nothing. */
+export function readZone(texts: readonly (string | undefined)[]): Zone | null {
+  const [first, ...others] = texts.flatMap((text) => findZone(text ?? '') ?? []);
+  if (!first) return null;
+  const rival = others.find(
+    ({ offsetMinutes }) => offsetMinutes !== null && offsetMinutes !== first.offsetMinutes,
+  );
+  return rival ? { name: `${first.name} and ${rival.name}`, offsetMinutes: null } : first;
 }
 
 export function findColumn(columns: readonly Column[], name: RegExp): number {

@@ -1,0 +1,21 @@
+import { readLogText } from './logFile';
+
+const NOON = '2026-01-02T12:00:00Z';
+const LATER = '2026-01-02T12:00:05Z';
+
+describe("a heading's zone", () => {
+  test.each([
+    'Time UTC (-06:00)',
+    'Time (UTC offset -6)',
+    'Time (UTC offset: -06:00)',
+    'Time (UTC\u20116)',
+    'Time (UTC—6)',
+  ])('%s is six hours behind', (heading) => {
+    const { readings } = readLogText(`${heading},sppPsi\n2026-01-02 06:00,1`);
+    expect(readings[0].time).toBe(Date.parse(NOON));
+  });
+
+  test.each(['Time (Etc/GMT+6),sppPsi', 'Time (UTC+2),SPP\nUTC,psi'])('%j settles nothing', (header) => {
+    expect(() => readLogText(`${header}\n2026-01-02 06:00,1`)).toThrow('--utc-offset');
+  });
+});
