@@ -19,3 +19,15 @@ describe("a heading's zone", () => {
     expect(() => readLogText(`${header}\n2026-01-02 06:00,1`)).toThrow('--utc-offset');
   });
 });
+
+describe('a line of units', () => {
+  test.each([
+    ['Depth (bit),Depth (TVD)', 'ft,ft', { depthFt: null, bitDepthFt: 1, tvdFt: 2 }],
+    ['True Vertical Depth (TVD),Depth (hole)', 'ft,ft', { tvdFt: 1, depthFt: 2 }],
+    ['SBP (setpoint),SBP (actual)', 'psi,psi', { sbpPsi: 2 }],
+    ['Pit Volume (trip),Pit Volume (active)', 'bbl,bbl', { pitBbl: 2 }],
+    ['SPP (psi),DMEA', '-,ft', { sppPsi: 1, depthFt: 2 }],
+  ])('under %s', (names, units, values) => {
+    expect(readLogText(`Time,${names}\n,${units}\n${NOON},1,2`).readings).toMatchObject([values]);
+  });
+});

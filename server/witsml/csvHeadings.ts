@@ -13,6 +13,8 @@ const OFFSET_ZONE =
   /Etc\/GMT[-+]\d+|(?:UTC|GMT)(?:[\s([]*(?:offset:?\s*)?([-+]\s*\d[\d:.,]*))?|(?<!\d)[-+]\d\d:?\d\d\b/i;
 /** CET, CST, MDT and the like. Several mean different offsets in different countries. */
 const NAMED_ZONE = /(?:^|[\s([])((?:[A-Z]{1,2}[SD]|[CEW]E|[EW]A)T|MSK)(?:$|[)\]])/;
+/** Above a unit, these are part of the name: "Depth (bit)" is another measurement than "Depth". */
+const QUALIFIER = /^(in|out|returns?|bit|hole|tvd|trip( tank)?|set ?point|target|plan|min|max)$/i;
 const TRAILING_ZONE = /^(.+?)[\s_]+((?:UTC|GMT)\s*[-+−–][\s\d:.]+)$/i;
 
 function simplify(name: string): string {
@@ -40,8 +42,7 @@ export function readHeading(heading: string, unitBelow = ''): Column {
   const column = { mnemonic, unit: unitBelow || unit, description: null, nullValue: null };
   const quantity = findQuantity(unitBelow);
   if (!quantity || !unit) return column;
-  // Above a unit, the (out) of "Mud Weight (out)" is part of the name.
-  if (/^(in|out)$/i.test(unit)) return { ...column, mnemonic: text };
+  if (QUALIFIER.test(unit)) return { ...column, mnemonic: text };
   const isContradicted = isUnit(unit) && findFactor(unit, quantity) !== findFactor(unitBelow, quantity);
   // That is no unit that we know, so the column is refused until one is given.
   return isContradicted ? { ...column, unit: `both ${unit} and ${unitBelow}` } : column;
@@ -49,7 +50,7 @@ export function readHeading(heading: string, unitBelow = ''): Column {
 
 /** Units may stand on a line of their own under the names. */
 export function readColumns(header: Line, next?: Line): { columns: Column[]; unitLine: Line | null } {
-  const units = next?.cells.map((cell) => cell.replace(/^[([](.*)[)\]]$/, '$1')) ?? [];
+  const units = next?.cells.map((cell) => cell.replace(/^[([](.*)[)\]]$/, '$1').replace(/^-+$/, '')) ?? [];
   const areUnits =
     units.some((unit) => findQuantity(unit) || /^(UTC|GMT)/i.test(unit)) &&
     !units.some((unit) => /^[-+]?\d[\d.,]*$/.test(unit));
