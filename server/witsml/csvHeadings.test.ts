@@ -31,3 +31,19 @@ describe('a line of units', () => {
     expect(readLogText(`Time,${names}\n,${units}\n${NOON},1,2`).readings).toMatchObject([values]);
   });
 });
+
+describe('files joined end to end', () => {
+  const join = (first, second) => `${first}\n${NOON},1,2\nDate,Jan 2\n${second}\n${LATER},3,4`;
+
+  test.each(['Time,SPP (psi),SBP (psi)', 'Time,SPP,SBP\n,psi,psi'])('are read under %j', (header) => {
+    expect(readLogText(join(header, header)).readings).toMatchObject([{ sppPsi: 1 }, { sppPsi: 3 }]);
+  });
+
+  test.each([
+    ['Time,SPP (psi),SBP (psi)', 'Time,SBP (psi),SPP (psi)', 4],
+    ['Time,SPP (psi),SBP (psi)', 'Time,SPP (kPa),SBP (kPa)', 4],
+    ['Time,SPP,SBP\n,psi,psi', 'Time,SPP,SBP\n,kPa,kPa', 6],
+  ])('are refused when %j becomes %j', (first, second, line) => {
+    expect(() => readLogText(join(first, second))).toThrow(`Line ${line} changes the columns or their units`);
+  });
+});

@@ -46,6 +46,32 @@ function findHeader(text: string): { delimiter: string; line: Line } {
   );
 }
 
+function isRepeat(line: Line, original: Line): boolean {
+  return original.cells.every((cell, index) => cell === (line.cells[index] ?? ''));
+}
+
+function isOtherHeader(line: Line, header: Line): boolean {
+  const sharedCount = line.cells.filter((cell) => cell !== '' && header.cells.includes(cell)).length;
+  return sharedCount > 1 || countHeadings(line) >= countHeadings(header);
+}
+
+/** Files that were joined end to end repeat their header. Under another one, every later row would be misread. */
+function dropRepeatedHeaders(lines: readonly Line[], header: Line, unitLine: Line | null): Line[] {
+  const hasNumber = ({ cells }: Line): boolean => cells.some((cell) => /^\d/.test(cell));
+  const firstRow = lines.findIndex(hasNumber);
+  return lines.filter((line, index) => {
+    if (isRepeat(line, header) || (unitLine && isRepeat(line, unitLine))) return false;
+    // Above the first row, a second line of names only describes the columns.
+    if (index < firstRow || hasNumber(line)) return true;
+    const hasOtherUnits = isRepeat(lines[index - 1] ?? header, header) && readColumns(header, line).unitLine;
+    if (!hasOtherUnits && !isOtherHeader(line, header)) return true;
+    throw new WitsmlError(
+      'unreadable',
+      `Line ${line.number} changes the columns or their units. Save each part in a file of its own.`,
+    );
+  });
+}
+
 /** Of a time and a date column, returns the one that holds the instants, joining them where it takes both. */
 function settleTimeColumn(rows: readonly Line[], clockColumn: number, dateColumn: number): number {
   if (clockColumn < 0 || dateColumn < 0) return Math.max(clockColumn, dateColumn);
@@ -71,13 +97,9 @@ export interface CsvLog {
 
 export function readCsvLog(text: string, options: CsvOptions): CsvLog {
   const { delimiter, line: header } = findHeader(text);
-  const rows = splitLines(text, delimiter).filter(
-    // Files that were joined end to end repeat their header.
-    ({ number, cells }) =>
-      number > header.number && !header.cells.every((cell, index) => cell === cells[index]),
-  );
-  const { columns, unitLine } = readColumns(header, rows[0]);
-  if (unitLine) rows.shift();
+  const lines = splitLines(text, delimiter).filter(({ number }) => number > header.number);
+  const { columns, unitLine } = readColumns(header, lines[0]);
+  const rows = dropRepeatedHeaders(lines, header, unitLine);
 
   const [clockColumn, dateColumn] = [findColumn(columns, TIME_NAME), findColumn(columns, DATE_NAME)];
   const timeColumn = settleTimeColumn(rows, clockColumn, dateColumn);
