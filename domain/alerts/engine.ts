@@ -71,7 +71,7 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
     Lifecycle
   >;
   let doubts: SensorDoubt[] = [];
-  let isGainHeld = false;
+  const held: Partial<Record<Rule, boolean>> = {};
 
   const isTooOld = ({ time }: Reading): boolean => time < well.signals.time - HOLD_MS;
 
@@ -91,7 +91,8 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
     const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
     // A paddle loses sight of a flow when the pipe moves, the pumps change or the server restarts.
-    isGainHeld = !trustsMeters && hasPits && pits.mayBeGaining(well);
+    held.influx = held.pitGain = !trustsMeters && hasPits && pits.mayBeGaining(well);
+    held.loss = !trustsMeters && pits.trend === 'falling';
     return {
       influx: combineReturns(sources, balance.judgeGain(), paddle.gain),
       flowGain: judgeFlowGain(well, !balance.gain.isTripped),
@@ -115,8 +116,7 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
       if (isTooOld(reading)) return events;
       const verdicts = judge(reading);
       for (const rule of RULE_NAMES) {
-        const isHeld = isGainHeld && (rule === 'influx' || rule === 'pitGain');
-        const event = lifecycles[rule].advance(well.signals.time, verdicts[rule], isHeld);
+        const event = lifecycles[rule].advance(well.signals.time, verdicts[rule], held[rule]);
         if (event) events.push(event);
       }
       return events;

@@ -30,3 +30,14 @@ describe('a kick that a paddle and the pits have found', () => {
     expect(listRules(rig.run(360, 0, OPEN), 'cleared')).toEqual(['influx', 'pitGain']);
   });
 });
+
+test.each([450, 400, 320])(
+  'a loss stands when the pumps slow to %d gpm, until the pits stop falling',
+  (gpm) => {
+    const rig = learnStops(OPEN);
+    const pump = (rateGpm, lostGpm) => rig.run(600, rateGpm, () => (rateGpm / 10) ** 2, -lostGpm);
+    expect(pump(500, 60).map(({ rule }) => rule)).toContain('loss');
+    expect(listRules(pump(gpm, 60), 'cleared')).toEqual([]);
+    expect(listRules(pump(gpm, 0), 'cleared')).toEqual(['loss']);
+  },
+);
