@@ -62,6 +62,21 @@ test('check 10: a setpoint that gets no ack shows timed out after 10 s', async (
   expect(await readRigGauge(demo, 'Writes received')).toBe('1');
 });
 
+test('the keypad brings its Review button into sight at every size', async ({ page }) => {
+  await signIn(page, 'mpdOperator');
+  const choke = await openChoke(page);
+  await expect(choke.button(/^Review /)).toBeEnabled();
+  for (const size of Object.values(SIZES)) {
+    await page.setViewportSize(size);
+    const entry = choke.panel.getByLabel('New setpoint');
+    await entry.evaluate((node) => node.scrollIntoView({ block: 'end' }));
+    await entry.click();
+    for (const control of [entry, choke.button('Clear'), choke.button(/^Review /)])
+      await expect(control).toBeInViewport({ ratio: 1 });
+    await choke.button('Clear').click();
+  }
+});
+
 test('bad setpoints send nothing, and a large change needs two separate confirms', async ({ page, demo }) => {
   await signIn(page, 'mpdOperator');
   const choke = await openChoke(page);

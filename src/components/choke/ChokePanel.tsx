@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import type { View } from 'react-native';
 import { findOldValueProblem, findRangeProblem, type Change } from '@domain/choke/checks';
 import { formatPsi } from '@domain/choke/setpoint';
 import type { Confirmation } from '@domain/records/choke';
@@ -21,7 +22,12 @@ function findWithdrawal({ blocker, status }: Choke, change: Change): string | nu
   );
 }
 
-export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
+interface ChokePanelProps {
+  wellId: string;
+  reveal: (part: View) => void;
+}
+
+export function ChokePanel({ wellId, reveal }: ChokePanelProps): ReactElement {
   const choke = useChoke(wellId);
   const { memberId } = useSession().actor;
   const isOperator = useCan('sendSetpoints');
@@ -69,7 +75,13 @@ export function ChokePanel({ wellId }: { wellId: string }): ReactElement {
         maxPsi={status?.maxPsi ?? null}
       />
       {isOperator && !choke.isUnconnected && (
-        <SetpointEntry status={blocker ? null : status} text={text} onChangeText={edit} onReview={open} />
+        <SetpointEntry
+          status={blocker ? null : status}
+          text={text}
+          onChangeText={edit}
+          onReview={open}
+          reveal={reveal}
+        />
       )}
       {withdrawal !== null && (
         <Notice tone="warning">{`Confirmation withdrawn. Nothing was sent.${withdrawal === blocker ? '' : ` ${withdrawal}`}`}</Notice>

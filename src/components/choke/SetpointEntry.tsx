@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { findRangeProblem, type Change } from '@domain/choke/checks';
 import { describeChange } from '@domain/choke/log';
 import { parseSetpoint, roundPsi } from '@domain/choke/setpoint';
 import type { ChokeStatus } from '@domain/choke/status';
 import { clamp } from '@domain/numbers';
-import { Button, Column, Row, Text } from '@/components/ui';
+import { Button, Row, Text } from '@/components/ui';
 import { makeStyles, radius, space, touch, typography, useTheme } from '@/theme';
 import { Keypad } from './Keypad';
 
@@ -18,9 +18,13 @@ interface SetpointEntryProps {
   text: string;
   onChangeText: (text: string) => void;
   onReview: (change: Change) => void;
+  /** Scrolls a view into sight. The keypad pushes the Review button down. */
+  reveal: (part: View) => void;
 }
 
-export function SetpointEntry({ status, text, onChangeText, onReview }: SetpointEntryProps): ReactElement {
+export function SetpointEntry(props: SetpointEntryProps): ReactElement {
+  const { status, text, onChangeText, onReview, reveal } = props;
+  const entry = useRef<View>(null);
   const styles = useStyles();
   const { colors } = useTheme();
   const [hasKeypad, setHasKeypad] = useState(false);
@@ -65,7 +69,11 @@ export function SetpointEntry({ status, text, onChangeText, onReview }: Setpoint
   );
 
   return (
-    <Column gap="sm">
+    <View
+      ref={entry}
+      onLayout={() => hasKeypad && entry.current && reveal(entry.current)}
+      style={styles.entry}
+    >
       <Row gap="sm" align="stretch">
         {renderStep(-1)}
         <View style={[styles.box, hasKeypad && styles.editing, disabled && styles.disabled]}>
@@ -122,11 +130,12 @@ export function SetpointEntry({ status, text, onChangeText, onReview }: Setpoint
           style={styles.review}
         />
       </Row>
-    </Column>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  entry: { gap: space.sm },
   step: { width: 64, paddingHorizontal: 0 },
   box: {
     flex: 1,

@@ -31,14 +31,28 @@ export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProp
   const chart = useRef<ChartView>(null);
   const marks = useChartMarks(well.id);
   const scroller = useRef<ScrollView>(null);
-  const firstScreenHeight = useRef(0);
+  const firstScreen = useRef<View>(null);
+  const scrolledBy = useRef(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
 
   function showMoment(time: number): void {
     chart.current?.showMoment(time);
     scroller.current?.scrollTo({ y: 0 });
   }
-  const showWindow = (): void => scroller.current?.scrollTo({ y: firstScreenHeight.current + space.md });
+
+  function showWindow(): void {
+    firstScreen.current?.measure((_x, _y, _width, height) =>
+      scroller.current?.scrollTo({ y: height + space.md }),
+    );
+  }
+
+  function reveal(part: View): void {
+    if (!firstScreen.current) return;
+    part.measureLayout(firstScreen.current, (_left, top, _width, height) => {
+      const y = top + height + 2 * space.md - visibleHeight;
+      if (y > scrolledBy.current) scroller.current?.scrollTo({ y });
+    });
+  }
 
   const monitor = (
     <Column style={twoPane && { minHeight: visibleHeight - 2 * space.md }}>
@@ -49,7 +63,7 @@ export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProp
   const controls = (
     <Column style={isSideInRow && styles.row}>
       <Column grow={isSideInRow}>
-        <ChokePanel wellId={well.id} />
+        <ChokePanel wellId={well.id} reveal={reveal} />
       </Column>
       <Column grow={isSideInRow}>
         <AlertList wellId={well.id} onShowMoment={showMoment} />
@@ -63,9 +77,11 @@ export const LiveBoard = memo(function LiveBoard({ well, moment }: LiveBoardProp
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={100}
       contentContainerStyle={styles.content}
     >
-      <View onLayout={({ nativeEvent }) => (firstScreenHeight.current = nativeEvent.layout.height)}>
+      <View ref={firstScreen} collapsable={false}>
         <Panes main={monitor} side={controls} sideWidth={SIDE_WIDTH} />
       </View>
       <Panes
