@@ -42,7 +42,7 @@ export function useAlertsSince(wellId: string, since: number): Alert[] | undefin
     ['alertsSince', wellId],
     ['alert'],
     ({ database }) => loadAlertsSince(database, wellId, since),
-    since,
+    { since },
   ).data;
 }
 

@@ -1,5 +1,12 @@
 import type { Entity, Stored } from '@domain/records/registry';
-import { hashKey, useQuery, type Query, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  useQuery,
+  useQueryClient,
+  type Query,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { RecordFilter } from '@/services/records/rows';
@@ -11,23 +18,32 @@ export function useWorkspace(): Workspace {
   return useState(getWorkspace)[0];
 }
 
-/**
- * Any read of the tablet's database, repeated whenever one of `subjects` changes. For a window that moves
- * with time, give its start as `since`: the last window's rows then stay until the next one's are read.
- */
+interface LocalQueryOptions<T> {
+  /** The start of a window that moves with time. The last window's rows stay until the next one's are read. */
+  since?: number;
+  /** The result, where another read already holds it. */
+  initialData?: () => T | undefined;
+}
+
+function nameQuery({ actor }: Workspace, key: readonly unknown[]): unknown[] {
+  return ['local', actor, ...key];
+}
+
+/** Any read of the tablet's database, repeated whenever one of `subjects` changes. */
 export function useLocalQuery<T>(
   key: readonly unknown[],
   subjects: readonly Subject[],
   read: (workspace: Workspace) => Promise<T>,
-  since?: number,
+  { since, initialData }: LocalQueryOptions<T> = {},
 ): UseQueryResult<T> {
   const workspace = useWorkspace();
-  const name = ['local', workspace.actor, ...key];
+  const name = nameQuery(workspace, key);
   return useQuery<T>({
     queryKey: [...name, since],
     queryFn: () => read(workspace),
     placeholderData: (rows, last) =>
       last && hashKey(last.queryKey.slice(0, -1)) === hashKey(name) ? rows : undefined,
+    initialData,
     meta: { subjects },
     // A covered screen catches up when it shows again.
     subscribed: useIsFocused(),
@@ -47,7 +63,15 @@ export function useRecords<E extends Entity>(
 
 /** `data` is null when there is no such record, and undefined while it is being read. */
 export function useRecord<E extends Entity>(entity: E, id: string): UseQueryResult<Stored<E> | null> {
-  return useLocalQuery([entity, id], [entity], ({ records }) => records.get(entity, id));
+  const client = useQueryClient();
+  const listKey = [...nameQuery(useWorkspace(), [entity, {}]), undefined];
+
+  /** A screen opened from a list that is still current starts with its record, and skips a loading state. */
+  function initialData(): Stored<E> | undefined {
+    const list = client.getQueryState<Stored<E>[]>(listKey);
+    return list?.isInvalidated ? undefined : list?.data?.find((record) => record.id === id);
+  }
+  return useLocalQuery([entity, id], [entity], ({ records }) => records.get(entity, id), { initialData });
 }
 
 export function useRecordWriter(): Pick<RecordStore, 'save' | 'saveAll' | 'remove'> {

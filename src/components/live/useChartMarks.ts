@@ -16,7 +16,7 @@ export function useChartMarks(wellId: string): ChartMark[] {
     ['commandsSince', wellId],
     ['chokeCommand'],
     ({ database }) => loadCommandsSince(database, wellId, since),
-    since,
+    { since },
   );
 
   return useMemo(() => {

@@ -118,10 +118,13 @@ export function openWellFeed(sql: Sql, wellId: string, onChange: (view: FeedView
     catchingUp = catchingUp.then(async () => {
       isCatchUpWaiting = false;
       if (!isOpen) return;
-      await fetchMissingHistory(sql, wellId, async (readings) => {
-        await tryStore(saveReadings(sql, wellId, readings));
+      // Pages are drawn as they come, and stored behind that one at a time, so other writes get their turn.
+      let storing = Promise.resolve();
+      await fetchMissingHistory(sql, wellId, (readings) => {
+        storing = storing.then(() => tryStore(saveReadings(sql, wellId, readings)));
         return drawHistory(readings);
       }).catch(() => update({ hasStorageFailed: true }));
+      await storing;
     });
   }
 
