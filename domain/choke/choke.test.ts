@@ -138,3 +138,11 @@ test('the tour counts volumes and pump stops, skips gaps, and hands over old ale
   expect(lines.Alerts).toEqual([expect.stringContaining('Standing.')]);
   expect(lines['Choke commands']).toEqual(['None']);
 });
+
+test("the tour's change in the pits is the difference of the figures that it prints", () => {
+  const readings = [599.94, 599.96].map((pitBbl, index) => createReading('w', index * 5_000, { pitBbl }));
+  const lines = summarizeTour({ to: HOUR_MS, readings, alerts: [], commands: [] }).flatMap(
+    ({ lines }) => lines,
+  );
+  expect(lines).toContain('Pits: 599.9 → 600.0 bbl (+0.1)');
+});

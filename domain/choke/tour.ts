@@ -63,10 +63,11 @@ function describePressure(label: string, samples: readonly Sample[]): string {
 function describeSpan(label: string, samples: readonly Sample[], unit: string, decimals: number): string {
   const [first, last] = [samples[0], samples[samples.length - 1]];
   if (!first || !last) return `${label}: no data`;
-  const [from, to, change] = [first.value, last.value, last.value - first.value].map((value) =>
-    formatNumber(value, decimals),
-  );
-  return `${label}: ${from} → ${to} ${unit} (${last.value >= first.value ? '+' : ''}${change})`;
+  // Rounded first, so that the three figures add up as printed.
+  const round = ({ value }: Sample): number => Number(value.toFixed(decimals));
+  const [start, end] = [round(first), round(last)];
+  const [from, to, change] = [start, end, end - start].map((value) => formatNumber(value, decimals));
+  return `${label}: ${from} → ${to} ${unit} (${end >= start ? '+' : ''}${change})`;
 }
 
 function describeVolume(label: string, samples: readonly Sample[]): string {

@@ -144,6 +144,7 @@ test('check 7: Compare takes two or three wells and names one winner', async ({ 
   await expect(page.getByRole('table', { name: 'Rankings' }).getByRole('row')).toHaveCount(7);
   await expectAccessible(page, 'Comparison');
   await expect(shown(page, 'Overall winner')).toHaveCount(1);
+  await expect(shown(page, 'Not yet completed: Mesa 14-3H.')).toBeVisible();
 });
 
 test('check 8: the CSV preview lists seven sections and is shared as a .csv file', async ({

@@ -1,5 +1,6 @@
 import { expectAccessible } from '../support/accessibility';
-import { expect, openWell, shown, signIn, test } from '../support/browser';
+import { expect, openWell, shown, signIn, SIZES, test } from '../support/browser';
+import { wellFields } from '../support/server';
 
 test.describe('with its service worker', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -37,4 +38,23 @@ test("neither the header's arrow nor the browser's loses typed input without ask
   await press('Back');
   await press('Discard');
   await expect(shown(page, 'Mesa 14-2H')).toBeVisible();
+});
+
+test("a phone's header keeps the number at the end of a long well name, and follows a rename", async ({
+  page,
+  demo,
+}) => {
+  const name = 'University Lands 42-17 Wolfcamp B Unit 1204H';
+  const engineer = await demo.as('engineer');
+  const well = await engineer.save('well', wellFields({ name }));
+  await page.setViewportSize(SIZES.phone);
+  await signIn(page, 'crew');
+  await openWell(page, name, 'Live');
+  await expect(page.getByRole('heading', { name }).getByText('1204H', { exact: true })).toBeInViewport({
+    ratio: 1,
+  });
+  await expectAccessible(page, 'a long name on a phone');
+
+  await engineer.save('well', { ...well, name: 'Butte 3' });
+  await expect(page.getByRole('heading', { name: 'Butte 3' })).toBeVisible();
 });

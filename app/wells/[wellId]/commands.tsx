@@ -68,7 +68,7 @@ export default function CommandLogScreen(): ReactElement {
     <Screen
       narrow
       scroll={false}
-      title="Choke commands"
+      title="Command log"
       subtitle={well?.name}
       back={`/wells/${wellId}/live`}
       footer={footer}

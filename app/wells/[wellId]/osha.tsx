@@ -14,7 +14,7 @@ export default function OshaScreen(): ReactElement {
 
   return (
     <Restricted permission="exportOsha">
-      <Screen title="OSHA export" subtitle={well?.name} back={`/wells/${wellId}/safety`}>
+      <Screen title="OSHA log" subtitle={well?.name} back={`/wells/${wellId}/safety`}>
         {well && wells.data && incidents.data ? (
           <OshaExport well={well} wells={wells.data} incidents={incidents.data} />
         ) : (

@@ -91,7 +91,7 @@ function PlanScreen(): ReactElement {
   return (
     <Screen
       title={well?.name ?? 'Plan'}
-      subtitle={plan ? `Plan · revision ${plan.revision} · ${plan.status}` : 'Plan'}
+      subtitle={plan ? `Revision ${plan.revision} · ${plan.status}` : 'Plan'}
       onRefresh={refresh}
     >
       <ReadOnlyNotice />

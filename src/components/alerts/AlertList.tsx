@@ -54,7 +54,7 @@ function Detections({ wellId }: { wellId: string }): ReactElement | null {
   return (
     <>
       <Button
-        kind="plain"
+        kind="tint"
         icon={activeCount === detections.length ? 'shield-check-outline' : 'shield-alert-outline'}
         label={`${activeCount} of ${detections.length} detections active`}
         onPress={() => setOpen(true)}

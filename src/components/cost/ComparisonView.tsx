@@ -13,6 +13,7 @@ import { hasSampleRows } from '@domain/costs/ledger';
 import { formatMoneyShort, toMajorUnits } from '@domain/money';
 import { formatNumber } from '@domain/numbers';
 import { COST_CATEGORY_LABELS } from '@domain/records/costs';
+import { isMonitored } from '@domain/records/wells';
 import { type Bar, BarChart } from '@/components/charts/BarChart';
 import { LineChart } from '@/components/charts/LineChart';
 import {
@@ -42,6 +43,7 @@ interface Props {
 export function ComparisonView({ comparison }: Props): ReactElement {
   const { compact } = useLayout();
   const { winner, winnerWins, hasOneCurrency } = comparison;
+  const unfinished = comparison.wells.filter(({ ledger }) => isMonitored(ledger.well)).map(nameOf);
   return (
     <>
       <Card
@@ -56,6 +58,9 @@ export function ComparisonView({ comparison }: Props): ReactElement {
         <Notice tone="warning">
           These wells use different currencies. Amounts are not converted, and money is not ranked.
         </Notice>
+      )}
+      {unfinished.length > 0 && (
+        <Notice>{`Not yet completed: ${unfinished.join(', ')}. Total cost and budget variance count only what is spent so far, so an unfinished well looks cheaper than it will be.`}</Notice>
       )}
       {compact ? <RankingList comparison={comparison} /> : <Rankings comparison={comparison} />}
       <Bars comparison={comparison} />

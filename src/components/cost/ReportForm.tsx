@@ -27,6 +27,7 @@ import {
   SelectField,
   SubmitButton,
   Text,
+  useLayout,
 } from '@/components/ui';
 import { useRecordWriter } from '@/hooks/records';
 import { useSession } from '@/hooks/session';
@@ -94,6 +95,7 @@ function FollowLatestReport({ ledger }: TabProps): null {
 }
 
 function ReportFields({ ledger }: TabProps): ReactElement {
+  const { compact } = useLayout();
   const { values } = useFormikContext<ReportDraft>();
   const { memberId } = useSession().actor;
   const { value: report, problems } = readReportDraft(values, ledger, memberId);
@@ -108,7 +110,7 @@ function ReportFields({ ledger }: TabProps): ReactElement {
   return (
     <>
       <FieldRow minWidth={140}>
-        <DateField name="date" label="Report date" />
+        <DateField name="date" label="Report date" style={compact && { flexBasis: '100%' }} />
         <NumberField name="depthStartFt" label="Depth in" unit="ft" />
         <NumberField name="depthEndFt" label="Depth out" unit="ft" />
       </FieldRow>

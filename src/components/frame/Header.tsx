@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, type IconName, Text, useLayout } from '@/components/ui';
 import { space, useTheme } from '@/theme';
 import { FrameContext } from './FrameContext';
+import { Title } from './Title';
 
 const HEIGHT = 60;
 /** A phone's header has room for this many of a screen's own actions; more move to a second line. */
@@ -73,9 +74,7 @@ export function Header({
           <IconButton icon="arrow-left" label="Back" color={ink} onPress={() => goBack(back)} />
         )}
         <View style={[styles.fill, !compact && styles.titles]}>
-          <Text variant={compact ? 'heading' : 'title'} role="heading" color={ink} numberOfLines={1}>
-            {title}
-          </Text>
+          <Title text={title} color={ink} />
           {!twoLines && caption}
         </View>
         <View style={styles.status}>{focused && status}</View>

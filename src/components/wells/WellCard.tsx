@@ -54,9 +54,7 @@ export const WellCard = memo(function WellCard(props: WellCardProps): ReactEleme
     >
       <Row wrap gap="sm" justify="space-between">
         <Column gap="none" style={styles.names}>
-          <Text variant="title" numberOfLines={2}>
-            {well.name}
-          </Text>
+          <Text variant="title">{well.name}</Text>
           {place !== '' && (
             <Text variant="caption" numberOfLines={1}>
               {place}
@@ -118,7 +116,7 @@ function Stat({ value, caption, share = 1 }: StatProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: space.md / 2, gap: space.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  names: { flexGrow: 1, flexShrink: 1 },
   budget: { marginTop: 'auto' },
   // Holds its place until the totals are read, so that the list neither jumps nor shows a false zero.
   unread: { opacity: 0 },
