@@ -142,6 +142,14 @@ test('a critical alert shows on a passed tablet, but only its holder can answer 
   await expect(page.getByRole('dialog', { name: 'Unlock the tablet' })).toBeVisible();
 });
 
+test('a phone that is passed on shows the next signer the text first', async ({ tablet }) => {
+  const page = await tablet('hse', { viewport: SIZES.phone });
+  await button(page, DEMO_MEETING).click();
+  await signAs(page, 'HSE officer');
+  await expect(signingHeading(page, 'Crew')).toBeVisible();
+  await expect(page.getByRole('heading', { name: DEMO_MEETING })).toBeInViewport({ ratio: 1 });
+});
+
 test('crew sign for themselves on their own phone, where a finger on the pad does not scroll', async ({
   tablet,
   demo,

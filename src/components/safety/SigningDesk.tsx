@@ -66,7 +66,8 @@ export function SigningDesk({ document, handBack }: SigningDeskProps): ReactElem
   function passOn(signer: Signer): void {
     const isDone = isSelf(signer) && !mayChange;
     const next = findNextSigner(waiting, signers, signer.personId) ?? (isDone ? signer : null);
-    setChosenId(next?.personId ?? null);
+    if (next) choose(next);
+    else setChosenId(null);
   }
 
   const isRemovable = mayChange && !isPassedRound && selected && !selected.isApprover && !selected.removal;
