@@ -13,7 +13,7 @@ import {
   TextField,
 } from '@/components/ui';
 
-const FIELD_WIDTH = 150;
+const FIELD_WIDTH = 140;
 
 export const PART_WORDS: Record<Part, { title: string; row: string; hint: string }> = {
   formations: {
