@@ -4,27 +4,39 @@ import { isPostgres } from './open';
 import type { Database, Schema } from './schema';
 
 const PAGE_ROWS = 1000;
-/** These describe running servers, not the data. */
-const TRANSIENT_TABLES = ['leases', 'nodes'];
+const IS_COPIED: Record<keyof Schema, boolean> = {
+  accounts: true,
+  alertMemories: true,
+  appliedOperations: true,
+  attempts: true,
+  audit: true,
+  codes: true,
+  feedProgress: true,
+  feeds: true,
+  plcs: true,
+  readings: true,
+  records: true,
+  secrets: true,
+  sequences: true,
+  sessions: true,
+  syncLogs: true,
+  // These describe running servers, not the data.
+  leases: false,
+  nodes: false,
+};
+const COPIED_TABLES = (Object.keys(IS_COPIED) as (keyof Schema)[]).filter((name) => IS_COPIED[name]);
 
 type Pages = AsyncGenerator<unknown[]>;
 
-async function listTables(db: Database): Promise<(keyof Schema)[]> {
-  return (await db.introspection.getTables())
-    .filter(({ name, schema }) => (!schema || schema === 'public') && !TRANSIENT_TABLES.includes(name))
-    .map(({ name }) => name as keyof Schema);
-}
-
 /** Replaces everything in `target`, a transaction, with one consistent snapshot of `source`. Either may be of either kind. */
 export async function copyTables(source: Database, target: Database): Promise<void> {
-  const names = await listTables(target);
   const reading = isPostgres(source)
     ? source.transaction().setIsolationLevel('repeatable read')
     : source.transaction();
 
   await reading.execute(async (snapshot) => {
     if (isPostgres(source)) await sql`set local idle_in_transaction_session_timeout = 0`.execute(snapshot);
-    for (const name of names) {
+    for (const name of COPIED_TABLES) {
       await target.deleteFrom(name).execute();
       const pages = isPostgres(source) ? readWithCursor(snapshot, name) : readWithStream(snapshot, name);
       await writePages(target, name, pages);
@@ -41,13 +53,12 @@ export async function copySqliteFile(
   db: Database,
   finish: (target: Database) => Promise<void>,
 ): Promise<void> {
-  const names = await listTables(db);
   // Undoing these statements takes a copy of every page that they change, too much to hold in memory.
   await sql`pragma temp_store = file`.execute(db);
   await sql`attach ${file} as source`.execute(db);
   try {
     await db.transaction().execute(async (target) => {
-      for (const name of names) {
+      for (const name of COPIED_TABLES) {
         await target.deleteFrom(name).execute();
         await sql`insert into ${sql.id('main', name)} select * from ${sql.id('source', name)}`.execute(
           target,
