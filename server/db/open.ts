@@ -7,7 +7,10 @@ import {
   PostgresDialect,
   SqliteAdapter,
   SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
   type Dialect,
+  type Driver,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
@@ -45,7 +48,7 @@ export function openSqlite(file: string | null): Promise<Database> {
   database.pragma('temp_store = MEMORY');
   // A large push alone passes the default, and would then pay for a checkpoint in every request.
   database.pragma('wal_autocheckpoint = 8000');
-  return openWith(new TransactionalSqliteDialect({ database: keepStatements(database) }));
+  return openWith(new TransactionalSqliteDialect(database));
 }
 
 export function isPostgres<S>(db: Kysely<S>): boolean {
@@ -90,9 +93,28 @@ function keepStatements(database: SqliteDatabase): SqliteDatabase {
   };
 }
 
-/** SQLite can roll back schema changes. Saying so means that a kill cannot leave half a migration. */
 class TransactionalSqliteDialect extends SqliteDialect {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  /** SQLite can roll back schema changes. Saying so means that a kill cannot leave half a migration. */
   override createAdapter(): SqliteAdapter {
     return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+
+  override createDriver(): Driver {
+    return new TransactionalSqliteDriver(this.database);
+  }
+}
+
+class TransactionalSqliteDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database: keepStatements(database) });
+  }
+
+  /** On a full disk SQLite rolls back by itself. Asking again would fail, and hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }

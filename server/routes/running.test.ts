@@ -28,18 +28,31 @@ test('the API document holds the routes, their bodies and the records', async ()
   expect(components.schemas.well.properties.status.enum).toContain('drilling');
 });
 
-test('a full database refuses a write clearly, and still answers reads', async () => {
-  const { db } = scene.server.ctx;
-  if (isPostgres(db)) {
-    await sql`create function full_disk() returns trigger language plpgsql as 'begin raise disk_full; end'`.execute(
-      db,
-    );
-    await sql`create trigger full_disk before insert on records execute function full_disk()`.execute(db);
-  } else await sql`pragma max_page_count = 1`.execute(db);
+// SQLite ends the whole transaction when one row does not fit, and only the statement when many do not.
+test.each([1, 200])(
+  'a full database refuses a push of %i clearly, and still answers reads',
+  async (length) => {
+    const { db } = scene.server.ctx;
+    if (isPostgres(db)) {
+      await sql`create function full_disk() returns trigger language plpgsql as 'begin raise disk_full; end'`.execute(
+        db,
+      );
+      await sql`create trigger full_disk before insert on records execute function full_disk()`.execute(db);
+    } else await sql`pragma max_page_count = 1`.execute(db);
 
-  const operations = Array.from({ length: 200 }, () => operation('well', wellFields()));
-  const { status, data } = await scene.office.http.post('/sync/push', { operations });
-  expect([status, data.message]).toEqual([503, expect.stringContaining('full or out of reach')]);
-  expect(await scene.office.pull('well')).toHaveLength(1);
-  expect((await get('/ready')).status).toBe(200);
-});
+    function push() {
+      const operations = Array.from({ length }, () => operation('well', wellFields()));
+      return scene.office.http.post('/sync/push', { operations });
+    }
+    let reply;
+    let wellCount = 1;
+    while ((reply = await push()).status === 200) wellCount += length;
+
+    expect([reply.status, reply.data.message]).toEqual([
+      503,
+      expect.stringContaining('full or out of reach'),
+    ]);
+    expect(await scene.office.pull('well')).toHaveLength(wellCount);
+    expect((await get('/ready')).status).toBe(200);
+  },
+);
