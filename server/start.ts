@@ -5,7 +5,7 @@ import { createLocalBus } from './bus/local';
 import { createPostgresBus } from './bus/postgres';
 import type { Config } from './config';
 import type { Context, Stop } from './context';
-import { openDatabase } from './db/open';
+import { openServingDatabase } from './db/open';
 import { watchAlerts } from './services/alerts/watch';
 import { watchPlc } from './services/choke/watch';
 import { watchFeed } from './services/feed/watch';
@@ -25,7 +25,7 @@ export async function openContext(
   now = Date.now,
 ): Promise<Context & { close(): Promise<void> }> {
   const log = pino({ level: config.logLevel });
-  const db = await openDatabase(config);
+  const db = await openServingDatabase(config);
   const bus = config.databaseUrl ? await createPostgresBus(config.databaseUrl, log) : createLocalBus(log);
   async function close(): Promise<void> {
     await bus.close();

@@ -49,10 +49,12 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
       // PostgreSQL drops repeated payloads within a transaction, so each piece ends with its offset.
       pieces.push(`${sender}${end < text.length ? '+' : '.'}${text.slice(end - PIECE_CHARS, end)} ${end}`);
     }
+    await query('select pg_notify($1, piece) from unnest($2::text[]) as piece', [CHANNEL, pieces]);
+  }
+
+  async function query(text: string, values: unknown[] = []): Promise<void> {
     const link = client;
-    await link
-      ?.query('select pg_notify($1, piece) from unnest($2::text[]) as piece', [CHANNEL, pieces])
-      .catch((error: unknown) => drop(link, error));
+    await link?.query(text, values).catch((error: unknown) => drop(link, error));
   }
 
   async function connect(): Promise<void> {
@@ -88,6 +90,8 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
   }
 
   await connect();
+  // A node that only listens would never notice a link that has fallen silent.
+  const probe = setInterval(() => isFlushing || query('select 1'), TIMEOUT_MS);
   return {
     subscribe: local.subscribe,
     publish(topic, event) {
@@ -98,6 +102,7 @@ export async function createPostgresBus(connectionString: string, log: Logger): 
     },
     async close() {
       isClosed = true;
+      clearInterval(probe);
       clearTimeout(retry);
       await local.close();
       await client?.end();

@@ -1,4 +1,5 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { Socket } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -14,7 +15,7 @@ import {
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
-import { Pool, types } from 'pg';
+import { Pool, types, type PoolConfig } from 'pg';
 import type { Config } from '../config';
 import { migrate } from './migrations';
 import type { Database, Schema } from './schema';
@@ -22,6 +23,7 @@ import type { Database, Schema } from './schema';
 export type DatabaseLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 const POSTGRES_TIMEOUT_MS = 4000;
+const POSTGRES_SILENCE_MS = 10_000;
 const KEPT_STATEMENTS = 200;
 
 // Instants and counters are bigint columns, all far below 2^53.
@@ -35,6 +37,18 @@ export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): 
   if (databaseUrl) return openWith(createPostgresDialect(databaseUrl));
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(dataDir && sqliteFileIn(dataDir));
+}
+
+/**
+ * For a server, which must not wait for ever on a PostgreSQL that has fallen silent. A migration, like a backup
+ * or a restore, may take as long as it needs.
+ */
+export async function openServingDatabase(location: DatabaseLocation): Promise<Database> {
+  const migrated = await openDatabase(location);
+  if (!location.databaseUrl) return migrated;
+  await migrated.destroy();
+  const limits = { stream: createImpatientSocket, idleTimeoutMillis: POSTGRES_SILENCE_MS / 2 };
+  return new Kysely<Schema>({ dialect: createPostgresDialect(location.databaseUrl, limits) });
 }
 
 /** Opens a database file, creating it if need be, or an in-memory database for null. */
@@ -66,8 +80,15 @@ async function openWith(dialect: Dialect): Promise<Database> {
   }
 }
 
-function createPostgresDialect(connectionString: string): Dialect {
+/** Unlike a timeout on the query, this also takes the dead connection out of the pool. */
+function createImpatientSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(POSTGRES_SILENCE_MS, () => socket.destroy());
+}
+
+function createPostgresDialect(connectionString: string, limits: PoolConfig = {}): Dialect {
   const pool = new Pool({
+    ...limits,
     connectionString,
     connectionTimeoutMillis: POSTGRES_TIMEOUT_MS,
     // A frozen node must not keep its row locks from the node that replaces it.
