@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { findRecord } from '../db/records';
 import type { Database } from '../db/schema';
 import type { AccountRow, SessionRow } from '../db/tables/accounts';
-import { HttpError } from '../errors';
+import { HttpError, isStorageFailure } from '../errors';
 import { findAccount, requireAccount } from './accounts';
 import { recordAudit } from './audit';
 import { limitGuessing } from './auth/guessing';
@@ -131,6 +131,16 @@ export async function refreshSession(ctx: Context, refreshToken: string, address
     .where('generation', '<=', generation)
     .execute();
   return createGrant(ctx, { ...session, generation });
+}
+
+/** Whether the database would refuse the write that a refresh needs. SQLite skips one that changes nothing. */
+export function isRefreshImpossible({ db }: Context, { sessionId }: Caller): Promise<boolean> {
+  return db
+    .updateTable('sessions')
+    .set((session) => ({ refreshedAt: session('refreshedAt', '+', 1) }))
+    .where('id', '=', sessionId)
+    .execute()
+    .then(() => false, isStorageFailure);
 }
 
 /** As good as signing in again, but the tablet's sockets and alerts carry on. */

@@ -2,13 +2,15 @@ import { MINUTE_MS, SECOND_MS } from '@domain/dates';
 import { CLOSE_CODES, HEARTBEAT_MS, helloSchema } from '@domain/protocol/live';
 import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../context';
-import { authenticate, isStillAllowed, type Caller } from '../services/sessions';
+import { authenticate, isRefreshImpossible, isStillAllowed, type Caller } from '../services/sessions';
 import type { Audience } from './audience';
 import type { Dispatch } from './dispatch';
 import { encodeMessage, type Peer, type SocketPart } from './peer';
 
 const HELLO_WITHIN_MS = 10 * SECOND_MS;
 const RENEW_AHEAD_MS = MINUTE_MS;
+/** Longer than a heartbeat and the wait for a silent database together. */
+const REPRIEVE_MS = 30 * SECOND_MS;
 /** A tablet this far behind is dropped. It reconnects and fetches what it missed at its own pace. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const BEATS_PER_PING = 3;
@@ -83,6 +85,13 @@ export function serveSocket(ctx: Context, { audience, parts, dispatch }: Hub, so
     if (beats % BEATS_PER_RECHECK === 0) void recheck();
     signedIn?.peer.send({ type: 'heartbeat', serverTime: now });
     if (expiresAt - now < RENEW_AHEAD_MS) signedIn?.peer.send({ type: 'tokenExpiring' });
+    if (expiresAt - now < REPRIEVE_MS) void reprieve();
+  }
+
+  /** No token can be renewed while the database is full or out of reach, and alerts must not end with it. */
+  async function reprieve(): Promise<void> {
+    if (signedIn && (await isRefreshImpossible(ctx, signedIn.caller)))
+      expiresAt = Math.max(expiresAt, ctx.now() + REPRIEVE_MS);
   }
 
   async function greet(token: string): Promise<void> {
