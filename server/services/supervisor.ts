@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { isMonitored, type Well } from '@domain/records/wells';
 import type { Context, Stop } from '../context';
 import type { Database } from '../db/schema';
-import { leaveFleet, releaseLease, renewLeases, takeLease, type WellLease, type WellWorker } from './leases';
+import { createFence } from './fence';
+import {
+  LEASE_MS,
+  leaveFleet,
+  releaseLease,
+  renewLeases,
+  takeLease,
+  type WellLease,
+  type WellWorker,
+} from './leases';
 
 const REVIEW_MS = 2000;
 
@@ -12,17 +21,19 @@ const REVIEW_MS = 2000;
  */
 export async function superviseWells(ctx: Context, workers: WellWorker[]): Promise<Stop> {
   const nodeId = randomUUID();
-  const held = new Map<string, { lease: WellLease; stops: Stop[] }>();
+  const held = new Map<string, { lease: WellLease; stops: Stop[]; isLost: boolean }>();
+  const fence = createFence(ctx.bus, LEASE_MS - REVIEW_MS);
   let queue = Promise.resolve();
   let isQueued = false;
 
   async function adopt(wellId: string, orgId: string): Promise<void> {
     const token = await takeLease(ctx.db, nodeId, wellId);
     if (token === null) return;
-    const watch = { lease: { orgId, wellId, token }, stops: [] as Stop[] };
+    const watch = { lease: { orgId, wellId, token }, stops: [] as Stop[], isLost: false };
+    const fenced = { ...ctx, bus: fence.guard(() => watch.isLost) };
     held.set(wellId, watch);
     try {
-      for (const worker of workers) watch.stops.unshift(await worker(ctx, watch.lease));
+      for (const worker of workers) watch.stops.unshift(await worker(fenced, watch.lease));
       ctx.log.info({ wellId, token }, 'Monitoring a well');
     } catch (err) {
       ctx.log.error({ err, wellId }, 'Could not start monitoring a well; trying again');
@@ -43,11 +54,12 @@ export async function superviseWells(ctx: Context, workers: WellWorker[]): Promi
 
   async function review(): Promise<void> {
     const { nodeCount, holders } = await renewLeases(ctx.db, nodeId, [...held.keys()]);
+    for (const [wellId, watch] of held) watch.isLost = holders.get(wellId) !== nodeId;
     const wanted = await listMonitoredWells(ctx.db);
     const share = Math.ceil(wanted.size / nodeCount);
 
-    for (const wellId of [...held.keys()]) {
-      if (!wanted.has(wellId) || holders.get(wellId) !== nodeId) await giveUp(wellId);
+    for (const [wellId, { isLost }] of [...held]) {
+      if (!wanted.has(wellId) || isLost) await giveUp(wellId);
     }
     // Adopting many wells takes a while, and the leases must be renewed in between.
     const deadline = performance.now() + REVIEW_MS;
@@ -61,11 +73,14 @@ export async function superviseWells(ctx: Context, workers: WellWorker[]): Promi
   }
 
   function requestReview(): Promise<void> {
+    fence.noteAwake();
     if (isQueued) return queue;
     isQueued = true;
     queue = queue.then(() => {
       isQueued = false;
-      return review().catch((err: unknown) => ctx.log.warn({ err }, 'Could not renew the leases'));
+      return fence
+        .openAfter(review)
+        .catch((err: unknown) => ctx.log.warn({ err }, 'Could not renew the leases'));
     });
     return queue;
   }

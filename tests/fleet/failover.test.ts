@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SECOND_MS } from '@domain/dates';
+import { STALE_AFTER_MS } from '@domain/freshness';
 import { ROLES } from '@domain/permissions';
 import { connectRig, seedWells } from '../../cli/demo/wells';
 import { startRig } from '../../rig';
@@ -129,6 +130,24 @@ test.each(['SIGKILL', 'SIGSTOP'])(
     expect(listWrites()).toEqual([330, 350]);
   },
 );
+
+test('an owner that wakes from a long freeze sends no false alert and no reading again', async () => {
+  const { owner, socket } = await startFleet();
+  await socket.next('readings');
+  owner.child.kill('SIGSTOP');
+  const frozenAt = Date.now();
+  await socket.next('readings', ({ receivedAt }) => receivedAt > frozenAt + STALE_AFTER_MS);
+
+  socket.unread.length = 0;
+  const wokenAt = Date.now();
+  owner.child.kill('SIGCONT');
+  await waitUntil(() => owner.readOutput().includes('Gave a well up'));
+  await socket.next('readings', ({ receivedAt }) => receivedAt > wokenAt + 3 * SECOND_MS);
+
+  const listSent = (kind) => socket.unread.filter(({ type }) => type === kind).flatMap((sent) => sent[kind]);
+  expect(listSent('alert')).toEqual([]);
+  expect(listSent('readings').filter(({ time }) => time < wokenAt - 10 * SECOND_MS)).toEqual([]);
+});
 
 test('while PostgreSQL is down live data flows and writes are refused; its restart loses no acknowledged write', async () => {
   const { postgres, members, owner, other, expectUnbrokenReadings } = await startFleet();
