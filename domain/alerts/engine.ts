@@ -87,7 +87,7 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
 
     // A doubtful meter still raises its alerts, and the paddle and the pits then raise theirs as well.
     const trustsMeters = hasMeters && !found.some(({ channel }) => channel === 'flowOutGpm');
-    const trustsPaddle = paddle.isSteady && !found.some(({ channel }) => channel === 'flowOutPct');
+    const trustsPaddle = paddle.isNormal && !found.some(({ channel }) => channel === 'flowOutPct');
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
     const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
     // A paddle loses sight of a flow when the pipe moves, the pumps change or the server restarts.

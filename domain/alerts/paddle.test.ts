@@ -41,3 +41,8 @@ test.each([450, 400, 320])(
     expect(listRules(pump(gpm, 0), 'cleared')).toEqual(['loss']);
   },
 );
+
+test('a paddle that learned its level during a kick does not pass the pit gain off as a transfer', () => {
+  const events = learnStops(OPEN, 0).run(1500, 200, () => 400, 45);
+  expect(events.find(({ rule }) => rule === 'pitGain').bbl).toBeLessThan(10);
+});

@@ -14,6 +14,7 @@ const SETTLE_MS = 90 * SECOND_MS;
 export const REFILL_MS = 4 * MINUTE_MS;
 const LEARN_SECONDS = 60;
 const MIN_LEARN_VALUES = 6;
+const PROVEN_MS = 2 * MINUTE_MS;
 const MEMORY_SECONDS = 600;
 const SAME_RATE_SHARE = 0.03;
 const MIN_SLACK_SHARE = 0.07;
@@ -31,11 +32,14 @@ const DRAINED_MS = 3 * MINUTE_MS;
 const FLOWING_MS = 30 * SECOND_MS;
 
 /** What the pits say about a change in returns; null when there are none. */
-export type PitTrend = 'rising' | 'falling' | 'level' | null;
+export type PitTrend = 'rising' | 'settling' | 'falling' | 'level' | null;
+
+/** Pits that are settling gain ever more slowly after the pumps slowed, which may yet prove a flow. */
+const isGaining = (pits: PitTrend): boolean => pits === 'rising' || pits === 'settling';
 
 export interface Paddle {
-  /** Whether it has a normal level to compare with, and reads that level now. */
-  isSteady: boolean;
+  /** Whether it now reads a level at which the pits have been seen not to gain. */
+  isNormal: boolean;
   gain: Finding | null;
   loss: Finding | null;
   /** False when the rig has no paddle, or nothing else to tell the pump rate by. */
@@ -48,6 +52,8 @@ interface Level {
   variance: number;
   seconds: number;
   count: number;
+  /** A level that was learned while the pits rose may have a kick in it. */
+  isProven: boolean;
 }
 
 /** A flow meter with no flow in to set against it serves as a paddle. */
@@ -106,11 +112,12 @@ export function createPaddle(): Paddle {
   const unconfirmedFor = createTimer();
   const drainingFor = createTimer();
   let level: Level | null = null;
+  let pitsRoseAt = -Infinity;
 
   function relearn(pumpGpm: number): Level {
     gain.reset();
     loss.reset();
-    return { pumpGpm, mean: 0, variance: 0, seconds: 0, count: 0 };
+    return { pumpGpm, mean: 0, variance: 0, seconds: 0, count: 0, isProven: false };
   }
 
   function compare({ signals, pumps }: WellView, signal: Signal, pits: PitTrend, pipeGal: number): void {
@@ -124,6 +131,7 @@ export function createPaddle(): Paddle {
       level = relearn(pumps.gpm);
     }
     const isLearned = level.seconds >= LEARN_SECONDS && level.count >= MIN_LEARN_VALUES && level.mean > 0;
+    let isSteady = true;
     if (isLearned) {
       const noiseGpm = (Math.max(Math.sqrt(level.variance), signal.noise) / level.mean) * pumps.gpm;
       // A level taken from few values is itself uncertain.
@@ -145,11 +153,11 @@ export function createPaddle(): Paddle {
       gain.add(step);
       step.gal = -gal - Math.max(0, -pipeGal);
       if (isFilled) loss.add(step);
-      paddle.isSteady =
-        !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
+      isSteady = !gain.isTripped && !loss.isTripped && Math.max(gain.sumGal, loss.sumGal) < limitGal / 2;
+      level.isProven ||= isSteady && time - pitsRoseAt > PROVEN_MS;
+      paddle.isNormal = isSteady && level.isProven;
     }
-    if (signal.isNew && isFilled && (!isLearned || paddle.isSteady))
-      learnLevel(level, value, signal.periodMs / SECOND_MS);
+    if (signal.isNew && isFilled && isSteady) learnLevel(level, value, signal.periodMs / SECOND_MS);
   }
 
   function report(tally: Tally, sign: 1 | -1, isConfirmed: boolean): Finding | null {
@@ -167,13 +175,14 @@ export function createPaddle(): Paddle {
   }
 
   const paddle: Paddle = {
-    isSteady: false,
+    isNormal: false,
     gain: null,
     loss: null,
     update(well, pits, pipeGal) {
       const { signals, pumps } = well;
       const signal = choosePaddle(signals);
-      paddle.isSteady = false;
+      paddle.isNormal = false;
+      if (isGaining(pits)) pitsRoseAt = signals.time;
       if (signal.value === null || pumps.source === 'paddle') return false;
       if (pumps.isRunning && signals.time - pumps.changedAt >= SETTLE_MS)
         compare(well, signal, pits, pipeGal);

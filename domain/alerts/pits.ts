@@ -63,8 +63,9 @@ export function createPits(memory: WellMemory): Pits {
     const noiseGpm = (noise * GALLONS_PER_BBL * 60) / TREND_SECONDS;
     const isMoving = Math.abs(trendGpm) > Math.max(TREND_GPM, noiseGpm);
     isDraining = watchDecay(well, trendGpm);
-    if (isMoving && trendGpm < 0) pits.trend = 'falling';
-    else pits.trend = isMoving && !isDraining ? 'rising' : 'level';
+    if (!isMoving) pits.trend = 'level';
+    else if (trendGpm < 0) pits.trend = 'falling';
+    else pits.trend = isDraining ? 'settling' : 'rising';
     tally.add({
       time,
       seconds,

@@ -4,8 +4,8 @@ import { createReading } from '@domain/readings';
 
 const WARM_UP_ROWS = 144;
 
-/** A rig with standpipe pressure, a paddle and pits, whose four stops have each drained 8.4 bbl. */
-export function learnStops(leftPsiAt) {
+/** A rig with standpipe pressure, a paddle and pits, whose stops have each drained 8.4 bbl. */
+export function learnStops(leftPsiAt, stops = 4) {
   let engine = createAlertEngine();
   const readings = [];
   const latest = new Map();
@@ -37,7 +37,7 @@ export function learnStops(leftPsiAt) {
   }
 
   const drill = () => run(900, 500, () => 2500);
-  for (let count = 0; count < 4; count++) {
+  for (let count = 0; count < stops; count++) {
     drill();
     run(400, 0, leftPsiAt);
   }
