@@ -46,3 +46,10 @@ test('a paddle that learned its level during a kick does not pass the pit gain o
   const events = learnStops(OPEN, 0).run(1500, 200, () => 400, 45);
   expect(events.find(({ rule }) => rule === 'pitGain').bbl).toBeLessThan(10);
 });
+
+test("a small influx at a well's first stop is not taken for the paddle's zero", () => {
+  expect(learnStops(OPEN, 0).stop(OPEN, 0)).toEqual([]);
+  const [first] = learnStops(OPEN, 0).stop(OPEN, KICK_GPM);
+  expect(first.rule).toBe('influx');
+  expect(first.bbl).toBeLessThan(4.5);
+});

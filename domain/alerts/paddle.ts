@@ -29,6 +29,7 @@ const STILL_FLOWING_SHARE = 0.15;
 /** Above the lowest that it has ever read, which is enough when the pits agree. */
 const TRICKLE_SHARE = 0.02;
 const DRAINED_MS = 3 * MINUTE_MS;
+const RESTED_MS = 6 * MINUTE_MS;
 const FLOWING_MS = 30 * SECOND_MS;
 
 /** What the pits say about a change in returns; null when there are none. */
@@ -79,9 +80,11 @@ function createFlowCheck(): (
   pipeGal: number,
 ) => boolean {
   const flowingFor = createTimer();
+  const quietFor = createTimer();
   const watchDecay = createDecayWatch(MINUTE_MS, MINUTE_MS);
   let smoothed: number | null = null;
   let rest = Infinity;
+  let hasRested = false;
   let lowest = Infinity;
   let pipeMovedAt = -Infinity;
 
@@ -92,10 +95,14 @@ function createFlowCheck(): (
     rest = Math.min(rest, smoothed);
     if (pipeGal !== 0) pipeMovedAt = time;
     const isStill = !pumps.isRunning && time - pipeMovedAt > MINUTE_MS;
+    const quietMs = quietFor(time, isStill && pits !== 'rising');
+    // Until a stop has ended or long been quiet, the lowest reading may itself be a flow.
+    hasRested ||= pumps.isRunning ? lowest < Infinity : quietMs > RESTED_MS;
     lowest = isStill ? Math.min(lowest, smoothed) : Infinity;
     const hasRebounded = smoothed - lowest > REBOUND_SHARE * level;
     const isDying = watchDecay(well, smoothed);
-    const isTrickling = pits !== null && smoothed - rest > TRICKLE_SHARE * level;
+    const zero = !hasRested && isGaining(pits) ? 0 : rest;
+    const isTrickling = pits !== null && smoothed - zero > TRICKLE_SHARE * level;
     const neverDrained =
       !isDying &&
       time - pumps.changedAt > DRAINED_MS &&
