@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '../dates';
 import { formatNumber } from '../numbers';
 import { createCompressionModel } from './displacement';
-import { addStop, createFlowBackModel, createStopRecorder, findBaseline } from './flowBack';
+import { addStop, createFlowBackModel, createStopRecorder, findBaseline, type Baseline } from './flowBack';
 import type { WellMemory } from './memory';
 import { boundBias, learnBias } from './meterBias';
 import { GALLONS_PER_BBL, type Finding } from './rules';
@@ -32,6 +32,7 @@ export interface FlowBalance {
   loss: Tally;
   /** False when either meter is absent. */
   update(well: WellView, pipeGal: number): boolean;
+  getBaseline(): Baseline | null;
   judgeGain(): Finding | null;
   judgeLoss(): Finding | null;
 }
@@ -148,5 +149,5 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     };
   }
 
-  return { gain, loss, update, judgeGain, judgeLoss };
+  return { gain, loss, update, getBaseline: () => baseline, judgeGain, judgeLoss };
 }

@@ -95,7 +95,7 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
     held.loss = !trustsMeters && pits.trend === 'falling';
     return {
       influx: combineReturns(sources, balance.judgeGain(), paddle.gain),
-      flowGain: judgeFlowGain(well, !balance.gain.isTripped),
+      flowGain: judgeFlowGain(well, balance),
       highBackPressure: judgeHighBackPressure(well),
       lowBackPressure: judgeLowBackPressure(well),
       pitGain: hasPits ? pits.judge(well, witness) : 'unknown',

@@ -2,8 +2,8 @@
 import { MINUTE_MS, SECOND_MS } from '../dates';
 import { formatNumber } from '../numbers';
 import { limitForNoise } from './balance';
+import { createDecayWatch } from './decay';
 import { createTimer, lag } from './filters';
-import { createDecayWatch } from './flowGain';
 import { GALLONS_PER_BBL, type Finding } from './rules';
 import type { WellView } from './setup';
 import type { Signal, Signals } from './signals';

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../dates';
 import { formatNumber } from '../numbers';
+import { createDecayWatch } from './decay';
 import { createFollower, lag } from './filters';
 import { addStop, createFlowBackModel, createStopRecorder, findBaseline } from './flowBack';
-import { createDecayWatch } from './flowGain';
 import type { WellMemory } from './memory';
 import { REFILL_MS, type PitTrend } from './paddle';
 import { GALLONS_PER_BBL, type Finding } from './rules';
