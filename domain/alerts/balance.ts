@@ -101,7 +101,8 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     lastStepGpm = Math.abs(pumps.stepGpm);
     // A baseline was measured with the same estimate of compression, so it already holds that error.
     const isMeasured = baseline !== null && pumps.slowedAt > time - TRANSIENT_MS;
-    const canRecover = pumps.isSettled;
+    // Lines that are filling or draining hide a flow, and so does pipe that moves against it.
+    const isLevel = time - pumps.changedAt >= TRANSIENT_MS;
     gain.add({
       time,
       seconds,
@@ -110,7 +111,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       deferredGal: isMeasured ? lossDoubtGal + expectedGal : 0,
       slackGpm,
       limitGal,
-      canRecover,
+      canRecover: isLevel && pipeGal >= 0,
     });
     loss.add({
       time,
@@ -120,9 +121,8 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       deferredGal: 0,
       slackGpm,
       limitGal,
-      // Many wells lose mud only under the pumps' friction, so a short stop proves nothing. A long one must
-      // clear it, or a meter that reads low could never be zeroed.
-      canRecover: pumps.isRunning ? canRecover : time - pumps.changedAt >= TRANSIENT_MS,
+      // A long stop must clear it too, or a meter that reads low could never be zeroed.
+      canRecover: isLevel && pipeGal <= 0,
     });
 
     const stop = recordStop(well, rawGal - highBias * pumpedGal, Math.max(QUIET_GPM, noiseGpm / 2));

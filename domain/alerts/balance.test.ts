@@ -1,0 +1,19 @@
+import { startMeteredRig } from '../../tests/support/meteredRig';
+
+const METERS_ONLY = { lacks: { pitBbl: null, flowOutPct: null } };
+const listRules = (events, wanted) => events.flatMap(({ type, rule }) => (type === wanted ? rule : []));
+
+function expectToStand(rig, rule, before, after) {
+  expect(rig.run(600, before).map((event) => event.rule)).toContain(rule);
+  expect(listRules(rig.run(400, { ...before, ...after }), 'cleared')).not.toContain(rule);
+  expect(listRules(rig.run(900), 'cleared')).toContain(rule);
+}
+
+test.each([
+  ['influx', 'the pumps start', { gpm: 0, influxGpm: 8 }, { gpm: 500 }],
+  ['influx', 'the pumps speed up', { influxGpm: 8 }, { gpm: 800 }],
+  ['influx', 'pipe is pulled', { influxGpm: 30 }, { lowerFtPerMinAt: () => -60 }],
+  ['loss', 'pipe is run in', { influxGpm: -40 }, { lowerFtPerMinAt: () => 60 }],
+])('a metered %s stands when %s, until the well is static', (rule, _, before, after) => {
+  expectToStand(startMeteredRig(METERS_ONLY), rule, before, after);
+});
