@@ -17,3 +17,21 @@ test.each([
 ])('a metered %s stands when %s, until the well is static', (rule, _, before, after) => {
   expectToStand(startMeteredRig(METERS_ONLY), rule, before, after);
 });
+
+const copyFlowIn = ({ flowInGpm }) => ({ flowOutGpm: flowInGpm });
+const readNothingOut = () => ({ flowOutGpm: 0 });
+
+test.each([
+  ['influx', 'copies flow in', { influxGpm: 30 }, { misread: copyFlowIn }],
+  ['loss', 'copies flow in', { influxGpm: -40 }, { misread: copyFlowIn }],
+  ['influx', 'is frozen', { influxGpm: 30 }, { gpm: 600, misread: () => ({ flowOutGpm: 530 }) }],
+])('a metered %s stands while flow out %s', (rule, _, before, after) => {
+  expectToStand(startMeteredRig(METERS_ONLY), rule, before, after);
+});
+
+test.each([
+  ['flow out is bypassed at a stop', { gpm: 0, influxGpm: 30 }, { misread: readNothingOut }],
+  ['flow in sticks as the pumps slow', { influxGpm: 30 }, { gpm: 400, misread: () => ({ flowInGpm: 500 }) }],
+])('rising pits keep an influx standing when %s', (_, before, after) => {
+  expectToStand(startMeteredRig({ lacks: { flowOutPct: null } }), 'influx', before, after);
+});

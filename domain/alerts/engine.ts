@@ -86,13 +86,16 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
     const hasPaddle = paddle.update(well, pits.trend, pipeGal);
 
     // A doubtful meter still raises its alerts, and the paddle and the pits then raise theirs as well.
-    const trustsMeters = hasMeters && !found.some(({ channel }) => channel === 'flowOutGpm');
+    const doubtsMeters = hasMeters && found.some(({ channel }) => channel === 'flowOutGpm');
+    const trustsMeters = hasMeters && !doubtsMeters;
     const trustsPaddle = paddle.isNormal && !found.some(({ channel }) => channel === 'flowOutPct');
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
     const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
     // A paddle loses sight of a flow when the pipe moves, the pumps change or the server restarts.
-    held.influx = held.pitGain = !trustsMeters && hasPits && pits.mayBeGaining(well);
-    held.loss = !trustsMeters && pits.trend === 'falling';
+    held.pitGain = !trustsMeters && hasPits && pits.mayBeGaining(well);
+    // A meter cannot end an alert while it is in doubt, or while the pits contradict it.
+    held.influx = held.pitGain || doubtsMeters || pits.trend === 'rising';
+    held.loss = doubtsMeters || pits.trend === 'falling';
     return {
       influx: combineReturns(sources, balance.judgeGain(), paddle.gain),
       flowGain: judgeFlowGain(well, balance),
