@@ -35,3 +35,10 @@ test.each([
 ])('rising pits keep an influx standing when %s', (_, before, after) => {
   expectToStand(startMeteredRig({ lacks: { flowOutPct: null } }), 'influx', before, after);
 });
+
+test('a paddle and the pits raise an influx that goes past the meter with the pumps off', () => {
+  const rig = startMeteredRig();
+  rig.run(600, { gpm: 0 });
+  const events = rig.run(600, { gpm: 0, influxGpm: 30, misread: readNothingOut });
+  expect(events.find(({ rule }) => rule === 'influx').bbl).toBeLessThan(4.5);
+});

@@ -87,7 +87,10 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
 
     // A doubtful meter still raises its alerts, and the paddle and the pits then raise theirs as well.
     const doubtsMeters = hasMeters && found.some(({ channel }) => channel === 'flowOutGpm');
-    const trustsMeters = hasMeters && !doubtsMeters;
+    // With the pumps off, a dead or bypassed meter reads like a static well. Two other sensors outvote it.
+    const isOutvoted =
+      !balance.gain.isTripped && paddle.gain !== null && pits.trend === 'rising' && pits.tally.isTripped;
+    const trustsMeters = hasMeters && !doubtsMeters && !isOutvoted;
     const trustsPaddle = paddle.isNormal && !found.some(({ channel }) => channel === 'flowOutPct');
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
     const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
