@@ -42,3 +42,14 @@ test('a paddle and the pits raise an influx that goes past the meter with the pu
   const events = rig.run(600, { gpm: 0, influxGpm: 30, misread: readNothingOut });
   expect(events.find(({ rule }) => rule === 'influx').bbl).toBeLessThan(4.5);
 });
+
+test('a new mud weight that shows during flow-back raises nothing, and hides no kick', () => {
+  const stop = (influxGpm) => {
+    const rig = startMeteredRig();
+    const misread = () => ({ mudWeightPpg: 12 });
+    rig.run(90, { misread });
+    return listRules(rig.run(600, { gpm: 0, influxGpm, misread }), 'raised');
+  };
+  expect(stop(0)).toEqual([]);
+  expect(stop(8)).toEqual(['influx']);
+});

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../dates';
 import { lag } from './filters';
 import { NO_STOPS, summarizeStops, type StopHistory } from './flowBack';
 import { NO_BIAS, type MeterBias } from './meterBias';
@@ -6,6 +7,7 @@ import { readSlow } from './signals';
 
 const MUD_CHANGE_PPG = 0.3;
 const MUD_LAG_SECONDS = 300;
+const FLOW_BACK_MS = 5 * MINUTE_MS;
 
 /** What the rules have learned about one well. Plain JSON, which the server keeps across restarts. */
 export interface WellMemory {
@@ -32,7 +34,7 @@ export function acceptRecentStops(memory: WellMemory): void {
 export function createContextWatch(memory: WellMemory): (well: WellView) => void {
   let mudPpg: number | null = null;
 
-  return ({ signals, setup }) => {
+  return ({ signals, pumps, setup }) => {
     const measuredPpg = readSlow(signals.mudWeightPpg) ?? setup.inputs.mudWeightPpg;
     if (measuredPpg !== null)
       mudPpg = lag(mudPpg ?? measuredPpg, measuredPpg, signals.seconds, MUD_LAG_SECONDS);
@@ -47,6 +49,8 @@ export function createContextWatch(memory: WellMemory): (well: WellView) => void
     const isNewMud =
       Math.abs((mudPpg ?? 0) - (memory.mudWeightPpg ?? 0)) >= MUD_CHANGE_PPG && mudPpg !== null;
     if (!isNewMud && section === memory.section) return;
+    // Flow-back that is under way has only the old baseline to explain it.
+    if (signals.time - pumps.slowedAt < FLOW_BACK_MS) return;
     Object.assign(memory, { meterStops: NO_STOPS, pitStops: NO_STOPS, mudWeightPpg: mudPpg, section });
   };
 }
