@@ -53,3 +53,21 @@ test('a new mud weight that shows during flow-back raises nothing, and hides no 
   expect(stop(0)).toEqual([]);
   expect(stop(8)).toEqual(['influx']);
 });
+
+describe.each([0, 4])('pumps that swing between two rates, after %i stops,', (stops) => {
+  function swing(influxGpm) {
+    const rig = startMeteredRig({ stops });
+    const rates = Array.from({ length: 10 }, (_, index) => (index % 2 ? 500 : 400));
+    return { rig, events: rates.flatMap((gpm) => rig.run(25, { gpm, influxGpm })) };
+  }
+
+  test('raise nothing, nor does a stop straight afterwards', () => {
+    const { rig, events } = swing(0);
+    expect([...events, ...rig.run(400, { gpm: 0 })]).toEqual([]);
+  });
+
+  test('hide neither an influx nor a loss', () => {
+    expect(swing(30).events.map(({ rule }) => rule)).toContain('influx');
+    expect(swing(-40).events.map(({ rule }) => rule)).toContain('loss');
+  });
+});

@@ -7,6 +7,7 @@ import type { WellMemory } from './memory';
 import { boundBias, learnBias } from './meterBias';
 import { GALLONS_PER_BBL, type Finding } from './rules';
 import { chooseAuxGpm, type WellView } from './setup';
+import { createSwingWatch } from './swings';
 import { createTally, type Tally } from './tally';
 
 /** What a stop may return, beyond the mud's own expansion, until the well has a baseline. */
@@ -62,6 +63,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
   const compress = createCompressionModel();
   const expectFlowBack = createFlowBackModel(STATED_FLOW_BACK_BBL * GALLONS_PER_BBL, STATED_AT_GPM);
   const recordStop = createStopRecorder();
+  const countTurns = createSwingWatch();
   let history = memory.meterStops;
   let baseline = findBaseline(history);
   let lastGpm: number | null = null;
@@ -79,6 +81,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     if (history !== memory.meterStops) baseline = findBaseline((history = memory.meterStops));
     const { storedGal, gainDoubtGal, lossDoubtGal } = compress(well);
     const { expectedGal, allowedGal, refillGal } = expectFlowBack(well, baseline);
+    const turns = countTurns(well);
     const netGpm = measureNetGpm(well, 'value');
     const meanGpm = netGpm === null ? null : (netGpm + (lastGpm ?? netGpm)) / 2 - setup.meterZeroGpm;
     lastGpm = netGpm;
@@ -103,12 +106,17 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
     const isMeasured = baseline !== null && pumps.slowedAt > time - TRANSIENT_MS;
     // Lines that are filling or draining hide a flow, and so does pipe that moves against it.
     const isLevel = time - pumps.changedAt >= TRANSIENT_MS;
+    const gainGal = allowedGal + blurGal + (isMeasured ? 0 : gainDoubtGal);
+    const lossGal = refillGal + blurGal + lossDoubtGal;
+    // Swings of the pumps make up for each other. A fresh allowance for each would hide a flow for good.
+    const swingGal = turns > 0 ? gainGal + lossGal + expectedGal : 0;
+    const isRepeat = turns > 1;
     gain.add({
       time,
       seconds,
-      gal: rawGal - highBias * pumpedGal - expectedGal,
-      allowedGal: allowedGal + blurGal + Math.max(0, pipeGal) + (isMeasured ? 0 : gainDoubtGal),
-      deferredGal: isMeasured ? lossDoubtGal + expectedGal : 0,
+      gal: rawGal - highBias * pumpedGal - (isRepeat ? 0 : expectedGal),
+      allowedGal: Math.max(0, pipeGal) + (isRepeat ? 0 : gainGal),
+      deferredGal: swingGal + (isMeasured ? lossDoubtGal + expectedGal : 0),
       slackGpm,
       limitGal,
       canRecover: isLevel && pipeGal >= 0,
@@ -117,8 +125,8 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       time,
       seconds,
       gal: lowBias * pumpedGal - rawGal,
-      allowedGal: refillGal + blurGal + Math.max(0, -pipeGal) + lossDoubtGal,
-      deferredGal: 0,
+      allowedGal: Math.max(0, -pipeGal) + (isRepeat ? 0 : lossGal),
+      deferredGal: swingGal,
       slackGpm,
       limitGal,
       // A long stop must clear it too, or a meter that reads low could never be zeroed.
