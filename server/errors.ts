@@ -9,9 +9,9 @@ export class HttpError extends Error {
   }
 }
 
-// SQLite's codes, PostgreSQL's classes 08 (connection), 53 (resources) and 57 (shutdown), and the socket's.
+// SQLite's codes; PostgreSQL's for a connection, resources, shutdown, idling and read-only; and the network's.
 const STORAGE_CODES =
-  /^(SQLITE_(FULL|IOERR|READONLY|CANTOPEN|BUSY)|(08|53|57)\w{3}$|25P03|ECONN|ETIMEDOUT|EPIPE)/;
+  /^(SQLITE_(FULL|IOERR|READONLY|CANTOPEN|BUSY)|(08|53|57)\w{3}$|25P03|25006|ECONN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
 const STORAGE_MESSAGES =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
 
