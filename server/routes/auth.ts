@@ -27,6 +27,7 @@ import {
   setUpOrganization,
 } from '../services/auth/enrolment';
 import { extendSession, refreshSession, signIn, signOutDevice } from '../services/sessions';
+import { NO_CONTENT } from './openapi';
 
 /** Anyone can send these, so they are kept small. */
 const MAX_BODY_BYTES = 8 * 1024;
@@ -87,6 +88,7 @@ export function authRoutes(app: FastifyInstance, ctx: Context): void {
     {
       config: { permission: 'signedIn' },
       schema: {
+        ...NO_CONTENT,
         summary: "Change one's password and sign out one's other devices",
         body: changePasswordSchema,
       },
@@ -102,6 +104,7 @@ export function authRoutes(app: FastifyInstance, ctx: Context): void {
     {
       config: { permission: 'signedIn' },
       schema: {
+        ...NO_CONTENT,
         summary: "Start this session's 90 days again, with one's password",
         body: extendSessionSchema,
       },
@@ -114,7 +117,7 @@ export function authRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.post(
     '/auth/logout',
-    { config: { permission: 'signedIn' }, schema: { summary: 'End this session' } },
+    { config: { permission: 'signedIn' }, schema: { ...NO_CONTENT, summary: 'End this session' } },
     async ({ caller }, reply) => {
       await signOutDevice(ctx, caller.actor, caller.sessionId);
       return reply.code(204).send();

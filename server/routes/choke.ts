@@ -11,6 +11,7 @@ import {
   savePlc,
   testPlc,
 } from '../services/choke/connections';
+import { NO_CONTENT } from './openapi';
 
 const PATH = '/api/wells/:wellId/plc';
 const params = field.shape({ wellId: field.id() });
@@ -42,7 +43,7 @@ export function chokeRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.delete<WellRoute>(
     PATH,
-    { config, schema: { summary: "Remove a well's PLC", params } },
+    { config, schema: { ...NO_CONTENT, summary: "Remove a well's PLC", params } },
     async ({ actor, params: { wellId } }, reply) => reply.code(204).send(await removePlc(ctx, actor, wellId)),
   );
 
@@ -58,7 +59,12 @@ export function chokeRoutes(app: FastifyInstance, ctx: Context): void {
     `${PATH}/arm`,
     {
       config: editing,
-      schema: { summary: "Arm choke control and name the well's operators", params, body: armRequestSchema },
+      schema: {
+        ...NO_CONTENT,
+        summary: "Arm choke control and name the well's operators",
+        params,
+        body: armRequestSchema,
+      },
     },
     async ({ actor, params: { wellId }, body }, reply) =>
       reply.code(204).send(await armPlc(ctx, actor, wellId, body)),
@@ -66,7 +72,7 @@ export function chokeRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.delete<WellRoute>(
     `${PATH}/arm`,
-    { config, schema: { summary: 'Disarm choke control', params } },
+    { config, schema: { ...NO_CONTENT, summary: 'Disarm choke control', params } },
     async ({ actor, params: { wellId } }, reply) => reply.code(204).send(await disarmPlc(ctx, actor, wellId)),
   );
 }

@@ -18,6 +18,7 @@ import { getFeed, removeFeed, saveFeed } from '../services/feed/settings';
 import { visitStore } from '../services/feed/stores';
 import { requireWell } from '../services/records';
 import type { StoreClient } from '../witsml/client';
+import { NO_CONTENT } from './openapi';
 
 const PATH = '/api/wells/:wellId/feed';
 const params = field.shape({ wellId: field.id() });
@@ -47,7 +48,10 @@ export function feedRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.delete<WellRoute>(
     PATH,
-    { config: editing, schema: { summary: "Disconnect a well's feed; its readings stay", params } },
+    {
+      config: editing,
+      schema: { ...NO_CONTENT, summary: "Disconnect a well's feed; its readings stay", params },
+    },
     async ({ actor, params: { wellId } }, reply) =>
       reply.code(204).send(await removeFeed(ctx, actor, wellId)),
   );

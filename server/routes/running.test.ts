@@ -1,6 +1,7 @@
+import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { useSyncScene } from '../../tests/support/syncing';
-import { operation, wellFields } from '../../tests/support/server';
+import { operation, PASSWORD, wellFields } from '../../tests/support/server';
 import { isPostgres } from '../db/open';
 
 const scene = useSyncScene(() => ({ metricsToken: 'scrape' }));
@@ -26,6 +27,34 @@ test('the API document holds the routes, their bodies and the records', async ()
     security: [{ accessToken: [] }],
   });
   expect(components.schemas.well.properties.status.enum).toContain('drilling');
+});
+
+test('the API document describes sync as it is, and a reply without content', async () => {
+  const { paths } = await (await get('/api/openapi.json')).json();
+  const schemaOf = ({ content }) => content['application/json'].schema;
+  const { http } = scene.office;
+  const checker = Fastify({
+    ajv: { customOptions: { coerceTypes: false, useDefaults: false, strict: false } },
+  });
+  checker.post('/', { schema: { body: {} } }, () => null);
+  await checker.ready();
+  function findErrors(part, data) {
+    const validate = checker.validatorCompiler({ schema: schemaOf(part) });
+    expect(Object.keys(schemaOf(part).properties)).toEqual(expect.arrayContaining(Object.keys(data)));
+    return validate(data) ? [] : validate.errors;
+  }
+
+  const push = paths['/sync/push'].post;
+  const operations = [operation('well', wellFields()), operation('well', wellFields({ name: '' }))];
+  const { data: pushed } = await http.post('/sync/push', { cursor: '', operations });
+  expect(pushed).toHaveProperty('covers');
+  expect(findErrors(push.requestBody, { cursor: '', operations })).toEqual([]);
+  expect(findErrors(push.requestBody, { operations: [{}] })).not.toEqual([]);
+  expect(findErrors(push.responses[200], pushed)).toEqual([]);
+  expect(findErrors(paths['/sync/pull'].get.responses[200], (await http.get('/sync/pull')).data)).toEqual([]);
+
+  const { status } = await http.post('/auth/extend', { password: PASSWORD });
+  expect(Object.keys(paths['/auth/extend'].post.responses)).toEqual([String(status)]);
 });
 
 // SQLite ends the whole transaction when one row does not fit, and only the statement when many do not.

@@ -8,6 +8,8 @@ import { HttpError } from '../errors';
 import { listSyncLogs, saveSyncLogs } from '../services/sync/logs';
 import { pullPage, pullRecord } from '../services/sync/pull';
 import { pushOperations } from '../services/sync/push';
+import { NO_CONTENT } from './openapi';
+import { pullDescription, pullOneDescription, pushDescription } from './syncSchemas';
 
 const cursorSchema = yup.object({ cursor: yup.string().max(200).default('') });
 const recordSchema = yup.object({ entity: field.choice('Entity', ENTITIES), id: field.id() });
@@ -18,7 +20,11 @@ const config = { permission: 'signedIn' } as const;
 export function syncRoutes(app: FastifyInstance, ctx: Context): void {
   app.post<{ Body: yup.InferType<typeof pushSchema> }>(
     '/sync/push',
-    { config, bodyLimit: MAX_PUSH_BYTES, schema: { summary: 'Apply queued operations', body: pushSchema } },
+    {
+      config,
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: { summary: 'Apply queued operations', body: pushSchema, described: pushDescription },
+    },
     async ({ actor, body }): Promise<PushReply> => {
       if (body.memberId && body.memberId !== actor.memberId) {
         throw new HttpError(
@@ -33,14 +39,17 @@ export function syncRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.get<{ Querystring: yup.InferType<typeof cursorSchema> }>(
     '/sync/pull',
-    { config, schema: { summary: 'Read one page of changes', querystring: cursorSchema } },
+    {
+      config,
+      schema: { summary: 'Read one page of changes', querystring: cursorSchema, described: pullDescription },
+    },
     async ({ actor, query }, reply) =>
       reply.type('application/json').send(await pullPage(ctx, actor, query.cursor)),
   );
 
   app.get<{ Params: yup.InferType<typeof recordSchema> }>(
     '/sync/pull/:entity/:id',
-    { config, schema: { summary: 'Read one record', params: recordSchema } },
+    { config, schema: { summary: 'Read one record', params: recordSchema, described: pullOneDescription } },
     async ({ actor, params }) => ({ row: await pullRecord(ctx, actor, params.entity, params.id) }),
   );
 
@@ -49,7 +58,7 @@ export function syncRoutes(app: FastifyInstance, ctx: Context): void {
     {
       config,
       bodyLimit: MAX_PUSH_BYTES,
-      schema: { summary: "Keep a tablet's sync history", body: syncLogsSchema },
+      schema: { ...NO_CONTENT, summary: "Keep a tablet's sync history", body: syncLogsSchema },
     },
     async ({ actor, body }, reply) => {
       await saveSyncLogs(ctx.db, actor, body.logs);

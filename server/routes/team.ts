@@ -13,6 +13,7 @@ import { cancelInvite, inviteMember, issueReset } from '../services/links';
 import { signOutDevice } from '../services/sessions';
 import { setSubscription } from '../services/subscription';
 import { changeMember, confirmMemberReview, readTeam } from '../services/team';
+import { NO_CONTENT } from './openapi';
 
 interface ById {
   Params: { id: string };
@@ -39,7 +40,7 @@ export function teamRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.delete<ById>(
     '/api/team/invites/:id',
-    { config, schema: { summary: 'Cancel an invite', params } },
+    { config, schema: { ...NO_CONTENT, summary: 'Cancel an invite', params } },
     async (request, reply) => {
       await cancelInvite(ctx, request.actor, request.params.id);
       return reply.code(204).send();
@@ -63,7 +64,7 @@ export function teamRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.delete<ById>(
     '/api/team/devices/:id',
-    { config, schema: { summary: 'Sign a device out', params } },
+    { config, schema: { ...NO_CONTENT, summary: 'Sign a device out', params } },
     async (request, reply) => {
       await signOutDevice(ctx, request.actor, request.params.id);
       return reply.code(204).send();
@@ -72,7 +73,7 @@ export function teamRoutes(app: FastifyInstance, ctx: Context): void {
 
   app.post(
     '/api/team/review',
-    { config, schema: { summary: 'Confirm that the members were reviewed after a restore' } },
+    { config, schema: { ...NO_CONTENT, summary: 'Confirm that the members were reviewed after a restore' } },
     async ({ actor }, reply) => {
       await confirmMemberReview(ctx, actor);
       return reply.code(204).send();
