@@ -3,6 +3,7 @@ import { getSystemErrorMap } from 'node:util';
 /** `severity` is PostgreSQL's. */
 type Failure = NodeJS.ErrnoException & { port?: number; severity?: string };
 
+const NO_PRIVILEGE = '42501';
 const NO_CONNECTION = /^(ECONN|ETIMEDOUT|EHOSTUNREACH|timeout exceeded|Connection terminated)/;
 
 /** Puts what a library or the system reports in terms of the command's own options. */
@@ -15,6 +16,9 @@ export function explainFailure({ message, code = '', errno = 0, path, port, seve
   if (message.startsWith('corrupted migrations'))
     return `This data was written by a newer drillops. Upgrade, and try again. Nothing was changed.`;
   if (code.startsWith('ERR_OSSL')) return `--tls-cert and --tls-key cannot be used together (${cause}).`;
+  if (/^invalid (IP address|range on address)/.test(message))
+    return `--trust-proxy takes IP addresses or ranges, such as 10.0.0.0/24 (${cause}).`;
+  if (code === NO_PRIVILEGE) return `PostgreSQL refused (${cause}). Connect as the database's owner.`;
   if (severity === 'FATAL' || NO_CONNECTION.test(code || message))
     return `Cannot use PostgreSQL (${cause}). Check --database-url or DATABASE_URL, and that it is running.`;
   if (path === undefined) return cause;

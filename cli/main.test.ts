@@ -42,6 +42,7 @@ test.each([
   [['serve', '--data-dir', 'empty'], 'a file is where a folder should be'],
   [['serve', '--tls-cert', 'empty', '--tls-key', 'empty'], '--tls-cert needs a PEM file'],
   [['serve', '--rig-ca', 'none.pem'], 'Cannot use none.pem: no such file'],
+  [['serve', '--trust-proxy', 'proxy'], '--trust-proxy takes IP addresses'],
   [['backup', 'new', '--data-dir', 'unused'], 'holds no organization'],
   [['backup', 'new', '--database-url', 'postgres://127.0.0.1:1/none'], 'Cannot use PostgreSQL'],
   [['backup', ''], 'a file name'],

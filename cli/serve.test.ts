@@ -55,6 +55,23 @@ describe('settings', () => {
     [['--smtp-url', 'smtp://127.0.0.1'], /--mail-from and --public-url/],
     [['--feed-key', 'short'], /at least 32/],
   ])('%j is refused', (args, message) => expect(() => configure(...args)).toThrow(message));
+
+  test.each([
+    ['--smtp-url', 'smtps://rig:top#secret@127.0.0.1'],
+    ['--database-url', 'postgres://rig:top/secret@127.0.0.1/drillops'],
+    ['--database-url', 'rig:secret@127.0.0.1/drillops'],
+    ['--database-url', 'host=127.0.0.1 password=secret'],
+  ])('%s %s is refused without repeating its password', (option, url) => {
+    const read = () =>
+      configure(option, url, '--mail-from', 'a@rig.test', '--public-url', 'https://rig.test');
+    expect(read).toThrow(new RegExp(`${option}.*%23`));
+    expect(read).not.toThrow(/secret/);
+  });
+
+  test.each(['postgresql://rig:a%23b@127.0.0.1/drillops', 'postgres://rig@/drillops?host=/run/postgresql'])(
+    '%s is a database address',
+    (url) => expect(configure('--database-url', url).databaseUrl).toBe(url),
+  );
 });
 
 test('the command line adds an organization and recovers its admin while the server runs', async () => {

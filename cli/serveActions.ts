@@ -1,6 +1,7 @@
 import { toIso } from '@domain/dates';
 import { buildLink } from '@domain/protocol/auth';
 import type { Context } from '../server/context';
+import { findNarrowEncoding } from '../server/db/open';
 import { issueCode, type IssuedCode } from '../server/services/auth/codes';
 import { needsSetup } from '../server/services/auth/enrolment';
 import { recoverAccount } from '../server/services/links';
@@ -19,6 +20,12 @@ export async function serve(options: ServerOptions): Promise<void> {
   }
   for (const host of ctx.config.rigHosts.filter((entry) => /[/*]/.test(entry))) {
     console.log(`--rig-hosts has "${host}", which allows nothing. Name each host as host or host:port.`);
+  }
+  const encoding = await findNarrowEncoding(ctx.db);
+  if (encoding) {
+    console.log(
+      `A ${encoding} database refuses choke commands and some text. Restore a backup into a UTF8 one.`,
+    );
   }
   if (await needsSetup(ctx.db)) {
     printSetupCode(await issueCode(ctx.db, ctx.now(), { purpose: 'setup' }), ctx.config.publicUrl ?? url);

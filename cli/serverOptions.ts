@@ -8,6 +8,7 @@ import { findWebDir } from './process';
 
 const MAX_PORT = 65_535;
 const MIN_FEED_KEY_LENGTH = 32;
+const ESCAPING = 'In a password, write # as %23, / as %2F and ? as %3F.';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 export interface DataOptions {
@@ -107,6 +108,10 @@ export function readLocation({ dataDir, databaseUrl, publicUrl }: DataOptions): 
   // SQLite would take a blank path for a database that vanishes when the server stops.
   if (!databaseUrl && dataDir.trim() === '')
     throw new Error('--data-dir or DRILLOPS_DATA_DIR is blank. Give a folder.');
+  if (databaseUrl && !isDatabaseUrl(databaseUrl))
+    throw new Error(
+      `--database-url or DATABASE_URL must look like postgres://user:password@host/database. ${ESCAPING}`,
+    );
   return { ...DEFAULT_CONFIG, dataDir, databaseUrl: databaseUrl || null, publicUrl: publicUrl ?? null };
 }
 
@@ -121,8 +126,8 @@ export function readServerConfig(options: ServerOptions): Config {
       `Listening on "${host}" would send passwords in the clear. Give --tls-cert and --tls-key, or name the TLS proxy in front with --trust-proxy.`,
     );
   }
-  if (smtpUrl && !/^smtps?:\/\//.test(smtpUrl))
-    throw new Error('--smtp-url must start with smtp:// or smtps://.');
+  if (smtpUrl && !(/^smtps?:\/\//.test(smtpUrl) && URL.canParse(smtpUrl)))
+    throw new Error(`--smtp-url must look like smtp://host or smtps://user:password@host. ${ESCAPING}`);
   if (smtpUrl && !(mailFrom && options.publicUrl)) {
     throw new Error('Mailing links needs --mail-from and --public-url as well as --smtp-url.');
   }
@@ -155,6 +160,11 @@ function readPem(option: string, file: string, label: string): string {
   const text = readFileSync(file, 'utf8');
   if (text.includes(`${label}-----`)) return text;
   throw new Error(`${option} needs a PEM file with a line "-----BEGIN ${label}-----", and ${file} has none.`);
+}
+
+/** pg would take other text for a database's name, and look for a host called "base". A local socket has no host. */
+function isDatabaseUrl(text: string): boolean {
+  return text.startsWith('/') || (/^[\w+]+:\//.test(text) && URL.canParse(text.replace('@/', '@localhost/')));
 }
 
 function isLoopback(host: string): boolean {

@@ -6,6 +6,7 @@ import {
   Kysely,
   PostgresAdapter,
   PostgresDialect,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -67,6 +68,13 @@ export function openSqlite(file: string | null): Promise<Database> {
 
 export function isPostgres<S>(db: Kysely<S>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/** The database's encoding, if it is one that cannot hold every character. */
+export async function findNarrowEncoding(db: Database): Promise<string | undefined> {
+  if (!isPostgres(db)) return undefined;
+  const { rows } = await sql<{ name: string }>`select getdatabaseencoding() as name`.execute(db);
+  return rows.find(({ name }) => name !== 'UTF8' && name !== 'SQL_ASCII')?.name;
 }
 
 async function openWith(dialect: Dialect): Promise<Database> {
