@@ -31,7 +31,7 @@ async function printAlerts(
 export function addAlertsCommand(program: Command): void {
   addLogOptions(program.command('alerts'))
     .description(
-      'run the alert rules over a recorded log, and print a JSON line for each alert or escalation',
+      'Run the alert rules over a recorded log, and print a JSON line for each alert or escalation.',
     )
     .argument('<file>', 'WITSML 1.4.1.1 or 1.3.1.1 XML, or a CSV with a time column')
     .option('--max-sbp <psi>', 'the maximum back pressure (default: that alert is off)', parsePressure)

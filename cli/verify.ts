@@ -22,7 +22,7 @@ interface Verdict {
 export function addVerifyCommand(program: Command): void {
   program
     .command('verify')
-    .description('check safety evidence files, with no server; exits 1 if anything in one was changed')
+    .description('Check safety evidence files, with no server. Exits 1 if anything in one was changed.')
     .argument('<file...>', '.evidence.json files exported from the app')
     .option('--key <fingerprint>', 'insist on the sealing key that the app shows', readKeyOption)
     .action(async (files: [string, ...string[]], { key = null }: { key?: string | null }) => {
