@@ -18,6 +18,7 @@ const FADE_LAGS = 1.75;
 const SMOOTH_SECONDS = 5;
 const MARGIN_SHARE = 0.05;
 const MARGIN_DEVIATIONS = 2.5;
+const MAX_NOISE_GPM = 5;
 
 /**
  * Returns whether the flow since the pumps slowed has stayed under a ceiling, which follows it down and keeps
@@ -29,10 +30,10 @@ function createFadeWatch(): (well: WellView, gpm: number, baseline: Baseline | n
   let ceilingGpm = -Infinity;
 
   return ({ pumps, signals: { time, seconds, flowOutGpm } }, gpm, baseline) => {
-    smoothedGpm = lag(smoothedGpm, gpm, seconds, SMOOTH_SECONDS);
-    // The bends of a ramp pass for noise.
-    const isSteady = pumps.isRunning && pumps.isSettled;
-    noiseGpm = Math.min(flowOutGpm.noise, isSteady ? Infinity : noiseGpm);
+    const isPeaking = time - pumps.slowedAt <= PEAK_MS;
+    smoothedGpm = isPeaking && gpm > smoothedGpm ? gpm : lag(smoothedGpm, gpm, seconds, SMOOTH_SECONDS);
+    // The bends of a ramp would pass for noise.
+    if (pumps.isRunning && pumps.isSettled) noiseGpm = Math.min(flowOutGpm.noise, MAX_NOISE_GPM);
     const leftShare = Math.min(1, Math.sqrt(flowOutGpm.periodMs / (2 * SMOOTH_SECONDS * SECOND_MS)));
     const topGpm =
       Math.max(FLOW_GAIN_GPM, smoothedGpm) * (1 + MARGIN_SHARE) + MARGIN_DEVIATIONS * noiseGpm * leftShare;
@@ -40,7 +41,7 @@ function createFadeWatch(): (well: WellView, gpm: number, baseline: Baseline | n
       ? Math.max(MIN_FADE_SECONDS, FADE_LAGS * baseline.lagSeconds)
       : STATED_FADE_SECONDS;
 
-    if (time - pumps.slowedAt <= PEAK_MS) ceilingGpm = topGpm;
+    if (isPeaking) ceilingGpm = topGpm;
     else if (smoothedGpm > ceilingGpm) ceilingGpm = -Infinity;
     else ceilingGpm = Math.min(topGpm, lag(ceilingGpm, FLOW_GAIN_GPM, seconds, fadeSeconds));
     return ceilingGpm > -Infinity;
