@@ -103,7 +103,8 @@ describe('the flow rule', () => {
 
   test.each([1, 5, 10])('a thin, slow tail of flow-back stays a warning, with a row every %i s', (period) => {
     const backGpm = (second) => 150 * Math.exp(-second / 30) + 25 * Math.exp(-second / 170);
-    const valuesAt = (second) => (second < 300 ? {} : { flowInGpm: 0, flowOutGpm: backGpm(second - 300) });
+    const valuesAt = (second) =>
+      second < 300 ? {} : { flowInGpm: 0, sppPsi: 0, flowOutGpm: backGpm(second - 300) };
     const events = reviewLog(rows(0, 900, valuesAt, period)).filter(isNews);
     expect(events).toMatchObject([{ rule: 'flowGain', severity: 'warning' }]);
   });
