@@ -71,3 +71,17 @@ describe.each([0, 4])('pumps that swing between two rates, after %i stops,', (st
     expect(swing(-40).events.map(({ rule }) => rule)).toContain('loss');
   });
 });
+
+test.each([
+  ['influx', 'a trip out', 45, () => ({ lowerFtPerMinAt: (second) => (second < 80 ? -40 : 0) })],
+  ['loss', 'a trip in', -60, () => ({ lowerFtPerMinAt: (second) => (second < 80 ? 40 : 0) })],
+  ['influx', 'frequent pump changes', 30, (index) => ({ gpm: index % 2 ? 500 : 480 })],
+])('a second %s sounds during %s, while the first still stands', (rule, _, influxGpm, stageAt) => {
+  const rig = startMeteredRig(METERS_ONLY);
+  const work = (stages, influxGpm) =>
+    Array.from({ length: stages }, (_, index) => rig.run(120, { ...stageAt(index), influxGpm })).flat();
+
+  expect(work(6, influxGpm).map((event) => event.rule)).toContain(rule);
+  expect(listRules(work(10, 0), 'cleared')).not.toContain(rule);
+  expect(listRules(work(2, influxGpm), 'renewed')).toContain(rule);
+});

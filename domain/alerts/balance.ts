@@ -119,7 +119,8 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       deferredGal: swingGal + (isMeasured ? lossDoubtGal + expectedGal : 0),
       slackGpm,
       limitGal,
-      canRecover: isLevel && pipeGal >= 0,
+      canRecover: pumps.isSettled,
+      mayBeHidden: !isLevel || pipeGal < 0,
     });
     loss.add({
       time,
@@ -129,8 +130,10 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
       deferredGal: swingGal,
       slackGpm,
       limitGal,
-      // A long stop must clear it too, or a meter that reads low could never be zeroed.
-      canRecover: isLevel && pipeGal <= 0,
+      // Many wells lose mud only under the pumps' friction, so a short stop proves nothing. A long one must
+      // clear it, or a meter that reads low could never be zeroed.
+      canRecover: pumps.isRunning ? pumps.isSettled : isLevel,
+      mayBeHidden: !isLevel || pipeGal > 0,
     });
 
     const stop = recordStop(well, rawGal - highBias * pumpedGal, Math.max(QUIET_GPM, noiseGpm / 2));
@@ -139,7 +142,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
   }
 
   function judgeGain(): Finding | null {
-    if (!gain.isTripped) return null;
+    if (!gain.isTripped || gain.isDormant) return null;
     return {
       severity: 'critical',
       volumeBbl: gain.totalGal / GALLONS_PER_BBL,
@@ -148,7 +151,7 @@ export function createFlowBalance(memory: WellMemory): FlowBalance {
   }
 
   function judgeLoss(): Finding | null {
-    if (!loss.isTripped) return null;
+    if (!loss.isTripped || loss.isDormant) return null;
     const lostBbl = loss.totalGal / GALLONS_PER_BBL;
     return {
       severity: loss.rateGpm >= SEVERE_LOSS_GPM || lostBbl >= SEVERE_LOSS_BBL ? 'critical' : 'warning',

@@ -87,20 +87,21 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
 
     // A doubtful meter still raises its alerts, and the paddle and the pits then raise theirs as well.
     const doubtsMeters = hasMeters && found.some(({ channel }) => channel === 'flowOutGpm');
+    const meteredGain = balance.judgeGain();
     // With the pumps off, a dead or bypassed meter reads like a static well. Two other sensors outvote it.
     const isOutvoted =
-      !balance.gain.isTripped && paddle.gain !== null && pits.trend === 'rising' && pits.tally.isTripped;
+      !meteredGain && paddle.gain !== null && pits.trend === 'rising' && pits.tally.isTripped;
     const trustsMeters = hasMeters && !doubtsMeters && !isOutvoted;
     const trustsPaddle = paddle.isNormal && !found.some(({ channel }) => channel === 'flowOutPct');
     const witness: Witness = trustsMeters ? 'meter' : trustsPaddle ? 'paddle' : null;
     const sources = { hasMeters, hasPaddle, trustsMeters, hadMeters: well.signals.flowOutGpm.count > 0 };
     // A paddle loses sight of a flow when the pipe moves, the pumps change or the server restarts.
     held.pitGain = !trustsMeters && hasPits && pits.mayBeGaining(well);
-    // A meter cannot end an alert while it is in doubt, or while the pits contradict it.
-    held.influx = held.pitGain || doubtsMeters || pits.trend === 'rising';
-    held.loss = doubtsMeters || pits.trend === 'falling';
+    // A meter cannot end an alert while it is in doubt, the flow may be hidden, or the pits contradict it.
+    held.influx = held.pitGain || doubtsMeters || balance.gain.isDormant || pits.trend === 'rising';
+    held.loss = doubtsMeters || balance.loss.isDormant || pits.trend === 'falling';
     return {
-      influx: combineReturns(sources, balance.judgeGain(), paddle.gain),
+      influx: combineReturns(sources, meteredGain, paddle.gain),
       flowGain: judgeFlowGain(well, balance),
       highBackPressure: judgeHighBackPressure(well),
       lowBackPressure: judgeLowBackPressure(well),

@@ -19,11 +19,15 @@ export interface TallyStep {
   limitGal: number;
   /** False while something, such as a pump change, could be hiding the flow. */
   canRecover: boolean;
+  /** True while a calm may be real or not. The tally then stays tripped, and watches for a new flow. */
+  mayBeHidden?: boolean;
 }
 
 /** A one-sided cumulative sum (CUSUM) of volume, which stays tripped until the flow has stopped. */
 export interface Tally {
   isTripped: boolean;
+  /** Still tripped, but the flow has gone from view and the sum has started afresh. */
+  isDormant: boolean;
   /** The sum that is compared with the limit. Negative while an allowance is unused. */
   sumGal: number;
   /** The volume since the sum left zero, slack included. */
@@ -41,15 +45,17 @@ export interface Tally {
 /** `lapseSeconds` is the slowest that a harmless flow may die away. */
 export function createTally(lapseSeconds: number, rateSeconds = RATE_SECONDS): Tally {
   const calmFor = createTimer();
+  const provenFor = createTimer();
   let roomGal = 0;
 
   const tally: Tally = {
     isTripped: false,
+    isDormant: false,
     sumGal: 0,
     totalGal: 0,
     rateGpm: 0,
     latestGpm: 0,
-    add({ time, seconds, gal, allowedGal, deferredGal, slackGpm, limitGal, canRecover }) {
+    add({ time, seconds, gal, allowedGal, deferredGal, slackGpm, limitGal, canRecover, mayBeHidden }) {
       roomGal = lag(roomGal, 0, seconds, lapseSeconds) + allowedGal + deferredGal;
       if (seconds > 0) {
         tally.rateGpm = lag(tally.rateGpm, (gal * 60) / seconds, seconds, rateSeconds);
@@ -64,15 +70,20 @@ export function createTally(lapseSeconds: number, rateSeconds = RATE_SECONDS): T
       else tally.totalGal += tally.sumGal - Math.max(0, before) + slackGal;
 
       tally.isTripped ||= tally.sumGal > limitGal;
+      tally.isDormant &&= tally.sumGal <= limitGal;
       const isCalm = tally.isTripped && canRecover && tally.rateGpm < slackGpm;
-      if (calmFor(time, isCalm) >= CALM_MS) tally.reset();
+      if (calmFor(time, isCalm && !tally.isDormant) >= CALM_MS) {
+        tally.isDormant = true;
+        tally.sumGal = 0;
+      }
+      if (provenFor(time, isCalm && !mayBeHidden) >= CALM_MS) tally.reset();
     },
     resume(totalGal) {
       tally.isTripped = true;
       tally.totalGal = totalGal;
     },
     reset() {
-      tally.isTripped = false;
+      tally.isTripped = tally.isDormant = false;
       tally.sumGal = tally.totalGal = 0;
     },
   };
