@@ -50,7 +50,7 @@ function combineReturns(sources: Sources, metered: Finding | null, paddled: Find
 
 /** Every alert rule for one well. It has no clock and does no I/O, and its memory does not grow. */
 export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = createMemory()): AlertEngine {
-  const memory = { ...learned };
+  const memory = { ...createMemory(), ...learned };
   const well: WellView = {
     signals: createSignals(),
     pumps: createPumps(),
@@ -60,7 +60,7 @@ export function createAlertEngine(setup: Partial<AlertSetup> = {}, learned = cre
   const watchSensors = createSensorWatch();
   const movePipe = createPipeModel();
   const balance = createFlowBalance(memory);
-  const paddle = createPaddle();
+  const paddle = createPaddle(memory);
   const pits = createPits(memory);
   const judgeFlowGain = createFlowGainRule();
   const judgeLowBackPressure = createLowBackPressureRule();

@@ -17,10 +17,19 @@ export interface WellMemory {
   /** The mud and the hole section in which those stops were seen. */
   mudWeightPpg: number | null;
   section: number | null;
+  /** The lowest that the paddle has read, once a stop has shown it at rest. */
+  paddleZero: number | null;
 }
 
 export function createMemory(): WellMemory {
-  return { bias: NO_BIAS, meterStops: NO_STOPS, pitStops: NO_STOPS, mudWeightPpg: null, section: null };
+  return {
+    bias: NO_BIAS,
+    meterStops: NO_STOPS,
+    pitStops: NO_STOPS,
+    mudWeightPpg: null,
+    section: null,
+    paddleZero: null,
+  };
 }
 
 /** An operator vouches that the recent stops were normal. */

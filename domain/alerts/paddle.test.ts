@@ -53,3 +53,9 @@ test("a small influx at a well's first stop is not taken for the paddle's zero",
   expect(first.rule).toBe('influx');
   expect(first.bbl).toBeLessThan(4.5);
 });
+
+test('a paddle that rests above 0 takes no transfer for a flow after a restart of the server', () => {
+  const rig = learnStops(OPEN, 4, 3);
+  rig.restartServer();
+  expect(listRules(rig.run(900, 0, OPEN, 0, 0, 30), 'raised')).not.toContain('influx');
+});

@@ -4,6 +4,7 @@ import { formatNumber } from '../numbers';
 import { limitForNoise } from './balance';
 import { createDecayWatch } from './decay';
 import { createTimer, lag } from './filters';
+import type { WellMemory } from './memory';
 import { GALLONS_PER_BBL, type Finding } from './rules';
 import type { WellView } from './setup';
 import type { Signal, Signals } from './signals';
@@ -72,19 +73,14 @@ function learnLevel(level: Level, value: number, seconds: number): void {
 }
 
 /** Returns whether the well flows with its pumps off: returns come back, or never fall away. */
-function createFlowCheck(): (
-  well: WellView,
-  value: number,
-  level: number,
-  pits: PitTrend,
-  pipeGal: number,
-) => boolean {
+function createFlowCheck(
+  memory: WellMemory,
+): (well: WellView, value: number, level: number, pits: PitTrend, pipeGal: number) => boolean {
   const flowingFor = createTimer();
   const quietFor = createTimer();
   const watchDecay = createDecayWatch(MINUTE_MS, MINUTE_MS);
   let smoothed: number | null = null;
-  let rest = Infinity;
-  let hasRested = false;
+  let rest = memory.paddleZero ?? Infinity;
   let lowest = Infinity;
   let pipeMovedAt = -Infinity;
 
@@ -97,11 +93,12 @@ function createFlowCheck(): (
     const isStill = !pumps.isRunning && time - pipeMovedAt > MINUTE_MS;
     const quietMs = quietFor(time, isStill && pits !== 'rising');
     // Until a stop has ended or long been quiet, the lowest reading may itself be a flow.
-    hasRested ||= pumps.isRunning ? lowest < Infinity : quietMs > RESTED_MS;
+    const hasRested = pumps.isRunning ? lowest < Infinity : quietMs > RESTED_MS;
+    if (hasRested || memory.paddleZero !== null) memory.paddleZero = rest;
     lowest = isStill ? Math.min(lowest, smoothed) : Infinity;
     const hasRebounded = smoothed - lowest > REBOUND_SHARE * level;
     const isDying = watchDecay(well, smoothed);
-    const zero = !hasRested && isGaining(pits) ? 0 : rest;
+    const zero = memory.paddleZero ?? (isGaining(pits) ? 0 : rest);
     const isTrickling = pits !== null && smoothed - zero > TRICKLE_SHARE * level;
     const neverDrained =
       !isDying &&
@@ -112,10 +109,10 @@ function createFlowCheck(): (
   };
 }
 
-export function createPaddle(): Paddle {
+export function createPaddle(memory: WellMemory): Paddle {
   const gain = createTally(1);
   const loss = createTally(1);
-  const checkFlow = createFlowCheck();
+  const checkFlow = createFlowCheck(memory);
   const unconfirmedFor = createTimer();
   const drainingFor = createTimer();
   let level: Level | null = null;

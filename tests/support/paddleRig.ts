@@ -5,22 +5,22 @@ import { createReading } from '@domain/readings';
 const WARM_UP_ROWS = 144;
 
 /** A rig with standpipe pressure, a paddle and pits, whose stops have each drained 8.4 bbl. */
-export function learnStops(leftPsiAt, stops = 4) {
+export function learnStops(leftPsiAt, stops = 4, zeroPct = 0) {
   let engine = createAlertEngine();
   const readings = [];
   const latest = new Map();
   let [time, returnsGpm, pitBbl, bitDepthFt] = [0, 500, 800, 9000];
 
   /** Returns the critical events, each with the volume that had flowed by then. */
-  function run(seconds, gpm, psiAt, influxGpm = 0, liftFt = 0) {
+  function run(seconds, gpm, psiAt, influxGpm = 0, liftFt = 0, transferGpm = 0) {
     const events = [];
     for (let second = 0; second < seconds; second += 5) {
       time += 5000;
       returnsGpm = lag(returnsGpm, gpm + influxGpm, 5, 45);
-      pitBbl += ((returnsGpm - gpm) * 5) / 60 / 42;
+      pitBbl += ((returnsGpm + transferGpm - gpm) * 5) / 60 / 42;
       bitDepthFt -= (liftFt * 5) / seconds;
       const noise = Math.sin(time) / 20;
-      const values = { sppPsi: psiAt(second) + noise, flowOutPct: returnsGpm / 10 + noise, pitBbl };
+      const values = { sppPsi: psiAt(second) + noise, flowOutPct: zeroPct + returnsGpm / 10 + noise, pitBbl };
       readings.push(createReading('well', time, { ...values, depthFt: 9000, bitDepthFt }));
       for (const event of engine.push(readings.at(-1))) {
         latest.set(event.rule, event);

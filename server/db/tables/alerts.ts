@@ -2,7 +2,7 @@ import type { Kysely } from 'kysely';
 
 export interface AlertMemoryRow {
   wellId: string;
-  /** `WellMemory` as JSON: the meters' bias and the flow-back baseline. */
+  /** `WellMemory` as JSON: the meters' bias, the paddle's zero and the flow-back baseline. */
   memory: string;
 }
 
