@@ -1,7 +1,7 @@
 import { startMeteredRig } from '../../tests/support/meteredRig';
+import { listRules } from '../../tests/support/keptEngine';
 
 const METERS_ONLY = { lacks: { pitBbl: null, flowOutPct: null } };
-const listRules = (events, wanted) => events.flatMap(({ type, rule }) => (type === wanted ? rule : []));
 
 function expectToStand(rig, rule, before, after) {
   expect(rig.run(600, before).map((event) => event.rule)).toContain(rule);

@@ -1,8 +1,8 @@
 import { learnStops } from '../../tests/support/paddleRig';
+import { listRules } from '../../tests/support/keptEngine';
 
 const OPEN = () => 0;
 const KICK_GPM = 25;
-const listRules = (events, wanted) => events.flatMap(({ type, rule }) => (type === wanted ? rule : []));
 
 describe('a kick that a paddle and the pits have found', () => {
   let rig;

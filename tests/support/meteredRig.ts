@@ -1,15 +1,11 @@
-import { createAlertEngine } from '@domain/alerts/engine';
 import { lag } from '@domain/alerts/filters';
-import { createReading } from '@domain/readings';
+import { keepEngine } from './keptEngine';
 
-const WARM_UP_ROWS = 144;
 const PIPE_GAL_PER_FT = 0.8;
 
 /** A rig with both flow meters, a paddle and pits, whose stops have each drained 5 bbl. */
 export function startMeteredRig({ stops = 4, lacks = {} } = {}) {
-  let engine = createAlertEngine();
-  const readings = [];
-  const latest = new Map();
+  const { push, restartServer } = keepEngine();
   let [time, pumpedGpm, pitBbl, bitDepthFt, emptyGal] = [0, 500, 800, 8500, 0];
 
   /**
@@ -31,19 +27,9 @@ export function startMeteredRig({ stops = 4, lacks = {} } = {}) {
       const values = { ...flows, pitBbl, bitDepthFt, depthFt: 9000, mudWeightPpg: 11, ...lacks };
       const wrong = misread(values);
       if (!wrong) continue;
-      readings.push(createReading('well', time, { ...values, ...wrong }));
-      for (const event of engine.push(readings.at(-1))) {
-        latest.set(event.rule, event);
-        if (event.severity === 'critical') events.push({ ...event, bbl: (influxGpm * second) / 60 / 42 });
-      }
+      events.push(...push(time, { ...values, ...wrong }, (influxGpm * second) / 60 / 42));
     }
     return events;
-  }
-
-  function restartServer() {
-    engine = createAlertEngine({}, engine.getMemory());
-    readings.slice(-WARM_UP_ROWS).forEach(engine.prime);
-    for (const event of latest.values()) if (event.type !== 'cleared') engine.resume(event);
   }
 
   for (let count = 0; count < stops; count++) {

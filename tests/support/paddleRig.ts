@@ -1,14 +1,9 @@
-import { createAlertEngine } from '@domain/alerts/engine';
 import { lag } from '@domain/alerts/filters';
-import { createReading } from '@domain/readings';
-
-const WARM_UP_ROWS = 144;
+import { keepEngine } from './keptEngine';
 
 /** A rig with standpipe pressure, a paddle and pits, whose stops have each drained 8.4 bbl. */
 export function learnStops(leftPsiAt, stops = 4, zeroPct = 0) {
-  let engine = createAlertEngine();
-  const readings = [];
-  const latest = new Map();
+  const { push, restartServer, getStatus } = keepEngine();
   let [time, returnsGpm, pitBbl, bitDepthFt] = [0, 500, 800, 9000];
 
   /** Returns the critical events, each with the volume that had flowed by then. */
@@ -21,19 +16,9 @@ export function learnStops(leftPsiAt, stops = 4, zeroPct = 0) {
       bitDepthFt -= (liftFt * 5) / seconds;
       const noise = Math.sin(time) / 20;
       const values = { sppPsi: psiAt(second) + noise, flowOutPct: zeroPct + returnsGpm / 10 + noise, pitBbl };
-      readings.push(createReading('well', time, { ...values, depthFt: 9000, bitDepthFt }));
-      for (const event of engine.push(readings.at(-1))) {
-        latest.set(event.rule, event);
-        if (event.severity === 'critical') events.push({ ...event, bbl: (influxGpm * second) / 60 / 42 });
-      }
+      events.push(...push(time, { ...values, depthFt: 9000, bitDepthFt }, (influxGpm * second) / 60 / 42));
     }
     return events;
-  }
-
-  function restartServer() {
-    engine = createAlertEngine({}, engine.getMemory());
-    readings.slice(-WARM_UP_ROWS).forEach(engine.prime);
-    for (const event of latest.values()) if (event.type !== 'cleared') engine.resume(event);
   }
 
   const drill = () => run(900, 500, () => 2500);
@@ -45,7 +30,7 @@ export function learnStops(leftPsiAt, stops = 4, zeroPct = 0) {
   return {
     run,
     restartServer,
-    getStatus: () => engine.getStatus(),
+    getStatus,
     stop: (psiAt, influxGpm) => run(1500, 0, psiAt, influxGpm),
   };
 }
